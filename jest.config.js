@@ -1,0 +1,53 @@
+// These ship only as ES modules, which Jest needs transformed.
+const esModules = [
+  '@?react-native',
+  '@react-navigation',
+  '@reduxjs',
+  '@noble',
+  'immer',
+  'react-redux',
+  'uuid',
+  'vcard-creator',
+  'jose',
+  'cookie',
+];
+
+const project = (displayName, folders, settings) => ({
+  displayName,
+  testMatch: folders.map(folder => `<rootDir>/test/${folder}/**/*-test.js`),
+  transformIgnorePatterns: [`node_modules/(?!${esModules.join('|')})`],
+  modulePathIgnorePatterns: ['<rootDir>/build/'],
+  ...settings,
+});
+
+const withDatabase = {
+  globalSetup: '<rootDir>/test/support/createTemplateDatabase.js',
+  globalTeardown: '<rootDir>/test/support/dropTestDatabases.js',
+};
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    project('core', [
+      'contract',
+      'crypto',
+      'matching',
+      'storage',
+      'radio',
+      'api',
+      'air',
+    ]),
+    project('server', ['server'], withDatabase),
+    project('native', ['native'], {
+      preset: '@react-native/jest-preset',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+    }),
+    project('app', ['views', 'redux', 'acceptance'], {
+      ...withDatabase,
+      preset: '@react-native/jest-preset',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+    }),
+    project('browser', ['browser'], withDatabase),
+    project('conformance', ['conformance']),
+  ],
+};

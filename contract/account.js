@@ -1,0 +1,73 @@
+import {z} from 'zod';
+import {limits} from './limits.js';
+import {compact, tidyLine, typedText} from './text.js';
+import {DAY, utcDay} from './time.js';
+
+const REFRESH_TOKEN_LIFETIME = 90 * DAY;
+const UNDER_AGE_MESSAGE = `You must be ${limits.minimumAge} or older to use Earshot.`;
+
+const EMAIL_IN_TEXT =
+  /[\p{L}\p{M}\p{N}._%+'-]+@(?:[\p{L}\p{M}\p{N}-]+\.)+\p{L}[\p{L}\p{M}\p{N}-]+/u;
+
+const findEmail = text => text.match(EMAIL_IN_TEXT)?.[0];
+
+const emailSchema = z
+  .string('Enter an e-mail address.')
+  .overwrite(text => tidyLine(text).normalize('NFKC').toLowerCase())
+  .max(limits.emailLength, {
+    error: `An e-mail address can have at most ${limits.emailLength} characters.`,
+    abort: true,
+  })
+  .refine(
+    text => findEmail(text) === text,
+    'Enter an e-mail address, such as ana@example.com.',
+  );
+
+// NFKC, so that a password works from any keyboard that can type it.
+const passwordSchema = typedText('The password', limits.passwordLength, text =>
+  text.normalize('NFKC'),
+);
+
+const birthDateSchema = z.iso
+  .date({error: 'That date does not exist.', abort: true})
+  .refine(date => date >= '1900', 'Check the year.');
+
+const isAdult = (birthDate, now) => {
+  const year = Number(birthDate.slice(0, 4)) + limits.minimumAge;
+  const today = utcDay(now);
+  return birthDate < today && `${year}${birthDate.slice(4)}` <= today;
+};
+
+const resetCodeSchema = z
+  .string('Enter the code from the e-mail.')
+  .overwrite(compact)
+  .regex(
+    new RegExp(`^\\d{${limits.resetCodeLength}}$`),
+    `The code has ${limits.resetCodeLength} digits.`,
+  );
+
+const loginSchema = z.object({email: emailSchema, password: passwordSchema});
+const signupSchema = loginSchema.extend({birthDate: birthDateSchema});
+const forgotPasswordSchema = z.object({email: emailSchema});
+const resetPasswordSchema = loginSchema.extend({code: resetCodeSchema});
+
+const deleteWordSchema = z
+  .string()
+  .refine(
+    text => compact(text).toUpperCase() === 'DELETE',
+    'Type DELETE to confirm.',
+  );
+
+export {
+  REFRESH_TOKEN_LIFETIME,
+  UNDER_AGE_MESSAGE,
+  findEmail,
+  isAdult,
+  emailSchema,
+  birthDateSchema,
+  loginSchema,
+  signupSchema,
+  forgotPasswordSchema,
+  resetPasswordSchema,
+  deleteWordSchema,
+};

@@ -1,0 +1,65 @@
+import {z} from 'zod';
+
+// Marks that come along unseen with pasted text, or that reorder the text
+// around them. Joiners stay, since emoji and Persian need them.
+const HIDDEN_MARKS =
+  /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
+const UNPRINTABLE = /(?![\n\t])\p{Cc}|\p{Cs}/u;
+const DIGIT = /\p{Nd}/u;
+
+const countCharacters = text => [...text].length;
+
+const tidyLine = text =>
+  text.replace(HIDDEN_MARKS, '').normalize('NFC').replace(/\s+/g, ' ').trim();
+
+const tidyParagraphs = text => text.replace(/\r\n?/g, '\n').trim();
+
+// Unicode lays every script's digits out in runs from 0 to 9.
+const digitValue = digit => {
+  const codePoint = digit.codePointAt(0);
+  let runStart = codePoint;
+  while (DIGIT.test(String.fromCodePoint(runStart - 1))) {
+    runStart -= 1;
+  }
+  return (codePoint - runStart) % 10;
+};
+
+// For codes and numbers: no spaces or dashes, and any keyboard's digits as 0-9.
+const compact = text =>
+  tidyLine(text)
+    .normalize('NFKC')
+    .replace(/[\s\p{Pd}\u2212]/gu, '')
+    .replace(/\p{Nd}/gu, digitValue);
+
+const typedText = (label, {min = 0, max}, tidy) =>
+  z
+    .string(`${label} must be text.`)
+    .overwrite(tidy)
+    .refine(
+      text => !UNPRINTABLE.test(text),
+      `${label} has a character that cannot be shown.`,
+    )
+    .refine(
+      text => countCharacters(text) >= min,
+      min === 1
+        ? `${label} cannot be empty.`
+        : `${label} needs at least ${min} characters.`,
+    )
+    .refine(
+      text => countCharacters(text) <= max,
+      `${label} can have at most ${max} characters.`,
+    );
+
+const lineSchema = (label, length) => typedText(label, length, tidyLine);
+
+const paragraphsSchema = (label, length) =>
+  typedText(label, length, tidyParagraphs);
+
+export {
+  countCharacters,
+  tidyLine,
+  compact,
+  typedText,
+  lineSchema,
+  paragraphsSchema,
+};

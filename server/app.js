@@ -1,0 +1,57 @@
+import {MINUTE} from '@earshot/contract/time';
+import {accountRoutes} from './account/accountRoutes.js';
+import {authRoutes} from './auth/authRoutes.js';
+import {openDatabase} from './database/database.js';
+import {deleteExpiredRows} from './database/deleteExpiredRows.js';
+import {attendeeRoutes} from './events/attendeeRoutes.js';
+import {organiserRoutes} from './events/organiserRoutes.js';
+import {createHttpServer} from './http/createHttpServer.js';
+import {logFault} from './http/logging.js';
+import {deriveKeys} from './keys.js';
+import {profileRoutes} from './profile/profileRoutes.js';
+import {reportRoutes} from './reports/reportRoutes.js';
+
+const CLEAN_UP_INTERVAL = 10 * MINUTE;
+
+const healthRoutes = async (app, {database}) => {
+  app.get('/health', async () => {
+    await database.query('SELECT 1');
+    return {status: 'ok'};
+  });
+};
+
+const features = [
+  healthRoutes,
+  authRoutes,
+  accountRoutes,
+  profileRoutes,
+  organiserRoutes,
+  attendeeRoutes,
+  reportRoutes,
+];
+
+// Gives a Fastify instance that is not yet listening. `sendMail` is absent when
+// mail is off, and `logger` is Fastify's option of that name.
+const buildServer = async ({settings, clock, sendMail, logger = false}) => {
+  const app = await createHttpServer(settings, logger);
+  const database = openDatabase(settings.databaseUrl);
+  const keys = deriveKeys(settings.secret);
+  const context = {settings, clock, sendMail, database, keys};
+
+  app.decorateRequest('user', null);
+  for (const routes of features) {
+    app.register(routes, context);
+  }
+
+  const cleanUp = setInterval(
+    () => deleteExpiredRows(context).catch(error => logFault(app.log, error)),
+    CLEAN_UP_INTERVAL,
+  ).unref();
+  app.addHook('onClose', async () => {
+    clearInterval(cleanUp);
+    await database.close();
+  });
+  return app;
+};
+
+export {buildServer};

@@ -1,0 +1,42 @@
+import {randomUUID} from 'node:crypto';
+import {MINUTE} from '@earshot/contract/time';
+import {SignJWT, jwtVerify} from 'jose';
+import {unauthorized} from '../http/refusals.js';
+
+const ACCESS_TOKEN_LIFETIME = 15 * MINUTE;
+const ALGORITHM = 'HS256';
+
+const tokenFor = ({userId, sessionId}) =>
+  new SignJWT({sub: userId, sid: sessionId})
+    .setJti(randomUUID())
+    .setProtectedHeader({alg: ALGORITHM});
+
+const signAccessToken = ({keys, clock}, session) =>
+  tokenFor(session)
+    .setExpirationTime(new Date(clock.now() + ACCESS_TOKEN_LIFETIME))
+    .sign(keys.accessToken);
+
+// Signed, so that we know it for ours after its user's rows are gone. Its
+// expiry is its session's.
+const signRefreshToken = ({keys}, session) =>
+  tokenFor(session).sign(keys.refreshToken);
+
+const readToken = async (token, key, clock) => {
+  try {
+    const {payload} = await jwtVerify(token, key, {
+      algorithms: [ALGORITHM],
+      currentDate: new Date(clock.now()),
+    });
+    return {userId: payload.sub, sessionId: payload.sid};
+  } catch {
+    throw unauthorized();
+  }
+};
+
+const readAccessToken = ({keys, clock}, token) =>
+  readToken(token, keys.accessToken, clock);
+
+const readRefreshToken = ({keys, clock}, token) =>
+  readToken(token, keys.refreshToken, clock);
+
+export {readAccessToken, readRefreshToken, signAccessToken, signRefreshToken};

@@ -1,0 +1,76 @@
+import os from 'node:os';
+import {SECOND} from '@earshot/contract/time';
+import pg from 'pg';
+import {unavailable} from '../http/refusals.js';
+
+// Half of the time that the app waits, so that it hears our 503.
+const DATABASE_TIMEOUT = 5 * SECOND;
+
+// SQLSTATE classes that pass: a broken connection, a deadlock, a server out of
+// resources, and one that is starting or stopping.
+const PASSING_FAULT = /^(08|40|53|57)/;
+
+// The user or event was deleted during the call. A repeat gets the real reason.
+const FOREIGN_KEY_VIOLATION = '23503';
+
+const connectionSettings = databaseUrl => {
+  // pg looks only at $USER, which a service manager may leave unset.
+  if (!new pg.Client(databaseUrl).user) {
+    pg.defaults.user = os.userInfo().username;
+  }
+  return {
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: DATABASE_TIMEOUT,
+  };
+};
+
+const isWorthRetrying = error =>
+  !(error instanceof pg.DatabaseError) ||
+  PASSING_FAULT.test(error.code) ||
+  error.code === FOREIGN_KEY_VIOLATION;
+
+const rethrow = error => {
+  throw isWorthRetrying(error) ? unavailable(error) : error;
+};
+
+const queriesOn = client => {
+  const query = async (sql, values) =>
+    (await client.query(sql, values).catch(rethrow)).rows;
+  const queryOne = async (sql, values) => (await query(sql, values))[0];
+  return {query, queryOne};
+};
+
+const openDatabase = databaseUrl => {
+  const pool = new pg.Pool({
+    ...connectionSettings(databaseUrl),
+    query_timeout: DATABASE_TIMEOUT,
+  });
+
+  // An error event with no listener would end the process. The pool replaces a
+  // dead connection by itself, and a query that was on it rejects.
+  pool.on('error', () => {});
+  pool.on('connect', client => client.on('error', () => {}));
+
+  const inTransaction = async work => {
+    const client = await pool.connect().catch(rethrow);
+    const transaction = queriesOn(client);
+    let isBroken = false;
+    try {
+      await transaction.query('BEGIN');
+      const result = await work(transaction);
+      await transaction.query('COMMIT');
+      return result;
+    } catch (error) {
+      await transaction.query('ROLLBACK').catch(() => {
+        isBroken = true;
+      });
+      throw error;
+    } finally {
+      client.release(isBroken);
+    }
+  };
+
+  return {...queriesOn(pool), inTransaction, close: () => pool.end()};
+};
+
+export {connectionSettings, openDatabase};

@@ -1,0 +1,59 @@
+import {SECOND} from '@earshot/contract/time';
+import helmet from '@fastify/helmet';
+import Fastify, {LogController} from 'fastify';
+import {validatorCompiler} from 'fastify-type-provider-zod';
+import {sendJsonError} from './errorHandler.js';
+import {logCall} from './logging.js';
+import {notFound} from './refusals.js';
+
+const BODY_LIMIT_BYTES = 16 * 1024;
+const UPLOAD_TIMEOUT = 30 * SECOND;
+
+// Our pages have one style sheet, one picture, one form and no script.
+const contentSecurityPolicy = {
+  useDefaults: false,
+  directives: {
+    defaultSrc: ["'none'"],
+    styleSrc: ["'self'"],
+    imgSrc: ["'self'"],
+    formAction: ["'self'"],
+    baseUri: ["'none'"],
+    frameAncestors: ["'none'"],
+  },
+};
+
+// Many clients name JSON as the type even of a call that has no body.
+const allowEmptyJsonBodies = app => {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser(
+    'application/json',
+    {parseAs: 'string'},
+    (request, body, done) =>
+      body === '' ? done(null) : parseJson(request, body, done),
+  );
+};
+
+const createHttpServer = async ({tls, trustedProxy}, logger) => {
+  const app = Fastify({
+    https: tls,
+    trustProxy: trustedProxy,
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: UPLOAD_TIMEOUT,
+    logger,
+    logController: new LogController({disableRequestLogging: true}),
+    frameworkErrors: sendJsonError,
+    // A call that arrives during shutdown is still answered in full.
+    return503OnClosing: false,
+  });
+  await app.register(helmet, {contentSecurityPolicy});
+  allowEmptyJsonBodies(app);
+  app.setValidatorCompiler(validatorCompiler);
+  app.setErrorHandler(sendJsonError);
+  app.setNotFoundHandler(async () => {
+    throw notFound('There is nothing at this address.');
+  });
+  app.addHook('onResponse', logCall);
+  return app;
+};
+
+export {createHttpServer};

@@ -1,0 +1,6 @@
+import {randomInt} from 'node:crypto';
+
+const randomCode = (alphabet, length) =>
+  Array.from({length}, () => alphabet[randomInt(alphabet.length)]).join('');
+
+export {randomCode};

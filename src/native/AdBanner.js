@@ -1,0 +1,4 @@
+// Earshot has no ad network yet. One would draw here, given `hasConsent`.
+const AdBanner = () => null;
+
+export default AdBanner;

@@ -1,0 +1,83 @@
+import {AppState, Platform} from 'react-native';
+import notifee, {EventType} from 'react-native-notify-kit';
+import {createInTurn} from './inTurn';
+import {androidOptionsFor} from './notificationChannels';
+import {permissions} from './permissions';
+
+const STEALTH_ACTION = 'stealth';
+
+const showServiceNotification = async () =>
+  notifee.displayNotification({
+    id: 'foregroundService',
+    title: 'Earshot is on',
+    body: 'Listening for matches and messages nearby.',
+    android: {
+      ...(await androidOptionsFor('service')),
+      asForegroundService: true,
+      autoCancel: false,
+      actions: [{title: 'Stealth', pressAction: {id: STEALTH_ACTION}}],
+    },
+  });
+
+// Android 14 ends an app that starts this kind of service from the
+// background, or without the permissions that go with it.
+const mayStart = async () =>
+  Platform.OS === 'android' &&
+  (await permissions.check('bluetooth')) === 'granted' &&
+  AppState.currentState === 'active';
+
+const createForegroundService = notificationEvents => {
+  const inTurn = createInTurn();
+  let isWanted = false;
+  let isRunning = false;
+  let finishTask;
+
+  const update = async () => {
+    if (isWanted && !isRunning && (await mayStart())) {
+      await showServiceNotification();
+      isRunning = true;
+    } else if (!isWanted && isRunning) {
+      await notifee.stopForegroundService();
+      finishTask?.();
+      isRunning = false;
+    }
+  };
+
+  // JavaScript's timers run in the background for as long as this task does.
+  notifee.registerForegroundService(
+    () =>
+      new Promise(resolve => {
+        finishTask = resolve;
+        if (!isWanted) {
+          resolve();
+        }
+      }),
+  );
+
+  // A start that had to wait goes ahead when the app is next on screen.
+  AppState.addEventListener('change', () => inTurn(update));
+
+  return {
+    start: () => {
+      isWanted = true;
+      return inTurn(update);
+    },
+
+    stop: () => {
+      isWanted = false;
+      return inTurn(update);
+    },
+
+    watchStealthPresses: listener =>
+      notificationEvents.watch(async ({type, detail}) => {
+        if (
+          type === EventType.ACTION_PRESS &&
+          detail.pressAction.id === STEALTH_ACTION
+        ) {
+          await listener();
+        }
+      }),
+  };
+};
+
+export {createForegroundService};

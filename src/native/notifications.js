@@ -1,0 +1,87 @@
+import notifee, {
+  AlarmType,
+  EventType,
+  TriggerType,
+} from 'react-native-notify-kit';
+import {createInTurn} from './inTurn';
+import {androidOptionsFor} from './notificationChannels';
+
+const toNotification = async ({id, title, body, target, isQuiet}) => ({
+  id,
+  title,
+  body,
+  // One string, since notify-kit drops data under the keys that it reserves.
+  data: {target: JSON.stringify(target)},
+  android: await androidOptionsFor(isQuiet ? 'quiet' : 'alerts'),
+  ios: isQuiet ? {interruptionLevel: 'passive'} : {sound: 'default'},
+});
+
+// Keeps a press for the next watcher when it comes before there is one.
+const createPressWatcher = notificationEvents => {
+  const listeners = new Set();
+  let unheardTarget = null;
+  let hasBeenPressed = false;
+
+  const deliver = () => {
+    const target = unheardTarget;
+    if (target && listeners.size > 0) {
+      unheardTarget = null;
+      listeners.forEach(listener => listener(target));
+    }
+  };
+
+  const press = ({data}) => {
+    hasBeenPressed = true;
+    // The foreground service's notification has no target.
+    unheardTarget = data?.target ? JSON.parse(data.target) : null;
+    deliver();
+  };
+
+  notificationEvents.watch(({type, detail}) => {
+    if (type === EventType.PRESS) {
+      press(detail.notification);
+    }
+  });
+  // The press that launched the app may have come as an event already.
+  notifee.getInitialNotification().then(initial => {
+    if (initial && !hasBeenPressed) {
+      press(initial.notification);
+    }
+  });
+
+  return listener => {
+    listeners.add(listener);
+    deliver();
+    return () => {
+      listeners.delete(listener);
+    };
+  };
+};
+
+const createNotifications = notificationEvents => {
+  const inTurn = createInTurn();
+
+  return {
+    show: content =>
+      inTurn(async () =>
+        notifee.displayNotification(await toNotification(content)),
+      ),
+
+    schedule: ({at, ...content}) =>
+      inTurn(async () =>
+        notifee.createTriggerNotification(await toNotification(content), {
+          type: TriggerType.TIMESTAMP,
+          timestamp: at,
+          alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
+        }),
+      ),
+
+    cancel: id => inTurn(() => notifee.cancelNotification(id)),
+
+    cancelAll: () => inTurn(() => notifee.cancelAllNotifications()),
+
+    watchPresses: createPressWatcher(notificationEvents),
+  };
+};
+
+export {createNotifications};

@@ -10,6 +10,7 @@ const esModules = [
   'vcard-creator',
   'jose',
   'cookie',
+  'stemmer',
 ];
 
 const project = (displayName, folders, settings) => ({

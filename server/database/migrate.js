@@ -11,6 +11,7 @@ const migrate = databaseUrl =>
     singleTransaction: true,
     // Servers that start together take turns.
     advisoryLockMode: 'wait',
+    // Whoever calls this reports the error that it rejects with.
     log: () => {},
   });
 

@@ -13,7 +13,6 @@ const rateLimitRules = {
   // By account. A phone repeats its saved event codes, some of them out of
   // date, so there is room for more misses than typing alone would need.
   eventCodeGuess: {max: 20, window: 15 * MINUTE},
-  passkeySetup: {max: 30, window: HOUR},
   matchReceipt: {max: 1000, window: HOUR},
   report: {max: 20, window: DAY},
 };

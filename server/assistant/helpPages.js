@@ -1,0 +1,39 @@
+import {readFileSync, readdirSync} from 'node:fs';
+import path from 'node:path';
+import removeMarkdown from 'remove-markdown';
+import {serverPath} from '../serverPath.cjs';
+
+const HELP_FOLDER = serverPath('assistant', 'help');
+
+// A chat bubble shows plain text, in which a list's dashes and numbers still read.
+const plainText = markdown =>
+  removeMarkdown(markdown, {stripListLeaders: false}).trim();
+
+// A passage is the text under one heading. The first heading is the title.
+const parseHelpPage = (name, markdown) => {
+  const sections = markdown
+    .split(/^#+ /m)
+    .slice(1)
+    .map(section => {
+      const [heading, ...lines] = section.split('\n');
+      return {heading: plainText(heading), text: plainText(lines.join('\n'))};
+    });
+  return {
+    name,
+    title: sections[0].heading,
+    text: plainText(markdown),
+    passages: sections.filter(({text}) => text),
+  };
+};
+
+const readHelpPages = () =>
+  readdirSync(HELP_FOLDER)
+    .filter(file => file.endsWith('.md'))
+    .map(file =>
+      parseHelpPage(
+        path.basename(file, '.md'),
+        readFileSync(path.join(HELP_FOLDER, file), 'utf8'),
+      ),
+    );
+
+export {parseHelpPage, readHelpPages};

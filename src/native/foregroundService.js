@@ -1,6 +1,6 @@
 import {AppState, Platform} from 'react-native';
 import notifee, {EventType} from 'react-native-notify-kit';
-import {createInTurn} from './inTurn';
+import {createTurns} from '../storage/turns';
 import {androidOptionsFor} from './notificationChannels';
 import {permissions} from './permissions';
 
@@ -27,7 +27,7 @@ const mayStart = async () =>
   AppState.currentState === 'active';
 
 const createForegroundService = notificationEvents => {
-  const inTurn = createInTurn();
+  const inTurn = createTurns();
   let isWanted = false;
   let isRunning = false;
   let finishTask;

@@ -3,7 +3,7 @@ import notifee, {
   EventType,
   TriggerType,
 } from 'react-native-notify-kit';
-import {createInTurn} from './inTurn';
+import {createTurns} from '../storage/turns';
 import {androidOptionsFor} from './notificationChannels';
 
 const toNotification = async ({id, title, body, target, isQuiet}) => ({
@@ -59,7 +59,9 @@ const createPressWatcher = notificationEvents => {
 };
 
 const createNotifications = notificationEvents => {
-  const inTurn = createInTurn();
+  // notify-kit runs calls on a pool of threads, so a cancel could overtake the
+  // call that it undoes.
+  const inTurn = createTurns();
 
   return {
     show: content =>

@@ -1,0 +1,38 @@
+import {native} from './fakes/nativeModules';
+import {Platform} from 'react-native';
+import {passkeys} from '../../src/native/passkeys';
+
+const options = {challenge: 'Y2hhbGxlbmdl'};
+
+jest.spyOn(Platform, 'Version', 'get').mockReturnValue('18.0');
+
+describe.each(['create', 'get'])('%s', method => {
+  const ceremony = native.Passkey[method];
+
+  it("hands the server's options to the phone", async () => {
+    await passkeys[method](options);
+
+    expect(JSON.parse(ceremony.mock.lastCall[0])).toEqual(options);
+  });
+
+  it('gives the credential as WebAuthn JSON', async () => {
+    ceremony.mockResolvedValue('{"id": "key"}');
+
+    expect(await passkeys[method](options)).toEqual({
+      id: 'key',
+      clientExtensionResults: {},
+    });
+  });
+
+  it('gives null when it is cancelled', async () => {
+    ceremony.mockRejectedValue({code: 'UserCancelled'});
+
+    expect(await passkeys[method](options)).toBeNull();
+  });
+
+  it('rejects with an Error when it fails', async () => {
+    ceremony.mockRejectedValue({code: 'NoCredentials'});
+
+    await expect(passkeys[method](options)).rejects.toBeInstanceOf(Error);
+  });
+});

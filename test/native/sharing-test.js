@@ -1,0 +1,50 @@
+import {native} from './fakes/nativeModules';
+import {Linking, Platform} from 'react-native';
+import {sharing} from '../../src/native/sharing';
+
+const shared = () => native.RNShare.open.mock.lastCall[0];
+
+afterEach(() => {
+  Platform.OS = 'ios';
+});
+
+it('copies text', async () => {
+  await sharing.copy('AB3DEF7H');
+
+  expect(native.RNCClipboard.setString).toHaveBeenCalledWith('AB3DEF7H');
+});
+
+it('shares text', async () => {
+  await sharing.shareText('AB3DEF7H');
+
+  expect(shared().message).toBe('AB3DEF7H');
+});
+
+it('takes a dismissed share sheet as no failure', async () => {
+  native.RNShare.open.mockResolvedValue({success: false});
+
+  await expect(sharing.shareText('AB3DEF7H')).resolves.toBeUndefined();
+});
+
+it('shares a vCard in UTF-8', async () => {
+  await sharing.shareVCard('FN:李');
+
+  expect(shared().urls).toEqual(['data:text/x-vcard;base64,Rk465p2O']);
+});
+
+it.each([
+  ['ios', 'Earshot.vcf'],
+  ['android', 'Earshot'],
+])('on %s names the vCard %s', async (platform, filename) => {
+  Platform.OS = platform;
+
+  await sharing.shareVCard('FN:Ana');
+
+  expect(shared().filename).toBe(filename);
+});
+
+it('opens a link', async () => {
+  await sharing.openUrl('tel:+441632960000');
+
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:+441632960000');
+});

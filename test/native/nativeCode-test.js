@@ -1,5 +1,6 @@
 // No compiler runs here. These check the syntax, and that the wrapper, the
 // Kotlin, the Swift and its Objective-C bridge agree with each other.
+import v8 from 'node:v8';
 import {filesIn, findAll, read} from './projectFiles';
 
 const kotlinFiles = filesIn('android/app/src', '.kt');
@@ -21,6 +22,8 @@ const ARGUMENT_COUNTS = {
 
 const parsers = {};
 beforeAll(async () => {
+  // V8 would go on optimising the large Swift grammar after the tests end.
+  v8.setFlagsFromString('--no-wasm-dynamic-tiering --no-wasm-tier-up');
   // The parser takes the `window` of React Native's preset for a browser.
   delete global.window;
   const Parser = require('web-tree-sitter');

@@ -11,9 +11,13 @@ const EMAIL_IN_TEXT =
 
 const findEmail = text => text.match(EMAIL_IN_TEXT)?.[0];
 
+// Phone keyboards curl the apostrophe in o'hara@example.com.
+const tidyEmail = text =>
+  tidyLine(text).normalize('NFKC').toLowerCase().replace(/’/g, "'");
+
 const emailSchema = z
   .string('Enter an e-mail address.')
-  .overwrite(text => tidyLine(text).normalize('NFKC').toLowerCase())
+  .overwrite(tidyEmail)
   .max(limits.emailLength, {
     error: `An e-mail address can have at most ${limits.emailLength} characters.`,
     abort: true,

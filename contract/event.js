@@ -2,14 +2,16 @@ import {z} from 'zod';
 import {limits} from './limits.js';
 import {compact, lineSchema} from './text.js';
 
-const timeSchema = z.iso.datetime({offset: true, abort: true});
+const timeSchema = z.iso
+  .datetime({offset: true, abort: true, error: 'Choose a date and a time.'})
+  .refine(time => time >= '1970' && time < '2200', 'Check the year.');
 
 const eventSchema = z
   .object({
     name: lineSchema('The name', {min: 1, max: limits.eventNameLength}),
     startsAt: timeSchema,
     endsAt: timeSchema,
-    isPrivate: z.boolean(),
+    isPrivate: z.boolean('Choose public or private.'),
   })
   .refine(({startsAt, endsAt}) => Date.parse(startsAt) < Date.parse(endsAt), {
     path: ['endsAt'],

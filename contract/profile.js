@@ -42,7 +42,7 @@ const PHONE_TAIL_DIGITS = 7;
 // In "+44 (0)20 …" the bracketed zero is not dialled.
 const tidyPhone = text =>
   compact(text)
-    .replace(/^(\+\d+)\(0\)/, '$1')
+    .replace(/^\(?(\+\d+)\)?\(0\)/, '$1')
     .replace(/[()./]/g, '');
 
 const {min, max} = limits.phoneDigits;

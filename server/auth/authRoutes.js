@@ -8,7 +8,7 @@ import {z} from 'zod';
 import {createAccount} from '../account/accounts.js';
 import {limitByAddress} from '../rateLimits/rateLimits.js';
 import {mailResetCode, resetPassword} from './passwordReset.js';
-import {userOfCredentials} from './passwords.js';
+import {logInWithPassword} from './passwords.js';
 import {endSession, refreshSession, startSession} from './sessions.js';
 
 const refreshSchema = z.object({refreshToken: z.string()});
@@ -28,13 +28,8 @@ const authRoutes = async (app, context) => {
     },
   );
 
-  app.post(
-    '/auth/login',
-    {onRequest, schema: {body: loginSchema}},
-    async ({body}) => {
-      const user = await userOfCredentials(context, body);
-      return startSession(context, user.id);
-    },
+  app.post('/auth/login', {onRequest, schema: {body: loginSchema}}, ({body}) =>
+    logInWithPassword(context, body),
   );
 
   app.post('/auth/refresh', {schema: {body: refreshSchema}}, ({body}) =>

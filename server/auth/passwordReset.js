@@ -34,6 +34,7 @@ const resetMail = (to, code) => ({
   text: [
     `Your Earshot code is ${code}`,
     `Enter it in the app within ${CODE_MINUTES} minutes to choose a new password.`,
+    'That signs out your other phones and removes your passkeys.',
     'If you did not ask for it, ignore this e-mail. Nothing has changed.',
   ].join('\n\n'),
 });
@@ -74,6 +75,17 @@ const spendResetCode = ({database, clock, keys}, email, code) =>
     [email, keyedHash(keys.resetCode, code), new Date(clock.now())],
   );
 
+// Passkeys go too, since whoever knew the old password could have added one.
+const replaceCredentials = ({database}, {id}, passwordHash) =>
+  database.inTransaction(async ({query}) => {
+    await query('UPDATE users SET password_hash = $2 WHERE id = $1', [
+      id,
+      passwordHash,
+    ]);
+    await query('DELETE FROM sessions WHERE user_id = $1', [id]);
+    await query('DELETE FROM passkeys WHERE user_id = $1', [id]);
+  });
+
 const resetPassword = async (context, {email, code, password}) => {
   const user = await limitGuesses(context, 'resetCodeGuess', email, () =>
     spendResetCode(context, email, code),
@@ -81,11 +93,7 @@ const resetPassword = async (context, {email, code, password}) => {
   if (!user) {
     throw wrongCode();
   }
-  await context.database.query(
-    `WITH ended AS (DELETE FROM sessions WHERE user_id = $1)
-     UPDATE users SET password_hash = $2 WHERE id = $1`,
-    [user.id, await hashPassword(password)],
-  );
+  await replaceCredentials(context, user, await hashPassword(password));
   await forgetTries(context, email);
   return user;
 };

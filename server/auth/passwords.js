@@ -1,13 +1,17 @@
 import {hash, verify} from '@node-rs/argon2';
 import {invalidCredentials} from '../http/refusals.js';
 import {limitGuesses} from '../rateLimits/rateLimits.js';
+import {startSession} from './sessions.js';
 
 // The library's default is argon2id with 19 MiB and two passes.
 const hashPassword = password => hash(password);
 
+const wrongCredentials = () =>
+  invalidCredentials('The e-mail address or password is wrong.');
+
 const findUserByPassword = async (database, {email, password}) => {
   const user = await database.queryOne(
-    'SELECT id, password_hash FROM users WHERE email = $1',
+    'SELECT id, email, password_hash FROM users WHERE email = $1',
     [email],
   );
   if (!user) {
@@ -16,7 +20,7 @@ const findUserByPassword = async (database, {email, password}) => {
     return null;
   }
   const isRight = await verify(user.password_hash, password);
-  return isRight ? {id: user.id, email} : null;
+  return isRight ? user : null;
 };
 
 const userOfCredentials = async (context, credentials) => {
@@ -27,9 +31,23 @@ const userOfCredentials = async (context, credentials) => {
     () => findUserByPassword(context.database, credentials),
   );
   if (!user) {
-    throw invalidCredentials('The e-mail address or password is wrong.');
+    throw wrongCredentials();
   }
   return user;
 };
 
-export {hashPassword, userOfCredentials};
+const logInWithPassword = async (context, credentials) => {
+  const user = await userOfCredentials(context, credentials);
+  const session = await startSession(context, user.id);
+  // A reset may have ended the user's sessions while we checked the password.
+  const unchanged = await context.database.queryOne(
+    'SELECT id FROM users WHERE id = $1 AND password_hash = $2 FOR SHARE',
+    [user.id, user.password_hash],
+  );
+  if (!unchanged) {
+    throw wrongCredentials();
+  }
+  return session;
+};
+
+export {hashPassword, logInWithPassword, userOfCredentials};

@@ -33,6 +33,20 @@ const allowEmptyJsonBodies = app => {
   );
 };
 
+// A call that was under way when shutdown began would otherwise leave its
+// connection open, and the server waiting for it.
+const hangUpWhenStopping = app => {
+  let isStopping = false;
+  app.addHook('preClose', async () => {
+    isStopping = true;
+  });
+  app.addHook('onResponse', async () => {
+    if (isStopping) {
+      app.server.closeIdleConnections();
+    }
+  });
+};
+
 const createHttpServer = async ({tls, trustedProxy}, logger) => {
   const app = Fastify({
     https: tls,
@@ -47,6 +61,7 @@ const createHttpServer = async ({tls, trustedProxy}, logger) => {
   });
   await app.register(helmet, {contentSecurityPolicy});
   allowEmptyJsonBodies(app);
+  hangUpWhenStopping(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(sendJsonError);
   app.setNotFoundHandler(async () => {

@@ -1,0 +1,100 @@
+import {DAY, MINUTE} from '@earshot/contract/time';
+import {refusal} from './support/answers.js';
+import {atOnce, signUp} from './support/client.js';
+import {fromNow, sampleProfile} from './support/samples.js';
+import {serverForFile} from './support/servers.js';
+
+const server = serverForFile();
+
+let user;
+beforeEach(async () => {
+  user = await signUp(server);
+});
+
+const save = changes =>
+  user.call('PUT /profile', sampleProfile(server, changes));
+const read = async () => (await user.call('GET /profile')).body;
+
+it('has no profile until one is saved', async () => {
+  expect(await user.call('GET /profile')).toMatchObject(
+    refusal(404, 'not_found'),
+  );
+});
+
+it('gives back what was saved, with the role', async () => {
+  await save();
+
+  expect(await read()).toEqual({...sampleProfile(server), role: 'attendee'});
+});
+
+it('lets the contact details be cleared', async () => {
+  await save();
+
+  await save({contactEmail: null, contactPhone: ''});
+
+  expect(await read()).toMatchObject({contactEmail: null, contactPhone: null});
+});
+
+it('answers an older edit with the newer profile', async () => {
+  await save({headline: 'Newer'});
+
+  const {body} = await save({
+    headline: 'Older',
+    updatedAt: fromNow(server, -DAY),
+  });
+
+  expect(body.headline).toBe('Newer');
+});
+
+it('keeps the latest of edits that arrive together', async () => {
+  await atOnce(10, age =>
+    save({headline: `${age} days old`, updatedAt: fromNow(server, -age * DAY)}),
+  );
+
+  expect(await read()).toMatchObject({headline: '0 days old'});
+});
+
+it('does not let a clock in the future win against later edits', async () => {
+  await save({headline: 'Wrong clock', updatedAt: fromNow(server, 365 * DAY)});
+  server.clock.advance(MINUTE);
+
+  await save({headline: 'Right clock'});
+
+  expect(await read()).toMatchObject({headline: 'Right clock'});
+});
+
+it('keeps text that looks like SQL as text', async () => {
+  const headline = `'); DROP TABLE users; -- $1 \\ "é" 🎧`;
+
+  await save({headline});
+
+  expect(await read()).toMatchObject({headline});
+});
+
+it('refuses a headline that holds an e-mail address', async () => {
+  expect(await save({headline: 'Write to ana@example.com'})).toMatchObject(
+    refusal(400, 'invalid_input', 'headline'),
+  );
+});
+
+it('does not let an edit change the role', async () => {
+  await save({role: 'organiser'});
+
+  expect(await read()).toMatchObject({role: 'attendee'});
+});
+
+it('shows the role of someone who became an organiser', async () => {
+  await save();
+
+  const {body} = await user.call('POST /account/organiser');
+
+  expect(body).toEqual({role: 'organiser'});
+  expect(await read()).toMatchObject(body);
+});
+
+it("does not show one person another's profile", async () => {
+  await save();
+  const other = await signUp(server);
+
+  expect(await other.call('GET /profile')).toMatchObject({status: 404});
+});

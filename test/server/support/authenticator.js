@@ -1,0 +1,94 @@
+import {createHash, generateKeyPairSync, randomBytes, sign} from 'node:crypto';
+import {isoCBOR} from '@simplewebauthn/server/helpers';
+
+const USER_PRESENT = 0x01;
+const USER_VERIFIED = 0x04;
+const HAS_CREDENTIAL = 0x40;
+
+const sha256 = data => createHash('sha256').update(data).digest();
+const base64url = bytes => Buffer.from(bytes).toString('base64url');
+
+// An EC2 key on P-256 for ES256, under COSE's numbered labels.
+const coseKey = publicKey => {
+  const {x, y} = publicKey.export({format: 'jwk'});
+  return isoCBOR.encode(
+    new Map([
+      [1, 2],
+      [3, -7],
+      [-1, 1],
+      [-2, Buffer.from(x, 'base64url')],
+      [-3, Buffer.from(y, 'base64url')],
+    ]),
+  );
+};
+
+// One passkey in software. Unlike a browser's, it can speak from an app's
+// origin. Like a phone's, its counter stays at zero.
+const createAuthenticator = () => {
+  const {publicKey, privateKey} = generateKeyPairSync('ec', {
+    namedCurve: 'P-256',
+  });
+  const id = randomBytes(16);
+
+  const header = (rpId, flags) =>
+    Buffer.concat([sha256(rpId), Buffer.from([flags, 0, 0, 0, 0])]);
+
+  const signOver = (authData, clientData) =>
+    sign('sha256', Buffer.concat([authData, sha256(clientData)]), privateKey);
+
+  const credential = response => ({
+    id: base64url(id),
+    rawId: base64url(id),
+    type: 'public-key',
+    response,
+  });
+
+  const create = ({rp, challenge}, {origin, fmt = 'none'}) => {
+    const clientData = JSON.stringify({
+      type: 'webauthn.create',
+      challenge,
+      origin,
+    });
+    const authData = Buffer.concat([
+      header(rp.id, USER_PRESENT + USER_VERIFIED + HAS_CREDENTIAL),
+      Buffer.alloc(16),
+      Buffer.from([0, id.length]),
+      id,
+      coseKey(publicKey),
+    ]);
+    const statement =
+      fmt === 'packed' ? {alg: -7, sig: signOver(authData, clientData)} : {};
+    const attestation = {
+      fmt,
+      attStmt: new Map(Object.entries(statement)),
+      authData,
+    };
+    return credential({
+      clientDataJSON: base64url(clientData),
+      attestationObject: base64url(
+        isoCBOR.encode(new Map(Object.entries(attestation))),
+      ),
+    });
+  };
+
+  const get = ({rpId, challenge}, {origin, isVerified = true}) => {
+    const clientData = JSON.stringify({
+      type: 'webauthn.get',
+      challenge,
+      origin,
+    });
+    const authData = header(
+      rpId,
+      USER_PRESENT + (isVerified ? USER_VERIFIED : 0),
+    );
+    return credential({
+      clientDataJSON: base64url(clientData),
+      authenticatorData: base64url(authData),
+      signature: base64url(signOver(authData, clientData)),
+    });
+  };
+
+  return {create, get};
+};
+
+export {createAuthenticator};

@@ -1,0 +1,29 @@
+import {DAY} from '@earshot/contract/time';
+import {signUpOrganiser} from './client.js';
+import {fromNow, sampleEvent} from './samples.js';
+
+const organiseEvent = async (server, changes) => {
+  const organiser = await signUpOrganiser(server);
+  const {body} = await organiser.call(
+    'POST /events',
+    sampleEvent(server, changes),
+  );
+  return {organiser, event: body};
+};
+
+// Each with one anchor. By SQL, since so many would take long through calls.
+const addPublicEvents = async (server, count) => {
+  const {userId} = await signUpOrganiser(server);
+  await server.query(
+    `WITH added AS (
+       INSERT INTO events (organiser_id, name, starts_at, ends_at, is_private,
+         event_key, code_hash)
+       SELECT $1, 'Meet-up ' || n, $2, $3, false, md5(n::text),
+         uuid_send(gen_random_uuid())
+       FROM generate_series(1, $4) AS n RETURNING id, event_key)
+     INSERT INTO anchors SELECT id, left(md5(event_key), 12), 'Door' FROM added`,
+    [userId, fromNow(server, 0), fromNow(server, DAY), count],
+  );
+};
+
+export {addPublicEvents, organiseEvent};

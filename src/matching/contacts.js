@@ -1,0 +1,37 @@
+import {haveBothOffered} from './matchState';
+import {requireChat} from './messages';
+import {enqueue} from './outbox';
+
+// The details are queued in the same write as the second flag, so they cannot
+// leave the phone before both flags are stored.
+const queueDetailsIfAgreed = (match, now) => {
+  if (haveBothOffered(match)) {
+    enqueue(match, {kind: 'details'}, now);
+  }
+};
+
+const offerContact = (match, now) => {
+  requireChat(match);
+  if (!match.contact.selfOffered) {
+    match.contact.selfOffered = true;
+    enqueue(match, {kind: 'offer'}, now);
+    queueDetailsIfAgreed(match, now);
+  }
+};
+
+const receiveOffer = (match, item, now) => {
+  if (!match.contact.peerOffered) {
+    match.contact.peerOffered = true;
+    queueDetailsIfAgreed(match, now);
+  }
+};
+
+const receiveDetails = (match, {email, phone}, now) => {
+  if (haveBothOffered(match)) {
+    match.contact.peerEmail = email;
+    match.contact.peerPhone = phone;
+    match.contact.revealedAt = now;
+  }
+};
+
+export {offerContact, receiveDetails, receiveOffer};

@@ -1,0 +1,77 @@
+import {DAY, HOUR} from '@earshot/contract/time';
+
+// How long a match, a pending request and a queued message last.
+const LIFETIME = DAY;
+// How long after a message an answer is still expected.
+const CHAT_WARM_TIME = HOUR;
+
+const matchState = (match, isInRange, now) => {
+  if (isInRange) {
+    return 'active';
+  }
+  return now - match.lastInRange < LIFETIME ? 'out_of_range' : 'expired';
+};
+
+const requestState = ({request}, now) => {
+  if (request?.state === 'pending' && now - request.createdAt >= LIFETIME) {
+    return 'expired';
+  }
+  return request?.state ?? null;
+};
+
+const isPending = (match, direction, now) =>
+  requestState(match, now) === 'pending' &&
+  match.request.direction === direction;
+
+const isDeclined = ({request}, direction) =>
+  request?.state === 'declined' && request.direction === direction;
+
+const isPaired = match => Boolean(match?.id);
+
+const canChat = match => match.request?.state === 'accepted';
+
+// After a decline, only the person who declined can ask again.
+const canRequest = (match, now) =>
+  isPaired(match) &&
+  ([null, 'expired'].includes(requestState(match, now)) ||
+    isDeclined(match, 'in'));
+
+const haveBothOffered = ({contact}) =>
+  contact.selfOffered && contact.peerOffered;
+
+const deliveryState = (match, message) =>
+  match.undelivered[message.position] ?? 'delivered';
+
+const countWaitingMessages = match =>
+  Object.values(match.undelivered).filter(state => state !== 'failed').length;
+
+// Answers and offers never expire, but after a day they wait for the two
+// phones to meet, and no longer send the radio looking.
+const searchUntil = ({outbox}) =>
+  outbox.length > 0 ? outbox.at(-1).queuedAt + LIFETIME : 0;
+
+// Until when this match keeps the radio running in the background.
+const needsRadioUntil = match => {
+  const {request, lastMessage} = match;
+  return Math.max(
+    searchUntil(match),
+    request?.state === 'pending' ? request.createdAt + LIFETIME : 0,
+    lastMessage ? lastMessage.passedAt + CHAT_WARM_TIME : 0,
+  );
+};
+
+export {
+  LIFETIME,
+  canChat,
+  canRequest,
+  countWaitingMessages,
+  deliveryState,
+  haveBothOffered,
+  isDeclined,
+  isPaired,
+  isPending,
+  matchState,
+  needsRadioUntil,
+  requestState,
+  searchUntil,
+};

@@ -1,0 +1,63 @@
+import {giveUpAll} from './outbox';
+
+// What holds only while both phones keep the same match id.
+const unpaired = () => ({
+  id: null,
+  peerIds: [],
+  hasAsked: false,
+  outbox: [],
+  queuedCount: 0,
+  receivedCount: 0,
+});
+
+const newMatch = ({peerKey, publicKey}, now) => ({
+  ...unpaired(),
+  peerKey,
+  publicKey,
+  createdAt: now,
+  lastInRange: now,
+  event: null,
+  countedEventIds: [],
+  request: null,
+  contact: {
+    selfOffered: false,
+    peerOffered: false,
+    peerEmail: null,
+    peerPhone: null,
+    revealedAt: null,
+  },
+  messageCount: 0,
+  unreadCount: 0,
+  lastMessage: null,
+  undelivered: {},
+  note: '',
+  isBlocked: false,
+});
+
+// A lower score later on takes nothing away from a match that was made.
+const applyExchange = (match, {card, result, sharedEvents, ownEvents}) => {
+  match.peerName = card.name;
+  match.peerHeadline = card.headline;
+
+  const event = sharedEvents[0] ?? ownEvents[0];
+  if (event && !match.event) {
+    match.event = {eventId: event.eventId, name: event.name};
+  }
+  if (result.band) {
+    Object.assign(match, result);
+    match.sharedEventId = sharedEvents[0]?.eventId ?? null;
+  }
+};
+
+// History, revealed contacts and a decline stay.
+const unpair = match => {
+  giveUpAll(match);
+  Object.assign(match, unpaired());
+  match.contact.selfOffered = false;
+  match.contact.peerOffered = false;
+  if (match.request?.state !== 'declined') {
+    match.request = null;
+  }
+};
+
+export {applyExchange, newMatch, unpair};

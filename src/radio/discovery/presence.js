@@ -1,0 +1,62 @@
+import {RANGE} from '../constants';
+
+// Which matches are in range: those heard lately, under an id that they told
+// us or on a link.
+const createPresence = ({clock, onChange, onLeave}) => {
+  const ownerOfId = new Map();
+  const idsOfPeer = new Map();
+  const heardAt = new Map();
+
+  const leave = peerKey => {
+    const silence = clock.now() - heardAt.get(peerKey);
+    if (heardAt.delete(peerKey)) {
+      onLeave(peerKey, silence);
+      onChange([...heardAt.keys()]);
+    }
+  };
+
+  const hear = peerKey => {
+    const isBack = !heardAt.has(peerKey);
+    heardAt.set(peerKey, clock.now());
+    if (isBack) {
+      onChange([...heardAt.keys()]);
+    }
+  };
+
+  const learnIds = (peerKey, ids) => {
+    idsOfPeer.get(peerKey)?.forEach(id => ownerOfId.delete(id));
+    // One match must not be able to take over another's id by claiming it.
+    const unclaimed = ids.filter(id => !ownerOfId.has(id));
+    unclaimed.forEach(id => ownerOfId.set(id, peerKey));
+    idsOfPeer.set(peerKey, unclaimed);
+  };
+
+  return {
+    hear,
+    learnIds,
+    ownerOf: id => ownerOfId.get(id),
+
+    hearId: id => {
+      if (ownerOfId.has(id)) {
+        hear(ownerOfId.get(id));
+      }
+    },
+
+    forget: peerKey => {
+      learnIds(peerKey, []);
+      idsOfPeer.delete(peerKey);
+      leave(peerKey);
+    },
+
+    dropLost: () =>
+      heardAt.forEach((time, peerKey) => {
+        if (clock.now() - time >= RANGE.lostAfter) {
+          leave(peerKey);
+        }
+      }),
+
+    dropAll: () => [...heardAt.keys()].forEach(leave),
+  };
+};
+
+export {createPresence};

@@ -1,0 +1,74 @@
+import {addReading, createTrace} from '../../matching/dwell';
+import {IDS, RANGE} from '../constants';
+
+const newSighting = (id, now) => ({
+  id,
+  deviceId: null,
+  firstSeen: now,
+  lastSeen: now,
+  trace: createTrace(),
+  // What links to this id have shown.
+  isStranger: false,
+  hasMet: false,
+  isRefused: false,
+  traits: null,
+  isReferred: false,
+  // How dialling it has gone.
+  dialledAt: 0,
+  failures: 0,
+  retryAt: 0,
+});
+
+// Every id heard lately. All of it is in memory only, and goes when the id lapses.
+const createSightings = clock => {
+  const sightings = new Map();
+
+  // Past the limit, a new id gets a sighting that is not kept.
+  const of = id => {
+    let sighting = sightings.get(id);
+    if (!sighting) {
+      sighting = newSighting(id, clock.now());
+      if (sightings.size < RANGE.maxSightings) {
+        sightings.set(id, sighting);
+      }
+    }
+    return sighting;
+  };
+
+  return {
+    of,
+    find: id => sightings.get(id),
+
+    hear: (id, {deviceId, rssi}) => {
+      const sighting = of(id);
+      sighting.deviceId = deviceId;
+      sighting.lastSeen = clock.now();
+      addReading(sighting.trace, rssi, sighting.lastSeen);
+    },
+
+    heardSince: time =>
+      [...sightings.values()].filter(
+        ({deviceId, lastSeen}) => deviceId && lastSeen >= time,
+      ),
+
+    forgetMeetings: () =>
+      sightings.forEach(sighting => {
+        sighting.hasMet = false;
+        sighting.isRefused = false;
+        sighting.isReferred = false;
+      }),
+
+    dropLapsed: () => {
+      const lapsedBefore = clock.now() - IDS.lifetime;
+      sightings.forEach(({id, lastSeen}) => {
+        if (lastSeen < lapsedBefore) {
+          sightings.delete(id);
+        }
+      });
+    },
+
+    clear: () => sightings.clear(),
+  };
+};
+
+export {createSightings};

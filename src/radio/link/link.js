@@ -1,0 +1,100 @@
+import {LINK, PATIENCE} from '../constants';
+import {encodeFrame} from './frames';
+import {createInbox} from './inbox';
+import {LinkError} from './linkErrors';
+
+// Frames over one Bluetooth connection, from either end. The pipe is
+// `{maxPayload, send(chunk), hangUp()}`.
+const createLink = (pipe, clock) => {
+  const inbox = createInbox();
+  let sending = Promise.resolve();
+  let unsentFrames = 0;
+  let isDropped = false;
+  let activeAt = clock.now();
+  let stage = {...PATIENCE.handshake, startedAt: activeAt};
+  let markDropped;
+  const dropped = new Promise(resolve => {
+    markDropped = resolve;
+  });
+
+  const drop = (error = new LinkError('The link was dropped')) => {
+    if (!isDropped) {
+      isDropped = true;
+      inbox.end(error);
+      pipe.hangUp();
+      markDropped();
+    }
+  };
+
+  const sendChunks = async frame => {
+    for (let at = 0; at < frame.length && !isDropped; at += pipe.maxPayload) {
+      await pipe.send(frame.slice(at, at + pipe.maxPayload));
+      activeAt = clock.now();
+    }
+    unsentFrames -= 1;
+  };
+
+  const send = frame => {
+    unsentFrames += 1;
+    if (unsentFrames > LINK.maxWaitingFrames) {
+      drop();
+    }
+    sending = sending.then(() => sendChunks(frame)).catch(() => drop());
+  };
+
+  const expect = patience => {
+    if (!inbox.hasEnded()) {
+      activeAt = clock.now();
+      stage = {...patience, startedAt: activeAt};
+    }
+  };
+
+  // Stops listening at once, and hangs up when the last frame has gone.
+  const endWith = kind => {
+    inbox.discard();
+    if (!inbox.hasEnded()) {
+      expect(PATIENCE.lastFrame);
+      inbox.end(new LinkError('The link was closed'));
+      send(encodeFrame(kind));
+      sending.then(() => drop());
+    }
+  };
+
+  const quietFor = () => clock.now() - activeAt;
+
+  return {
+    expect,
+    quietFor,
+    dropped,
+    read: inbox.read,
+    write: body => send(encodeFrame('data', body)),
+    sayGoodbye: () => endWith('goodbye'),
+    hangUp: () => endWith('hangUp'),
+    drop: () => drop(),
+
+    receive: chunk => {
+      if (inbox.hasEnded()) {
+        return;
+      }
+      activeAt = clock.now();
+      try {
+        inbox.add(chunk);
+      } catch (error) {
+        drop(error);
+      }
+    },
+
+    endIfOverdue: () => {
+      const isOverdue =
+        quietFor() >= stage.silence ||
+        clock.now() - stage.startedAt >= stage.total;
+      if (isOverdue && inbox.hasEnded()) {
+        drop();
+      } else if (isOverdue) {
+        endWith('hangUp');
+      }
+    },
+  };
+};
+
+export {createLink};

@@ -1,0 +1,24 @@
+import {activeTags} from '../matching/tags';
+import {CARD} from './constants';
+
+// Everything that a stranger may be told. Contact details have no way in.
+const buildCard = ({profile, tags}, seenEvents, now) => ({
+  name: profile.displayName,
+  headline: profile.headline,
+  tags: activeTags(tags, now)
+    .map(tag => tag.label)
+    .sort(),
+  interests: profile.interests,
+  events: seenEvents.slice(0, CARD.eventSlots),
+});
+
+// Hearing another anchor of the same event is no change.
+const fingerprint = card =>
+  JSON.stringify({
+    ...card,
+    events: card.events.map(({eventKey, isPublic}) => [eventKey, isPublic]),
+  });
+
+const isSameCard = (one, other) => fingerprint(one) === fingerprint(other);
+
+export {buildCard, isSameCard};

@@ -1,0 +1,93 @@
+import {isPaired} from '../../matching/matchState';
+import {unpair} from '../../matching/pairing';
+import {PATIENCE} from '../constants';
+import {backOff} from '../dialling/backOff';
+import {Goodbye, LinkError, endAfterError} from '../link/linkErrors';
+import {exchangeCards} from './cardExchange';
+import {openChannel} from './channel';
+import {deliver, resume} from './delivery';
+import {ownDwell, passDwellGate} from './dwellGate';
+
+// Every refusal is the same goodbye, so no one learns that they are blocked.
+const vetPeer = ({matches, card}, peerKey) => {
+  const isWanted = card().tags.length > 0 || isPaired(matches.get(peerKey));
+  if (matches.isBlocked(peerKey) || !isWanted) {
+    throw new Goodbye();
+  }
+};
+
+const noteClaimedId = ({presence, sightings}, call, id) => {
+  const owner = presence.ownerOf(id);
+  if (owner && owner !== call.peerKey) {
+    throw new LinkError('That id belongs to another match');
+  }
+  // The id that we dialled has gone out of use.
+  if (call.sighting && call.sighting.id !== id) {
+    call.sighting.isRefused = true;
+  }
+  call.sighting = sightings.of(id);
+};
+
+// The phone with the lower key speaks first. If the two have dialled each
+// other, that makes its choice of link the one that both keep.
+const swapHellos = async (radio, call, channel) => {
+  const {matches, ownIds, switchboard} = radio;
+  const {peerKey, hasLowerKey} = channel;
+  const first = hasLowerKey ? null : await channel.receive('hello');
+  await switchboard.claim(call, peerKey);
+  vetPeer(radio, peerKey);
+  const matchId = matches.get(peerKey)?.id ?? null;
+  channel.send('hello', {id: ownIds.current(), matchId});
+  const hello = first ?? (await channel.receive('hello'));
+
+  noteClaimedId(radio, call, hello.id);
+  if (matchId && matchId !== hello.matchId) {
+    await matches.change(peerKey, unpair);
+  }
+  call.sighting.isStranger = !isPaired(matches.get(peerKey));
+};
+
+const meet = async (radio, call, channel) => {
+  await swapHellos(radio, call, channel);
+  const {isStranger, hasMet} = call.sighting;
+  const ours = {dwell: ownDwell(radio, call.sighting), hasMet};
+  const theirs = await channel.swap('stance', ours);
+  if (isStranger) {
+    await passDwellGate(radio, call, channel, [ours.dwell, theirs.dwell]);
+  }
+  vetPeer(radio, channel.peerKey);
+  if (isStranger || !ours.hasMet || !theirs.hasMet) {
+    await exchangeCards(radio, call, channel);
+  }
+};
+
+const talk = async (radio, call) => {
+  const channel = await openChannel(radio, call, peerKey =>
+    vetPeer(radio, peerKey),
+  );
+  call.link.expect(PATIENCE.meeting);
+  await meet(radio, call, channel);
+
+  const match = radio.matches.get(channel.peerKey);
+  if (isPaired(match) && (await resume(radio, channel, match))) {
+    await deliver(radio, call, channel, match);
+  }
+};
+
+// Speaks the whole protocol on one link, from either end.
+const runCall = async (radio, call) => {
+  try {
+    await talk(radio, call);
+    call.sighting.failures = 0;
+    call.link.sayGoodbye();
+  } catch (error) {
+    endAfterError(radio, call, error);
+    if (call.sighting && error instanceof Goodbye) {
+      call.sighting.isRefused = true;
+    } else if (call.sighting) {
+      backOff(radio, call.sighting);
+    }
+  }
+};
+
+export {runCall};

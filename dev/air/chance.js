@@ -1,0 +1,25 @@
+import seedrandom from 'seedrandom';
+
+const createChance = seed => {
+  const random = seedrandom.alea(String(seed));
+  const between = (from, to) => from + random() * (to - from);
+
+  const weighted = (items, weightOf) => {
+    const weights = items.map(weightOf);
+    let left = between(
+      0,
+      weights.reduce((sum, weight) => sum + weight),
+    );
+    return items.find((item, index) => (left -= weights[index]) < 0);
+  };
+
+  return {
+    between,
+    weighted,
+    happens: probability => random() < probability,
+    wholeNumber: (from, to) => Math.floor(between(from, to + 1)),
+    oneOf: items => items[Math.floor(between(0, items.length))],
+  };
+};
+
+export {createChance};

@@ -1,0 +1,49 @@
+// A phone's storage and keystore, in memory. `contents` is plain JSON, and
+// `onChange` is called with it after each write.
+const createDisk = (contents = {stores: {}, keys: {}}, onChange = () => {}) => {
+  const faults = {isFull: false, isKeystoreBroken: false};
+  const {stores, keys} = contents;
+
+  const change = edit => {
+    edit();
+    onChange(contents);
+  };
+
+  const openKeyValue = name => {
+    stores[name] ??= {};
+    const store = stores[name];
+    const removeMany = async names =>
+      change(() => names.forEach(key => delete store[key]));
+    return {
+      removeMany,
+      getAllKeys: async () => Object.keys(store),
+      getMany: async names =>
+        Object.fromEntries(names.map(key => [key, store[key] ?? null])),
+      setMany: async entries => {
+        if (faults.isFull) {
+          throw new Error('The disk is full');
+        }
+        change(() => Object.assign(store, entries));
+      },
+      clear: () => removeMany(Object.keys(store)),
+    };
+  };
+
+  const reachKeystore = async use => {
+    if (faults.isKeystoreBroken) {
+      throw new Error('The keystore is not available');
+    }
+    return use();
+  };
+
+  const keystore = {
+    read: name => reachKeystore(() => keys[name] ?? null),
+    write: (name, text) =>
+      reachKeystore(() => change(() => (keys[name] = text))),
+    remove: name => reachKeystore(() => change(() => delete keys[name])),
+  };
+
+  return {contents, faults, keystore, openKeyValue};
+};
+
+export {createDisk};

@@ -1,0 +1,132 @@
+import {createDisk} from './disk';
+import {createNotificationTray} from './notificationTray';
+import {createWatched} from './watched';
+
+// After a kill, whatever the dead app still calls goes nowhere.
+const whileAlive = (run, service) =>
+  Object.fromEntries(
+    Object.entries(service).map(([name, method]) => [
+      name,
+      (...args) => (run.isAlive ? method(...args) : new Promise(() => {})),
+    ]),
+  );
+
+const createPermissions = ({permissions, answers, log}) => ({
+  check: async subject => permissions[subject],
+  request: async subject => {
+    log.push({asked: subject});
+    if (permissions[subject] === 'denied') {
+      permissions[subject] = answers[subject];
+    }
+    return permissions[subject];
+  },
+  openSettings: async page => log.push({openedSettings: page}),
+});
+
+const createScreenLock = ({answers}) => ({
+  isAvailable: async () => answers.hasPasscode,
+  enable: async () => answers.isOwner,
+  unlock: async () => answers.isOwner,
+  disable: async () => {},
+});
+
+const createSharing = ({log}) => ({
+  copy: async text => log.push({copied: text}),
+  shareText: async text => log.push({sharedText: text}),
+  shareVCard: async text => log.push({sharedVCard: text}),
+  openUrl: async url => log.push({openedUrl: url}),
+});
+
+const createForegroundService = system => ({
+  start: async () => (system.isServiceRunning = true),
+  stop: async () => (system.isServiceRunning = false),
+  watchStealthPresses: listener => {
+    system.pressStealthAction = listener;
+    return () => (system.pressStealthAction = null);
+  },
+});
+
+// A whole phone in the simulated air. It outlives the app: `launch` gives one
+// run of the app its services, and `kill` ends that run without warning.
+const createSimulatedPhone = ({
+  air,
+  clock,
+  disk = createDisk(),
+  log = [],
+  ...hardware
+}) => {
+  const handset = air.addHandset(hardware);
+  const {device} = handset;
+  const tray = createNotificationTray(clock);
+  const online = createWatched(true);
+  const onScreen = createWatched(true);
+  const system = {
+    permissions: {bluetooth: 'denied', notifications: 'denied'},
+    // How the person holding the phone answers its prompts.
+    answers: {
+      bluetooth: 'granted',
+      notifications: 'granted',
+      hasPasscode: true,
+      isOwner: true,
+    },
+    // What the app has handed to the rest of the phone.
+    log,
+    isServiceRunning: false,
+    clockOffset: 0,
+  };
+  let run = {isAlive: false};
+
+  const kill = () => {
+    run.isAlive = false;
+    system.isServiceRunning = false;
+    handset.releaseApp();
+    tray.releaseApp();
+    online.dropWatchers();
+    onScreen.dropWatchers();
+  };
+
+  const launch = () => {
+    kill();
+    const thisRun = {isAlive: true};
+    const guard = service => whileAlive(thisRun, service);
+    const {setTimeout, clearTimeout} = device.timers;
+    run = thisRun;
+    return {
+      platform: device.platform,
+      clock: {
+        now: () => clock.now() + system.clockOffset,
+        ...guard({setTimeout, clearTimeout}),
+      },
+      central: guard(handset.central),
+      peripheral: guard(handset.peripheral),
+      keystore: guard(disk.keystore),
+      openKeyValue: name => guard(disk.openKeyValue(name)),
+      network: {watch: online.watch},
+      appState: {watch: onScreen.watch},
+      notifications: guard(tray.service),
+      foregroundService: guard(createForegroundService(system)),
+      permissions: createPermissions(system),
+      screenLock: createScreenLock(system),
+      sharing: createSharing(system),
+    };
+  };
+
+  return {
+    device,
+    disk,
+    system,
+    tray,
+    launch,
+    kill,
+    isOnline: online.get,
+    setOnline: online.set,
+    setInRoom: handset.setInRoom,
+    setBluetooth: handset.setBluetooth,
+    setOnScreen: isOnScreen => {
+      handset.setOnScreen(isOnScreen);
+      onScreen.set(isOnScreen);
+    },
+  };
+};
+
+export {createSimulatedPhone};

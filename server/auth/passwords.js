@@ -1,10 +1,15 @@
 import {hash, verify} from '@node-rs/argon2';
+import pLimit from 'p-limit';
 import {invalidCredentials} from '../http/refusals.js';
 import {limitGuesses} from '../rateLimits/rateLimits.js';
 import {startSession} from './sessions.js';
 
+// Hashes share Node's four worker threads with token checks. One thread is kept
+// free, or every call would wait behind a crowd that is signing in.
+const inTurn = pLimit(3);
+
 // The library's default is argon2id with 19 MiB and two passes.
-const hashPassword = password => hash(password);
+const hashPassword = password => inTurn(() => hash(password));
 
 const wrongCredentials = () =>
   invalidCredentials('The e-mail address or password is wrong.');
@@ -19,7 +24,7 @@ const findUserByPassword = async (database, {email, password}) => {
     await hashPassword(password);
     return null;
   }
-  const isRight = await verify(user.password_hash, password);
+  const isRight = await inTurn(() => verify(user.password_hash, password));
   return isRight ? user : null;
 };
 

@@ -54,19 +54,17 @@ const openDatabase = databaseUrl => {
   const inTransaction = async work => {
     const client = await pool.connect().catch(rethrow);
     const transaction = queriesOn(client);
-    let isBroken = false;
     try {
       await transaction.query('BEGIN');
       const result = await work(transaction);
       await transaction.query('COMMIT');
+      client.release();
       return result;
     } catch (error) {
-      await transaction.query('ROLLBACK').catch(() => {
-        isBroken = true;
-      });
+      // Not awaited: on a connection that hangs it would double the caller's
+      // wait. Released with a failure, the connection is closed.
+      client.query('ROLLBACK', failure => client.release(failure));
       throw error;
-    } finally {
-      client.release(isBroken);
     }
   };
 

@@ -11,7 +11,7 @@ const migrate = databaseUrl =>
     singleTransaction: true,
     // Servers that start together take turns.
     advisoryLockMode: 'wait',
-    // Whoever calls this reports the error that it rejects with.
+    // Silent, since a failure also rejects, and the caller reports it.
     log: () => {},
   });
 

@@ -110,6 +110,20 @@ it('gives 503 when the connection breaks inside a transaction', async () => {
   await expect(work).rejects.toMatchObject({status: 503});
 });
 
+it('undoes a transaction that fails', async () => {
+  const database = openForThisTest(direct.databaseUrl);
+
+  const work = database.inTransaction(async transaction => {
+    await transaction.query('CREATE TABLE half_done ()');
+    throw new Error('Changed my mind');
+  });
+
+  await expect(work).rejects.toThrow('Changed my mind');
+  await expect(database.query('CREATE TABLE half_done ()')).resolves.toEqual(
+    [],
+  );
+});
+
 it('clears counters, codes and challenges once they have expired', async () => {
   const server = await startServer();
   await busyAccount(server);

@@ -20,9 +20,6 @@ const deletePageRoutes = async (app, context) => {
   const sendDone = pageSender(settings, 'accountDeleted', 'Account deleted');
 
   await app.register(formbody);
-  app.addHook('onRequest', async (request, reply) => {
-    reply.header('cache-control', 'no-store');
-  });
   app.setErrorHandler((error, {body}, reply) => {
     const {message} = startErrorReply(error, reply);
     sendForm(reply, {typed: typedSchema.parse(body), problem: message});

@@ -22,7 +22,6 @@ const attendeeRoutes = async (app, context) => {
       // Weak, since it stands for both encodings.
       etag: `W/${etag}`,
       vary: 'accept-encoding',
-      'cache-control': 'private, no-cache',
     });
     if (headers['if-none-match']?.includes(etag)) {
       return reply.code(304).send();

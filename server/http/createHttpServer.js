@@ -67,6 +67,10 @@ const createHttpServer = async ({tls, trustedProxy}, logger) => {
   app.setNotFoundHandler(async () => {
     throw notFound('There is nothing at this address.');
   });
+  // A phone's HTTP cache is not encrypted, and outlasts a deleted account.
+  app.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
   app.addHook('onResponse', logCall);
   return app;
 };

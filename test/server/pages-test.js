@@ -48,6 +48,7 @@ it.each(['/terms', '/health', '/nowhere'])(
       'content-security-policy': expect.stringContaining("default-src 'none'"),
       'strict-transport-security': expect.stringContaining('max-age='),
       'x-content-type-options': 'nosniff',
+      'cache-control': 'no-store',
     });
   },
 );

@@ -1,0 +1,30 @@
+import {Refusal} from '../matching/refusal';
+
+// The server could not be asked just now. The same call may work later.
+class Unreachable extends Refusal {}
+
+// Our own server said no, in words for the user.
+class ServerRefusal extends Refusal {
+  constructor(status, {error, message, field}) {
+    super(message, field);
+    this.status = status;
+    this.code = error;
+  }
+}
+
+const NEEDS_CONNECTION = 'Needs connection. Check the internet and try again.';
+
+const hasStatus = (error, ...statuses) =>
+  error instanceof ServerRefusal && statuses.includes(error.status);
+
+// For `.catch()`: turns the given refusals into null.
+const nullOn =
+  (...statuses) =>
+  error => {
+    if (hasStatus(error, ...statuses)) {
+      return null;
+    }
+    throw error;
+  };
+
+export {NEEDS_CONNECTION, ServerRefusal, Unreachable, hasStatus, nullOn};

@@ -2,6 +2,19 @@ import {haveBothOffered} from './matchState';
 import {requireChat} from './messages';
 import {enqueue} from './outbox';
 
+const hasContactDetails = profile =>
+  Boolean(profile.contactEmail ?? profile.contactPhone);
+
+const swapStage = ({contact: {selfOffered, peerOffered, revealedAt}}) => {
+  if (selfOffered !== peerOffered) {
+    return selfOffered ? 'weOffered' : 'theyOffered';
+  }
+  if (revealedAt) {
+    return 'revealed';
+  }
+  return selfOffered ? 'agreed' : null;
+};
+
 // The details are queued in the same write as the second flag, so they cannot
 // leave the phone before both flags are stored.
 const queueDetailsIfAgreed = (match, now) => {
@@ -34,4 +47,10 @@ const receiveDetails = (match, {email, phone}, now) => {
   }
 };
 
-export {offerContact, receiveDetails, receiveOffer};
+export {
+  hasContactDetails,
+  offerContact,
+  receiveDetails,
+  receiveOffer,
+  swapStage,
+};

@@ -45,6 +45,8 @@ const deliveryState = (match, message) =>
 const countWaitingMessages = match =>
   Object.values(match.undelivered).filter(state => state !== 'failed').length;
 
+const lastActivity = match => match.lastMessage?.passedAt ?? match.createdAt;
+
 // Answers and offers never expire, but after a day they wait for the two
 // phones to meet, and no longer send the radio looking.
 const searchUntil = ({outbox}) =>
@@ -70,6 +72,7 @@ export {
   isDeclined,
   isPaired,
   isPending,
+  lastActivity,
   matchState,
   needsRadioUntil,
   requestState,

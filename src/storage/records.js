@@ -121,6 +121,7 @@ const wipeRecords = async ({openKeyValue, keystore}, userId) => {
 
 // For a subject that fits in one record.
 const singleRecord = (name, initialValue) => ({
+  initialValue,
   read: async records => (await records.read(name)) ?? initialValue,
   write: (records, value) => records.write({[name]: value}),
 });

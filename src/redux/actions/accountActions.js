@@ -1,0 +1,122 @@
+import {Unreachable} from '../../api/apiErrors';
+import {MissingKeyError, openRecords, wipeRecords} from '../../storage/records';
+import {createTurns} from '../../storage/turns';
+import {SIGNED_OUT} from '../news';
+import {toastShown} from '../reducers/deviceReducer';
+import {selectPreferences} from '../reducers/preferenceReducer';
+import {selectProfile, selectUnsyncedProfile} from '../reducers/profileReducer';
+import {
+  accountClosed,
+  accountOpened,
+  openingFailed,
+} from '../reducers/sessionReducer';
+import {syncPublicEvents, syncUnlockedEvents} from './eventActions';
+import {lockAfterAbsence} from './lockActions';
+import {selectShouldNotify, startNotifications} from './notificationActions';
+import {syncProfile} from './profileActions';
+import {startRadio} from './radioActions';
+import {loadStoredSlices} from './storageActions';
+import {showTrouble} from './troubleActions';
+import {startUploads} from './uploadActions';
+import {keepSynced} from './watchActions';
+
+// Opening and closing one account on this phone. While it is open, thunks find
+// its records and radio in `services.account`.
+
+// Stops everything that was started for the account, the latest first.
+const stopAccount = async account => {
+  while (account?.onClose.length > 0) {
+    await account.onClose.pop()();
+  }
+};
+
+// On a second phone, this decides whether Profile setup shows.
+const fetchMissingProfile = () => async (dispatch, getState) => {
+  if (!selectProfile(getState())) {
+    await dispatch(syncProfile()).catch(error => {
+      if (!(error instanceof Unreachable)) {
+        throw error;
+      }
+    });
+  }
+};
+
+const startAccount =
+  hasJustSignedIn => async (dispatch, getState, services) => {
+    const {account} = services;
+    account.records = await openRecords(services, account.userId, () =>
+      dispatch(
+        toastShown('Some saved data was damaged and has been left out.'),
+      ),
+    );
+    account.onClose.push(account.records.close);
+    await dispatch(loadStoredSlices());
+    if (hasJustSignedIn) {
+      await dispatch(fetchMissingProfile());
+    }
+    await dispatch(startRadio());
+
+    const {locksApp} = selectPreferences(getState());
+    dispatch(accountOpened({isLocked: locksApp && !hasJustSignedIn}));
+    dispatch(lockAfterAbsence());
+    dispatch(startNotifications());
+    dispatch(keepSynced(syncProfile(), selectUnsyncedProfile));
+    dispatch(keepSynced(syncPublicEvents()));
+    dispatch(keepSynced(syncUnlockedEvents()));
+    dispatch(startUploads());
+  };
+
+const openAccount =
+  ({userId, hasJustSignedIn}) =>
+  async (dispatch, getState, services) => {
+    services.account = {userId, inTurn: createTurns(), onClose: []};
+    try {
+      await dispatch(startAccount(hasJustSignedIn));
+    } catch (error) {
+      await stopAccount(services.account);
+      dispatch(
+        openingFailed(
+          error instanceof MissingKeyError ? 'keyMissing' : 'openFailed',
+        ),
+      );
+    }
+  };
+
+// The session goes last. If the wipe is cut short, the server's next refusal
+// starts it again.
+const closeAccount = ending => async (dispatch, getState, services) => {
+  const {account, api} = services;
+  try {
+    await stopAccount(account);
+    if (ending === 'deleted') {
+      await wipeRecords(services, account.userId);
+    }
+    await api.session.end();
+  } finally {
+    dispatch(accountClosed(ending));
+  }
+};
+
+const leaveRefusedSession =
+  code =>
+  async (dispatch, getState, {notifications}) => {
+    const ending = code === 'account_deleted' ? 'deleted' : 'expired';
+    const shouldNotify = ending === 'expired' && selectShouldNotify(getState());
+    try {
+      await dispatch(closeAccount(ending));
+      if (shouldNotify) {
+        await notifications.show(SIGNED_OUT);
+      }
+    } catch (error) {
+      dispatch(showTrouble(error));
+    }
+  };
+
+// For when the key to this phone's records is gone for good.
+const startAfresh = () => async (dispatch, getState, services) => {
+  const {userId} = services.account;
+  await wipeRecords(services, userId);
+  await dispatch(openAccount({userId, hasJustSignedIn: true}));
+};
+
+export {closeAccount, leaveRefusedSession, openAccount, startAfresh};

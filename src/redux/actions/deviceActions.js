@@ -1,0 +1,84 @@
+import {deviceChanged, toastShown} from '../reducers/deviceReducer';
+import {Refusal} from '../../matching/refusal';
+import {showTrouble} from './troubleActions';
+
+// These can be changed in the phone's settings while the app is away.
+const checkPhoneSettings =
+  () =>
+  async (dispatch, getState, {permissions, screenLock}) => {
+    const [bluetooth, notifications, hasPasscode] = await Promise.all([
+      permissions.check('bluetooth'),
+      permissions.check('notifications'),
+      screenLock.isAvailable(),
+    ]);
+    dispatch(
+      deviceChanged({
+        hasPasscode,
+        mayUseBluetooth: bluetooth === 'granted',
+        mayNotify: notifications === 'granted',
+      }),
+    );
+  };
+
+const watchDevice =
+  () =>
+  (dispatch, getState, {network, appState}) => {
+    network.watch(isOnline => dispatch(deviceChanged({isOnline})));
+    appState.watch(isOnScreen => {
+      dispatch(deviceChanged({isOnScreen}));
+      if (isOnScreen) {
+        dispatch(checkPhoneSettings()).catch(error =>
+          dispatch(showTrouble(error)),
+        );
+      }
+    });
+  };
+
+// Resolves to whether the permission was given.
+const askFor =
+  subject =>
+  async (dispatch, getState, {permissions}) => {
+    const answer = await permissions.request(subject);
+    await dispatch(checkPhoneSettings());
+    return answer === 'granted';
+  };
+
+const openPhoneSettings =
+  page =>
+  (dispatch, getState, {permissions}) =>
+    permissions.openSettings(page);
+
+const copyText =
+  text =>
+  async (dispatch, getState, {sharing}) => {
+    await sharing.copy(text);
+    dispatch(toastShown('Copied'));
+  };
+
+const shareText =
+  text =>
+  (dispatch, getState, {sharing}) =>
+    sharing.shareText(text);
+
+const openUrl =
+  url =>
+  (dispatch, getState, {sharing}) =>
+    sharing.openUrl(url).catch(() => {
+      throw new Refusal('No app on this phone can open that.');
+    });
+
+const openServerPage =
+  path =>
+  (dispatch, getState, {server}) =>
+    dispatch(openUrl(server.url + path));
+
+export {
+  askFor,
+  checkPhoneSettings,
+  copyText,
+  openPhoneSettings,
+  openServerPage,
+  openUrl,
+  shareText,
+  watchDevice,
+};

@@ -1,0 +1,56 @@
+import {MINUTE} from '@earshot/contract/time';
+import {Refusal} from '../../matching/refusal';
+import {selectHasPasscode, selectIsOnScreen} from '../reducers/deviceReducer';
+import {selectPreferences} from '../reducers/preferenceReducer';
+import {lockChanged} from '../reducers/sessionReducer';
+import {savePreferences} from './preferenceActions';
+import {watch} from './watchActions';
+
+const LOCK_AFTER = MINUTE;
+
+const lockAfterAbsence =
+  () =>
+  (dispatch, getState, {clock}) => {
+    let leftAt = clock.now();
+    const follow = isOnScreen => {
+      const absence = clock.now() - leftAt;
+      // Setting the clock back must not get anyone in.
+      const isBrief = absence >= 0 && absence < LOCK_AFTER;
+      if (!isOnScreen) {
+        leftAt = clock.now();
+      } else if (!isBrief && selectPreferences(getState()).locksApp) {
+        dispatch(lockChanged(true));
+      }
+    };
+    dispatch(watch(selectIsOnScreen, follow));
+  };
+
+const unlockApp =
+  () =>
+  async (dispatch, getState, {screenLock}) => {
+    if (await screenLock.unlock()) {
+      dispatch(lockChanged(false));
+    }
+  };
+
+const turnOnLock =
+  () =>
+  async (dispatch, getState, {screenLock}) => {
+    if (!selectHasPasscode(getState())) {
+      throw new Refusal(
+        'This needs a passcode on the phone, and on Android version 11 or later.',
+      );
+    }
+    if (await screenLock.enable()) {
+      await dispatch(savePreferences({locksApp: true, wasOfferedLock: true}));
+    }
+  };
+
+const turnOffLock =
+  () =>
+  async (dispatch, getState, {screenLock}) => {
+    await dispatch(savePreferences({locksApp: false, wasOfferedLock: true}));
+    await screenLock.disable();
+  };
+
+export {lockAfterAbsence, turnOffLock, turnOnLock, unlockApp};

@@ -1,0 +1,89 @@
+import {MINUTE} from '@earshot/contract/time';
+import {lastExpiry} from '../../matching/tags';
+import {INTENT_ENDED, RADIO_STOPPED, matchNews, peerNews} from '../news';
+import {selectIsOnScreen} from '../reducers/deviceReducer';
+import {selectTags} from '../reducers/intentReducer';
+import {selectPreferences} from '../reducers/preferenceReducer';
+import {selectNeedsBackground} from '../reducers/radioReducer';
+import {targetChanged} from '../reducers/sessionReducer';
+import {selectTray, traySlice} from '../reducers/trayReducer';
+import {selectNotifies, selectObstacle} from '../selectors';
+import {watch} from './watchActions';
+
+// A crowd brings dozens of matches in a minute, and one buzz is enough.
+const MATCH_ALERT_GAP = 5 * MINUTE;
+
+const {shown, matchCounted, emptied} = traySlice.actions;
+
+const selectShouldNotify = state =>
+  selectNotifies(state) && !selectIsOnScreen(state);
+
+const notify =
+  ({plain, ...news}) =>
+  async (dispatch, getState, {notifications}) => {
+    const isDiscreet = plain && selectPreferences(getState()).locksApp;
+    dispatch(shown(news.id));
+    await notifications.show(
+      isDiscreet ? {...news, title: 'Earshot', body: plain} : news,
+    );
+  };
+
+const notifyOfNewMatch =
+  match =>
+  (dispatch, getState, {clock}) => {
+    const {newMatches, alertedAt} = selectTray(getState());
+    const isQuiet = clock.now() - alertedAt < MATCH_ALERT_GAP;
+    dispatch(matchCounted(isQuiet ? alertedAt : clock.now()));
+    return dispatch(notify({...matchNews(match, newMatches + 1), isQuiet}));
+  };
+
+const notifyOfChange = change => async (dispatch, getState) => {
+  if (!selectShouldNotify(getState())) {
+    return;
+  }
+  if (!change.before) {
+    await dispatch(notifyOfNewMatch(change.match));
+  } else if (peerNews(change)) {
+    await dispatch(notify(peerNews(change)));
+  }
+};
+
+const selectIntentEnd = state =>
+  selectNotifies(state) ? lastExpiry(selectTags(state)) : 0;
+
+const selectHasStoppedUnseen = state =>
+  selectShouldNotify(state) &&
+  selectNeedsBackground(state) &&
+  selectObstacle(state) !== null;
+
+const startNotifications =
+  () =>
+  (dispatch, getState, {account, clock, notifications}) => {
+    // The system shows this one, so it comes even if the app was killed.
+    const scheduleIntentEnd = at =>
+      at > clock.now()
+        ? notifications.schedule({...INTENT_ENDED, at})
+        : notifications.cancel(INTENT_ENDED.id);
+
+    // On screen, the tabs' badges take over.
+    const emptyTray = () => {
+      const {ids} = selectTray(getState());
+      dispatch(emptied());
+      return Promise.all(ids.map(id => notifications.cancel(id)));
+    };
+
+    dispatch(watch(selectIntentEnd, scheduleIntentEnd));
+    dispatch(watch(selectIsOnScreen, isOnScreen => isOnScreen && emptyTray()));
+    dispatch(
+      watch(
+        selectHasStoppedUnseen,
+        hasStopped => hasStopped && dispatch(notify(RADIO_STOPPED)),
+      ),
+    );
+    account.onClose.push(
+      notifications.watchPresses(target => dispatch(targetChanged(target))),
+      notifications.cancelAll,
+    );
+  };
+
+export {notifyOfChange, selectShouldNotify, startNotifications};

@@ -1,0 +1,30 @@
+import {preferenceSlice} from '../reducers/preferenceReducer';
+import {askFor} from './deviceActions';
+import {save} from './storageActions';
+
+const {changed} = preferenceSlice.actions;
+
+const savePreferences = changes => save(preferenceSlice, changed(changes));
+
+const setStealth = isStealth => dispatch => {
+  // Hiding must not wait for the disk, or depend on it.
+  if (isStealth) {
+    dispatch(changed({isStealth}));
+  }
+  return dispatch(savePreferences({isStealth}));
+};
+
+const askForBluetooth = () => async dispatch => {
+  await dispatch(askFor('bluetooth'));
+  await dispatch(savePreferences({wasAskedForBluetooth: true}));
+};
+
+// Resolves to whether the phone allows them.
+const turnOnNotifications = () => async dispatch => {
+  await dispatch(
+    savePreferences({wantsNotifications: true, wasAskedForNotifications: true}),
+  );
+  return dispatch(askFor('notifications'));
+};
+
+export {askForBluetooth, savePreferences, setStealth, turnOnNotifications};

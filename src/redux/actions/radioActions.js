@@ -1,0 +1,122 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {chooseDial} from '../../radio/dialling/dialPolicy';
+import {openRadio} from '../../radio/radio';
+import {conversationSlice} from '../reducers/conversationReducer';
+import {
+  selectIsOnScreen,
+  selectMayUseBluetooth,
+} from '../reducers/deviceReducer';
+import {
+  selectPublicEvents,
+  selectUnlockedEvents,
+} from '../reducers/eventReducer';
+import {selectTags} from '../reducers/intentReducer';
+import {matchSlice} from '../reducers/matchReducer';
+import {selectIsOwnAnchor} from '../reducers/organiserReducer';
+import {
+  selectIsStealth,
+  selectPreferences,
+} from '../reducers/preferenceReducer';
+import {selectProfile} from '../reducers/profileReducer';
+import {radioSlice, selectNeedsBackground} from '../reducers/radioReducer';
+import {notifyOfChange} from './notificationActions';
+import {setStealth} from './preferenceActions';
+import {showTrouble} from './troubleActions';
+import {queueReceipt} from './uploadActions';
+import {watch} from './watchActions';
+
+// The one place where the radio and the store meet.
+
+// Not before the Permissions screen has said what goes on air.
+const selectIsPermitted = state =>
+  selectMayUseBluetooth(state) && selectPreferences(state).wasAskedForBluetooth;
+
+const selectKnownEvents = createSelector(
+  [selectPublicEvents, selectUnlockedEvents],
+  (publicEvents, unlockedEvents) => ({publicEvents, unlockedEvents}),
+);
+
+const selectRadioSettings = createSelector(
+  [
+    selectIsPermitted,
+    selectIsStealth,
+    selectIsOnScreen,
+    selectProfile,
+    selectTags,
+    selectKnownEvents,
+  ],
+  (isPermitted, isStealth, isOnScreen, profile, tags, knownEvents) => ({
+    isPermitted,
+    isStealth,
+    isOnScreen,
+    profile,
+    tags,
+    knownEvents,
+  }),
+);
+
+const createListener = (dispatch, getState, clock) => {
+  const trouble = error => dispatch(showTrouble(error));
+  return {
+    trouble,
+    statusChanged: status => dispatch(radioSlice.actions.statusChanged(status)),
+    rangeChanged: peerKeys =>
+      dispatch(matchSlice.actions.rangeChanged(peerKeys)),
+    matchRemoved: peerKey => dispatch(matchSlice.actions.removed(peerKey)),
+    pairCounted: receipt => dispatch(queueReceipt(receipt)),
+
+    matchChanged: change => {
+      const {match, message} = change;
+      dispatch(matchSlice.actions.changed([match]));
+      if (message) {
+        dispatch(
+          conversationSlice.actions.messageAdded({
+            peerKey: match.peerKey,
+            message,
+          }),
+        );
+      }
+      dispatch(notifyOfChange(change)).catch(trouble);
+    },
+
+    beaconHeard: beacon => {
+      if (selectIsOwnAnchor(getState(), beacon)) {
+        dispatch(radioSlice.actions.anchorHeard({...beacon, at: clock.now()}));
+      }
+    },
+  };
+};
+
+const startRadio = () => async (dispatch, getState, services) => {
+  const {account, clock, foregroundService} = services;
+  const listener = createListener(dispatch, getState, clock);
+  const radio = await openRadio({
+    services,
+    records: account.records,
+    listener,
+    chooseDial,
+  });
+  account.radio = radio;
+  account.onClose.push(
+    radio.close,
+    foregroundService.stop,
+    foregroundService.watchStealthPresses(() =>
+      dispatch(setStealth(true)).catch(listener.trouble),
+    ),
+  );
+
+  dispatch(matchSlice.actions.changed(radio.matches()));
+  dispatch(
+    watch(
+      selectRadioSettings,
+      settings => settings.profile && radio.configure(settings),
+    ),
+  );
+  dispatch(
+    watch(selectNeedsBackground, isNeeded =>
+      isNeeded ? foregroundService.start() : foregroundService.stop(),
+    ),
+  );
+};
+
+export {startRadio};

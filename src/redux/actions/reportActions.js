@@ -1,0 +1,28 @@
+import {limits} from '@earshot/contract/limits';
+import {readMessages} from '../../storage/messageStorage';
+import {selectIsOnline, toastShown} from '../reducers/deviceReducer';
+import {blockPeer} from './matchActions';
+import {queueReport} from './uploadActions';
+
+const readReportableMessages =
+  ({peerKey, messageCount: to}) =>
+  async (dispatch, getState, {account}) => {
+    const from = Math.max(0, to - limits.reportedMessages);
+    const messages = await readMessages(account.records, peerKey, {from, to});
+    return messages.map(({fromSelf, body}) => ({fromSelf, body}));
+  };
+
+const reportPeer =
+  (report, {alsoBlocks}) =>
+  async (dispatch, getState) => {
+    await dispatch(queueReport(report));
+    if (alsoBlocks) {
+      await dispatch(blockPeer(report.peerKey));
+    }
+    const when = selectIsOnline(getState())
+      ? 'is on its way'
+      : 'will go when you are online';
+    dispatch(toastShown(`Thank you. Your report ${when}.`));
+  };
+
+export {readReportableMessages, reportPeer};

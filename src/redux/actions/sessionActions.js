@@ -1,0 +1,102 @@
+import {Refusal} from '../../matching/refusal';
+import {toastShown} from '../reducers/deviceReducer';
+import {accountClosed, openingFailed} from '../reducers/sessionReducer';
+import {closeAccount, openAccount} from './accountActions';
+import {checkPhoneSettings, watchDevice} from './deviceActions';
+
+// Asks nothing of the server, so the app opens offline with no wait.
+const restoreSession =
+  () =>
+  async (dispatch, getState, {api}) => {
+    try {
+      const [userId] = await Promise.all([
+        api.session.restore(),
+        dispatch(checkPhoneSettings()),
+      ]);
+      await dispatch(
+        userId
+          ? openAccount({userId, hasJustSignedIn: false})
+          : accountClosed(null),
+      );
+    } catch {
+      dispatch(openingFailed('openFailed'));
+    }
+  };
+
+const startApp = () => dispatch => {
+  dispatch(watchDevice());
+  return dispatch(restoreSession());
+};
+
+const enterWith =
+  getTokens =>
+  async (dispatch, getState, {api}) => {
+    const userId = await api.session.begin(await getTokens(api));
+    await dispatch(openAccount({userId, hasJustSignedIn: true}));
+  };
+
+const signUp = form => enterWith(api => api.signUp(form));
+const signIn = form => enterWith(api => api.logIn(form));
+const resetPassword = form => enterWith(api => api.resetPassword(form));
+
+const sendResetCode =
+  form =>
+  (dispatch, getState, {api}) =>
+    api.sendResetCode(form);
+
+const refuseWith = message => () => {
+  throw new Refusal(message);
+};
+
+const signInWithPasskey =
+  () =>
+  async (dispatch, getState, {api, passkeys}) => {
+    const credential = await passkeys
+      .get(await api.passkeyLoginOptions())
+      .catch(
+        refuseWith(
+          'This phone has no passkey for Earshot. Sign in with your password.',
+        ),
+      );
+    if (credential) {
+      await dispatch(enterWith(() => api.logInWithPasskey(credential)));
+    }
+  };
+
+const addPasskey =
+  () =>
+  async (dispatch, getState, {api, passkeys}) => {
+    const credential = await passkeys
+      .create(await api.newPasskeyOptions())
+      .catch(
+        refuseWith(
+          'This phone could not make a passkey. It may have one already.',
+        ),
+      );
+    if (credential) {
+      await api.registerPasskey(credential);
+      dispatch(toastShown('Passkey added'));
+    }
+  };
+
+const signOut = () => closeAccount('signedOut');
+
+const deleteAccount =
+  () =>
+  async (dispatch, getState, {api}) => {
+    await api.deleteAccount();
+    await dispatch(closeAccount('deleted'));
+  };
+
+export {
+  addPasskey,
+  deleteAccount,
+  resetPassword,
+  restoreSession,
+  sendResetCode,
+  signIn,
+  signInWithPasskey,
+  signOut,
+  signUp,
+  startApp,
+};

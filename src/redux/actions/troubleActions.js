@@ -1,0 +1,14 @@
+import {SessionEnded} from '../../api/session';
+import {Refusal} from '../../matching/refusal';
+import {toastShown} from '../reducers/deviceReducer';
+
+const showTrouble = error => dispatch => {
+  if (!(error instanceof Refusal)) {
+    console.error(error);
+    dispatch(toastShown('Something went wrong. Try again.'));
+  } else if (!(error instanceof SessionEnded)) {
+    dispatch(toastShown(error.message));
+  }
+};
+
+export {showTrouble};

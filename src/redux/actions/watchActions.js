@@ -1,0 +1,50 @@
+import {Unreachable} from '../../api/apiErrors';
+import {createSyncJob} from '../../api/syncJob';
+import {selectIsOnScreen, selectIsOnline} from '../reducers/deviceReducer';
+import {showTrouble} from './troubleActions';
+
+// Calls `react` with the selected value now and at each change, for as long as
+// the account is open.
+const watch =
+  (select, react) =>
+  (dispatch, getState, {account, subscribe}) => {
+    let value = select(getState());
+    const run = async () => {
+      try {
+        await react(value);
+      } catch (error) {
+        dispatch(showTrouble(error));
+      }
+    };
+    const unsubscribe = subscribe(() => {
+      const previous = value;
+      value = select(getState());
+      if (value !== previous) {
+        run();
+      }
+    });
+    account.onClose.push(unsubscribe);
+    run();
+  };
+
+// Runs a thunk that talks to the server: on reconnecting, on coming back on
+// screen, and when `selectUnsent` gives something new to send.
+const keepSynced =
+  (thunk, selectUnsent = () => null) =>
+  (dispatch, getState, services) => {
+    const job = createSyncJob(
+      services,
+      () => selectIsOnline(getState()) && dispatch(thunk),
+      error => !(error instanceof Unreachable) && dispatch(showTrouble(error)),
+    );
+    services.account.onClose.push(job.stop);
+
+    let hasStarted = false;
+    for (const select of [selectIsOnline, selectIsOnScreen, selectUnsent]) {
+      dispatch(watch(select, value => hasStarted && value && job.run()));
+    }
+    hasStarted = true;
+    job.run();
+  };
+
+export {keepSynced, watch};

@@ -1,0 +1,44 @@
+import {combineSlices} from '@reduxjs/toolkit';
+import {assistantSlice} from './assistantReducer';
+import {conversationSlice} from './conversationReducer';
+import {deviceSlice} from './deviceReducer';
+import {publicEventSlice, unlockedEventSlice} from './eventReducer';
+import {intentSlice} from './intentReducer';
+import {matchSlice} from './matchReducer';
+import {organiserSlice} from './organiserReducer';
+import {preferenceSlice} from './preferenceReducer';
+import {profileSlice} from './profileReducer';
+import {radioSlice} from './radioReducer';
+import {accountClosed, sessionSlice} from './sessionReducer';
+import {traySlice} from './trayReducer';
+import {uploadSlice} from './uploadReducer';
+
+const storedSlices = [
+  assistantSlice,
+  intentSlice,
+  organiserSlice,
+  preferenceSlice,
+  profileSlice,
+  publicEventSlice,
+  unlockedEventSlice,
+  uploadSlice,
+];
+
+const combined = combineSlices(
+  conversationSlice,
+  deviceSlice,
+  matchSlice,
+  radioSlice,
+  sessionSlice,
+  traySlice,
+  ...storedSlices,
+);
+
+// Nothing of one account is left for the next.
+const rootReducer = (state, action) =>
+  combined(
+    accountClosed.match(action) ? {device: state.device} : state,
+    action,
+  );
+
+export {rootReducer, storedSlices};

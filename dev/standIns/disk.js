@@ -29,11 +29,11 @@ const createDisk = (contents = {stores: {}, keys: {}}, onChange = () => {}) => {
     };
   };
 
-  const reachKeystore = async use => {
+  const reachKeystore = async task => {
     if (faults.isKeystoreBroken) {
       throw new Error('The keystore is not available');
     }
-    return use();
+    return task();
   };
 
   const keystore = {

@@ -1,0 +1,54 @@
+import {messageSchema} from '@earshot/contract/chat';
+import {useCallback, useEffect, useState} from 'react';
+import {useDispatch} from 'react-redux';
+import {loadDraft, saveDraft} from '../../redux/actions/conversationActions';
+import {sendMessage} from '../../redux/actions/matchActions';
+import {showTrouble} from '../../redux/actions/troubleActions';
+import {useTask} from '../hooks/useTask';
+import Composer from '../parts/Composer';
+
+const ChatInput = ({peerKey}) => {
+  const dispatch = useDispatch();
+  const {run, isBusy} = useTask();
+  // Null until the stored draft has been read, or the user has typed.
+  const [text, setText] = useState(null);
+  const showFailure = useCallback(
+    error => dispatch(showTrouble(error)),
+    [dispatch],
+  );
+
+  useEffect(() => {
+    dispatch(loadDraft(peerKey)).then(
+      draft => setText(typed => typed ?? draft),
+      showFailure,
+    );
+  }, [dispatch, peerKey, showFailure]);
+
+  useEffect(() => {
+    if (text !== null) {
+      dispatch(saveDraft(peerKey, text)).catch(showFailure);
+    }
+  }, [dispatch, peerKey, showFailure, text]);
+
+  // The text goes only once the message is stored. Anything typed meanwhile stays.
+  const send = async body => {
+    if (await run(sendMessage(peerKey, body))) {
+      setText(latest =>
+        latest.startsWith(text) ? latest.slice(text.length) : '',
+      );
+    }
+  };
+
+  return (
+    <Composer
+      label="Message"
+      schema={messageSchema}
+      text={text ?? ''}
+      onChangeText={setText}
+      canSend={!isBusy}
+      onSend={send}
+    />
+  );
+};
+
+export default ChatInput;

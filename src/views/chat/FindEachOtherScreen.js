@@ -1,0 +1,115 @@
+import {useState} from 'react';
+import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import {useDispatch} from 'react-redux';
+import {hues} from '../../assets/palette';
+import {spacing} from '../../assets/spacing';
+import {getMeetingSign, sendMessage} from '../../redux/actions/matchActions';
+import {withMatch} from '../connections/withMatch';
+import {useTask} from '../hooks/useTask';
+import ActionButton from '../parts/ActionButton';
+import Glyph from '../parts/Glyph';
+import IconButton from '../parts/IconButton';
+import {scrolling} from '../parts/scrolling';
+import Words from '../parts/Words';
+
+// Two phones pick from these by the same bytes, so their order is protocol.
+const COLOURS = [
+  'purple',
+  'blue',
+  'green',
+  'gold',
+  'red',
+  'pink',
+  'grey',
+  'black',
+];
+const SYMBOLS = [
+  ['star', 'star'],
+  ['bolt', 'bolt'],
+  ['moon', 'bedtime'],
+  ['sun', 'wb-sunny'],
+  ['cloud', 'cloud'],
+  ['leaf', 'eco'],
+  ['paw', 'pets'],
+  ['rocket', 'rocket-launch'],
+  ['note', 'music-note'],
+  ['umbrella', 'beach-access'],
+  ['boat', 'sailing'],
+  ['plane', 'flight'],
+  ['cup', 'local-cafe'],
+  ['tree', 'park'],
+  ['puzzle', 'extension'],
+  ['snowflake', 'ac-unit'],
+];
+
+const FindEachOtherScreen = ({navigation, match: {peerKey}}) => {
+  const dispatch = useDispatch();
+  const {height} = useWindowDimensions();
+  const {run, isBusy} = useTask();
+  const [hasAsked, setHasAsked] = useState(false);
+  const [{colourByte, symbolByte, safetyNumber}] = useState(() =>
+    dispatch(getMeetingSign(peerKey)),
+  );
+  const colour = COLOURS[colourByte % COLOURS.length];
+  const [symbol, icon] = SYMBOLS[symbolByte % SYMBOLS.length];
+
+  const askThem = async () => {
+    const text = `I am holding up a ${colour} ${symbol}. Tap the waving figure above to show yours.`;
+    setHasAsked(await run(sendMessage(peerKey, text)));
+  };
+
+  return (
+    <SafeAreaView style={[styles.screen, {backgroundColor: hues[colour]}]}>
+      <IconButton
+        icon="close"
+        label="Close"
+        tone="onPrimary"
+        onPress={() => navigation.goBack()}
+        style={styles.close}
+      />
+      <ScrollView {...scrolling}>
+        <View style={styles.sign}>
+          <Glyph name={icon} size={Math.round(height * 0.3)} tone="onPrimary" />
+          <Words role="heading" kind="title" tone="onPrimary" isCentred>
+            Look for the {colour} {symbol}
+          </Words>
+          <Words tone="onPrimary" isCentred>
+            Hold your phone up. Theirs shows the same.
+          </Words>
+        </View>
+        <ActionButton
+          kind="outline"
+          label={hasAsked ? 'Asked in the chat' : 'Ask them to show theirs'}
+          isBusy={isBusy}
+          disabled={hasAsked}
+          onPress={askThem}
+          style={styles.ask}
+        />
+        <Words kind="heading" tone="onPrimary" isCentred>
+          {safetyNumber.slice(0, 3).join('  ')}
+          {'\n'}
+          {safetyNumber.slice(3).join('  ')}
+        </Words>
+        <Words kind="detail" tone="onPrimary" isCentred>
+          If this safety number is the same on both phones, no one is in
+          between.
+        </Words>
+      </ScrollView>
+    </SafeAreaView>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: {flex: 1},
+  close: {alignSelf: 'flex-start', margin: spacing.tiny},
+  sign: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.small,
+  },
+  ask: {borderWidth: 0},
+});
+
+export default withMatch(FindEachOtherScreen);

@@ -1,0 +1,44 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {
+  closeConversation,
+  loadOlderMessages,
+  openConversation,
+} from '../../redux/actions/conversationActions';
+import {markRead} from '../../redux/actions/matchActions';
+import {selectConversation} from '../../redux/reducers/conversationReducer';
+import {selectIsBeingRead} from '../../redux/selectors';
+import {useTask} from '../hooks/useTask';
+import {useAnnouncements} from './useAnnouncements';
+
+const NO_MESSAGES = [];
+
+// Loads a chat's messages, and counts them as read while someone is looking.
+const useConversation = match => {
+  const {peerKey, unreadCount} = match;
+  const dispatch = useDispatch();
+  const {run} = useTask();
+  const messages =
+    useSelector(state => selectConversation(state, peerKey)?.messages) ??
+    NO_MESSAGES;
+  const isFocused = useIsFocused();
+  const isBeingRead = useSelector(selectIsBeingRead) && isFocused;
+
+  useEffect(() => {
+    run(openConversation(peerKey));
+    return () => dispatch(closeConversation(peerKey));
+  }, [dispatch, peerKey, run]);
+
+  useEffect(() => {
+    if (isBeingRead && unreadCount > 0) {
+      run(markRead(peerKey));
+    }
+  }, [isBeingRead, peerKey, run, unreadCount]);
+
+  useAnnouncements(match, isBeingRead);
+
+  return {messages, loadOlder: () => run(loadOlderMessages(peerKey))};
+};
+
+export {useConversation};

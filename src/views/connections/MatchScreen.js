@@ -1,0 +1,73 @@
+import {matchState} from '../../matching/matchState';
+import {useNow} from '../hooks/useNow';
+import Fact from '../parts/Fact';
+import Glyph from '../parts/Glyph';
+import Page from '../parts/Page';
+import Panel from '../parts/Panel';
+import Pills from '../parts/Pills';
+import Tappable from '../parts/Tappable';
+import Words from '../parts/Words';
+import {clockTime, dayName} from '../wording';
+import ContactRows from './ContactRows';
+import MatchPortrait from './MatchPortrait';
+import NextStep from './NextStep';
+import PeerMenu from './PeerMenu';
+import {withMatch} from './withMatch';
+
+const MatchScreen = ({navigation, match, isInRange}) => {
+  const now = useNow();
+  const {peerKey, sharedTags, sharedInterests, event, createdAt, note} = match;
+  const areBothThere = isInRange && match.sharedEventId === event?.eventId;
+
+  return (
+    <Page
+      title="Match"
+      headerButton={<PeerMenu match={match} />}
+      footer={<NextStep match={match} isInRange={isInRange} now={now} />}>
+      <MatchPortrait match={match} state={matchState(match, isInRange, now)} />
+      {match.contact.revealedAt && <ContactRows match={match} />}
+      <Panel>
+        <Words kind="label" tone="muted">
+          You are both open to
+        </Words>
+        <Pills labels={sharedTags} />
+        {sharedInterests.length > 0 && (
+          <>
+            <Words kind="label" tone="muted">
+              Shared interests
+            </Words>
+            <Pills labels={sharedInterests} isMuted />
+          </>
+        )}
+      </Panel>
+      <Panel>
+        {event && (
+          <Fact
+            icon="event"
+            title={event.name}
+            detail={
+              areBothThere ? 'You are both at this event' : 'Where you met'
+            }
+          />
+        )}
+        <Fact
+          icon="schedule"
+          title={`${dayName(createdAt, now)}, ${clockTime(createdAt)}`}
+          detail="When you met"
+        />
+      </Panel>
+      <Tappable onPress={() => navigation.navigate('note', {peerKey})}>
+        <Panel>
+          <Fact
+            icon="sticky-note-2"
+            title="Private note"
+            detail={note || 'Add something to remember them by.'}>
+            <Glyph name="edit" />
+          </Fact>
+        </Panel>
+      </Tappable>
+    </Page>
+  );
+};
+
+export default withMatch(MatchScreen);

@@ -1,0 +1,39 @@
+import {canChat, canRequest, isPending} from '../../matching/matchState';
+import {sendRequest} from '../../redux/actions/matchActions';
+import {useTask} from '../hooks/useTask';
+import ActionButton from '../parts/ActionButton';
+import Words from '../parts/Words';
+import OpenChatButton from './OpenChatButton';
+import RequestAnswer from './RequestAnswer';
+import {describeRequest} from './requestWording';
+
+// The main action on a match: ask, answer or chat.
+const NextStep = ({match, isInRange, now}) => {
+  const {run, isBusy} = useTask();
+  const {peerKey} = match;
+
+  if (canChat(match)) {
+    return <OpenChatButton peerKey={peerKey} />;
+  }
+  return (
+    <>
+      {match.request && (
+        <Words aria-live="polite" kind="label" tone="muted" isCentred>
+          {describeRequest(match, now)}
+        </Words>
+      )}
+      {isPending(match, 'in', now) ? (
+        <RequestAnswer peerKey={peerKey} />
+      ) : (
+        <ActionButton
+          label="Send request"
+          isBusy={isBusy}
+          disabled={!isInRange || !canRequest(match, now)}
+          onPress={() => run(sendRequest(peerKey))}
+        />
+      )}
+    </>
+  );
+};
+
+export default NextStep;

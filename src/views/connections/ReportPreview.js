@@ -1,0 +1,38 @@
+import {REPORT_REASONS} from '@earshot/contract/report';
+import {View} from 'react-native';
+import Caption from '../parts/Caption';
+import Panel from '../parts/Panel';
+import Words from '../parts/Words';
+
+const entriesOf = report => [
+  ['Reason', REPORT_REASONS[report.reason]],
+  ['Your description', report.details],
+  ['Their name', report.peerName],
+  ['Their headline', report.peerHeadline],
+  ["Their phone's key", report.peerKey.match(/.{8}/g).join(' ')],
+  ...report.messages.map(({fromSelf, body}) => [
+    fromSelf ? 'You wrote' : 'They wrote',
+    body,
+  ]),
+];
+
+const ReportPreview = ({report}) => (
+  <Panel>
+    <Caption
+      title="What will be sent"
+      detail="Exactly this goes to the Earshot team, from your account. The person is not told."
+    />
+    {entriesOf(report)
+      .filter(([, value]) => value)
+      .map(([label, value], index) => (
+        <View key={index}>
+          <Words kind="caption" tone="muted">
+            {label}
+          </Words>
+          <Words kind="detail">{value}</Words>
+        </View>
+      ))}
+  </Panel>
+);
+
+export default ReportPreview;

@@ -1,0 +1,88 @@
+import {SectionList} from 'react-native';
+import {useSelector} from 'react-redux';
+import {canChat, isPending} from '../../matching/matchState';
+import {selectConnections} from '../../redux/reducers/matchReducer';
+import {useNow} from '../hooks/useNow';
+import EmptyState from '../parts/EmptyState';
+import Panel from '../parts/Panel';
+import PeerSummary from '../parts/PeerSummary';
+import Pills from '../parts/Pills';
+import ScreenFrame from '../parts/ScreenFrame';
+import {scrolling} from '../parts/scrolling';
+import TitleBar from '../parts/TitleBar';
+import Words from '../parts/Words';
+import OpenChatButton from './OpenChatButton';
+import PeerMenu from './PeerMenu';
+import RequestAnswer from './RequestAnswer';
+import {describeRequest} from './requestWording';
+
+const SECTION_TITLES = {in: 'Incoming', out: 'Outgoing'};
+
+// An accepted request stays here until its chat has begun.
+const isListed = match =>
+  match.request && !(canChat(match) && match.messageCount > 0);
+
+const sectionsOf = matches => {
+  const newestFirst = matches
+    .filter(isListed)
+    .sort((a, b) => b.request.createdAt - a.request.createdAt);
+  return Object.entries(SECTION_TITLES)
+    .map(([direction, title]) => ({
+      key: direction,
+      title,
+      data: newestFirst.filter(match => match.request.direction === direction),
+    }))
+    .filter(({data}) => data.length > 0);
+};
+
+const RequestsScreen = () => {
+  const now = useNow();
+  const sections = sectionsOf(useSelector(selectConnections));
+
+  const renderRequest = ({item: match}) => {
+    const needsAnswer = isPending(match, 'in', now);
+    return (
+      <Panel>
+        <PeerSummary
+          match={match}
+          detail={
+            needsAnswer ? match.peerHeadline : describeRequest(match, now)
+          }>
+          <PeerMenu match={match} tone="muted" />
+        </PeerSummary>
+        {needsAnswer && <Pills labels={match.sharedTags} />}
+        {needsAnswer && <RequestAnswer peerKey={match.peerKey} />}
+        {canChat(match) && (
+          <OpenChatButton peerKey={match.peerKey} kind="outline" />
+        )}
+      </Panel>
+    );
+  };
+
+  return (
+    <ScreenFrame>
+      <TitleBar title="Requests" isRoot />
+      <SectionList
+        {...scrolling}
+        sections={sections}
+        stickySectionHeadersEnabled={false}
+        keyExtractor={match => match.peerKey}
+        renderItem={renderRequest}
+        renderSectionHeader={({section}) => (
+          <Words role="heading" kind="label" tone="muted">
+            {section.title}
+          </Words>
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="move-to-inbox"
+            title="No open requests"
+            text="Open a match on Radar and send a request to start a chat."
+          />
+        }
+      />
+    </ScreenFrame>
+  );
+};
+
+export default RequestsScreen;

@@ -1,0 +1,28 @@
+import {requestState} from '../../matching/matchState';
+
+const WORDING = {
+  in: {
+    pending: 'Wants to chat',
+    accepted: 'You accepted',
+    declined: 'You declined',
+    expired: 'Their request expired',
+  },
+  out: {
+    pending: 'Waiting for an answer',
+    accepted: 'Accepted your request',
+    declined: 'Declined your request',
+    expired: 'Your request expired',
+  },
+};
+
+const describeRequest = (match, now) => {
+  const state = requestState(match, now);
+  const isUnsent = match.outbox.some(
+    item => item.kind === 'request' && !item.isGivenUp,
+  );
+  return state === 'pending' && isUnsent
+    ? 'Request queued'
+    : WORDING[match.request.direction][state];
+};
+
+export {describeRequest};

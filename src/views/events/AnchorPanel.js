@@ -1,0 +1,57 @@
+import {MINUTE} from '@earshot/contract/time';
+import {useSelector} from 'react-redux';
+import {removeAnchor} from '../../redux/actions/organiserActions';
+import {selectAnchorHeardAt} from '../../redux/reducers/radioReducer';
+import {useDialog} from '../hooks/useDialog';
+import {useNow} from '../hooks/useNow';
+import {useTask} from '../hooks/useTask';
+import ConfirmDialog from '../parts/ConfirmDialog';
+import Fact from '../parts/Fact';
+import IconButton from '../parts/IconButton';
+import Panel from '../parts/Panel';
+import Remark from '../parts/Remark';
+import {timeOrDate} from '../wording';
+import CopyableValue from './CopyableValue';
+
+const hearingOf = (heardAt, now) => {
+  if (!heardAt) {
+    return {
+      icon: 'hearing-disabled',
+      text: "Not heard yet. Enter both values in the beacon's own app.",
+    };
+  }
+  return now - heardAt < MINUTE
+    ? {icon: 'check-circle', text: 'Heard just now', tone: 'strong'}
+    : {icon: 'schedule', text: `Last heard ${timeOrDate(heardAt, now)}`};
+};
+
+const AnchorPanel = ({eventId, anchor: {id, label, namespace}}) => {
+  const now = useNow();
+  const heardAt = useSelector(state => selectAnchorHeardAt(state, namespace));
+  const dialog = useDialog();
+  const {run} = useTask();
+
+  return (
+    <Panel>
+      <Fact icon="podcasts" title={label}>
+        <IconButton
+          icon="delete"
+          label={`Remove ${label}`}
+          onPress={dialog.open}
+        />
+      </Fact>
+      <CopyableValue label="Namespace" value={namespace.toUpperCase()} />
+      <CopyableValue label="Instance" value={id.toUpperCase()} />
+      <Remark {...hearingOf(heardAt, now)} />
+      <ConfirmDialog
+        {...dialog.props}
+        title="Remove this anchor?"
+        text="Switch its beacon off too. Phones that already know the event go on recognising it."
+        confirmLabel="Remove"
+        onConfirm={() => run(removeAnchor(eventId, id))}
+      />
+    </Panel>
+  );
+};
+
+export default AnchorPanel;

@@ -1,0 +1,33 @@
+import {useController} from 'react-hook-form';
+import Notice from '../parts/Notice';
+import Panel from '../parts/Panel';
+import Segments from '../parts/Segments';
+import Words from '../parts/Words';
+
+const AUDIENCES = [
+  {value: false, label: 'Public'},
+  {value: true, label: 'Private'},
+];
+
+const AudienceField = ({form, wasPublic}) => {
+  const {field} = useController({control: form.control, name: 'isPrivate'});
+  return (
+    <Panel>
+      <Segments
+        options={AUDIENCES}
+        value={field.value}
+        onChange={field.onChange}
+      />
+      <Words kind="detail" tone="muted">
+        {field.value
+          ? 'Only people who enter the code see this event.'
+          : 'Everyone near an anchor sees this event, with nothing to set up. Its name and times are published.'}
+      </Words>
+      {field.value && wasPublic && (
+        <Notice text="An event that turns private gets a new key. After saving, enter the new namespace in each of its beacons." />
+      )}
+    </Panel>
+  );
+};
+
+export default AudienceField;

@@ -1,0 +1,33 @@
+import {unlockSchema} from '@earshot/contract/event';
+import {Keyboard} from 'react-native';
+import {unlockEvent} from '../../redux/actions/eventActions';
+import {useCheckedForm} from '../hooks/useCheckedForm';
+import Caption from '../parts/Caption';
+import CodeField from '../parts/CodeField';
+import Panel from '../parts/Panel';
+import SubmitButton from '../parts/SubmitButton';
+
+const UnlockForm = () => {
+  const form = useCheckedForm({
+    schema: unlockSchema,
+    defaultValues: {code: ''},
+    toThunk: unlockEvent,
+    onDone: () => {
+      form.reset();
+      Keyboard.dismiss();
+    },
+  });
+
+  return (
+    <Panel>
+      <Caption
+        title="At a private event?"
+        detail="Enter the code that the organiser gave you."
+      />
+      <CodeField form={form} name="code" label="Event code" enterKeyHint="go" />
+      <SubmitButton form={form} label="Unlock" />
+    </Panel>
+  );
+};
+
+export default UnlockForm;

@@ -1,0 +1,40 @@
+import {resetPasswordSchema} from '@earshot/contract/account';
+import {resetPassword} from '../../redux/actions/sessionActions';
+import {useCheckedForm} from '../hooks/useCheckedForm';
+import FormField from '../parts/FormField';
+import Page from '../parts/Page';
+import Panel from '../parts/Panel';
+import SubmitButton from '../parts/SubmitButton';
+import Words from '../parts/Words';
+import SecretField from './SecretField';
+
+const NewPasswordScreen = ({route}) => {
+  const {email} = route.params;
+  const form = useCheckedForm({
+    schema: resetPasswordSchema,
+    defaultValues: {email, code: '', password: ''},
+    toThunk: resetPassword,
+  });
+
+  return (
+    <Page title="New password">
+      <Panel>
+        <Words tone="muted">
+          If {email} has an account, a code is on its way there. A new password
+          signs your other phones out.
+        </Words>
+        <FormField
+          form={form}
+          name="code"
+          label="Code"
+          inputMode="numeric"
+          autoComplete="one-time-code"
+        />
+        <SecretField form={form} label="New password" isNew />
+        <SubmitButton form={form} label="Save and sign in" />
+      </Panel>
+    </Page>
+  );
+};
+
+export default NewPasswordScreen;

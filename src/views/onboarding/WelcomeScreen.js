@@ -1,0 +1,79 @@
+import {UNDER_AGE_MESSAGE, isAdult} from '@earshot/contract/account';
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import {LIMITED_FONT_SCALE} from '../../assets/type';
+import {selectSessionEnding} from '../../redux/reducers/sessionReducer';
+import {useServices} from '../hooks/useServices';
+import ActionButton from '../parts/ActionButton';
+import BrandPage from '../parts/BrandPage';
+import Caption from '../parts/Caption';
+import ErrorText from '../parts/ErrorText';
+import Line from '../parts/Line';
+import Notice from '../parts/Notice';
+import Panel from '../parts/Panel';
+import TextBox from '../parts/TextBox';
+import Words from '../parts/Words';
+import {birthDatePartsSchema} from './birthDateForm';
+
+const PART_LABELS = {day: 'Day', month: 'Month', year: 'Year'};
+
+const WelcomeScreen = ({navigation}) => {
+  const {clock} = useServices();
+  const wasDeleted = useSelector(selectSessionEnding) === 'deleted';
+  const [parts, setParts] = useState({day: '', month: '', year: ''});
+  const [error, setError] = useState(null);
+
+  const goOn = () => {
+    const {data: birthDate, error: invalid} =
+      birthDatePartsSchema.safeParse(parts);
+    if (invalid) {
+      setError(invalid.issues[0].message);
+    } else if (!isAdult(birthDate, clock.now())) {
+      setError(UNDER_AGE_MESSAGE);
+    } else {
+      setError(null);
+      navigation.navigate('signIn', {birthDate});
+    }
+  };
+
+  return (
+    <BrandPage tagline="Meet the people in this room who are open to the same things you are.">
+      {wasDeleted && <Notice text="Your account has been deleted." />}
+      <Panel>
+        <Caption
+          title="When were you born?"
+          detail="Earshot is for adults aged 18 and over."
+        />
+        <Line gap="small">
+          {Object.entries(PART_LABELS).map(([part, label]) => (
+            <TextBox
+              key={part}
+              aria-label={label}
+              placeholder={label}
+              inputMode="numeric"
+              autoComplete={`birthdate-${part}`}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+              value={parts[part]}
+              onChangeText={text =>
+                setParts(typed => ({...typed, [part]: text}))
+              }
+              frameStyle={styles.part}
+            />
+          ))}
+        </Line>
+        <ErrorText text={error} />
+        <ActionButton label="Continue" onPress={goOn} />
+      </Panel>
+      <Words kind="detail" tone="onPrimary" isCentred>
+        Works without internet. Never uses GPS.
+      </Words>
+    </BrandPage>
+  );
+};
+
+const styles = StyleSheet.create({
+  part: {flex: 1},
+});
+
+export default WelcomeScreen;

@@ -1,0 +1,54 @@
+import {StyleSheet, View} from 'react-native';
+import {hues} from '../../assets/palette';
+import {radius} from '../../assets/spacing';
+import Words from './Words';
+
+const COLOURS = [
+  hues.purple,
+  hues.blue,
+  hues.green,
+  hues.gold,
+  hues.pink,
+  hues.grey,
+];
+
+const initialsOf = name =>
+  name
+    .split(' ')
+    .slice(0, 2)
+    .map(word => [...word][0])
+    .join('')
+    .toUpperCase();
+
+const colourOf = name =>
+  COLOURS[
+    [...name].reduce((sum, letter) => sum + letter.codePointAt(0), 0) %
+      COLOURS.length
+  ];
+
+const Avatar = ({name, size = 48}) => (
+  <View
+    aria-hidden
+    style={[
+      styles.circle,
+      {width: size, height: size, backgroundColor: colourOf(name)},
+    ]}>
+    <Words
+      kind="title"
+      tone="onPrimary"
+      allowFontScaling={false}
+      style={{fontSize: size * 0.38}}>
+      {initialsOf(name)}
+    </Words>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+});
+
+export default Avatar;

@@ -1,0 +1,31 @@
+import {FlatList, ScrollView, StyleSheet} from 'react-native';
+import {palette} from '../../assets/palette';
+import {spacing} from '../../assets/spacing';
+import {scrolling} from './scrolling';
+
+// A conversation, given newest first and drawn from the foot up. `last` stands
+// below it, and `empty` shows in its place while it has nothing.
+const BubbleList = ({data, empty, last, ...props}) =>
+  data.length === 0 ? (
+    <ScrollView {...scrolling} style={styles.list}>
+      {empty}
+      {last}
+    </ScrollView>
+  ) : (
+    <FlatList
+      inverted
+      data={data}
+      ListHeaderComponent={last || null}
+      keyboardShouldPersistTaps="handled"
+      style={styles.list}
+      contentContainerStyle={styles.content}
+      {...props}
+    />
+  );
+
+const styles = StyleSheet.create({
+  list: {backgroundColor: palette.background},
+  content: {gap: spacing.small, padding: spacing.large},
+});
+
+export default BubbleList;

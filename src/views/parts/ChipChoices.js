@@ -1,0 +1,50 @@
+import {StyleSheet} from 'react-native';
+import {palette} from '../../assets/palette';
+import {TOUCH_SIZE, spacing} from '../../assets/spacing';
+import Glyph from './Glyph';
+import Line from './Line';
+import Tappable from './Tappable';
+import Words from './Words';
+
+const ChipChoices = ({options, chosen, onChange}) => (
+  <Line gap="small" wraps>
+    {options.map(option => {
+      const isChosen = chosen.includes(option);
+      const toggled = isChosen
+        ? chosen.filter(other => other !== option)
+        : [...chosen, option];
+      return (
+        <Tappable
+          key={option}
+          role="checkbox"
+          aria-label={option}
+          aria-checked={isChosen}
+          onPress={() => onChange(toggled)}
+          style={[styles.chip, isChosen && styles.chosen]}>
+          {isChosen && <Glyph name="check" size={16} tone="onPrimary" />}
+          <Words tone={isChosen ? 'onPrimary' : 'text'} style={styles.label}>
+            {option}
+          </Words>
+        </Tappable>
+      );
+    })}
+  </Line>
+);
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.tiny,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.large,
+    borderRadius: TOUCH_SIZE / 2,
+    borderWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.surface,
+  },
+  chosen: {borderColor: palette.primary, backgroundColor: palette.primary},
+  label: {fontWeight: '500'},
+});
+
+export default ChipChoices;

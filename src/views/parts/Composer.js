@@ -1,0 +1,52 @@
+import {StyleSheet, View} from 'react-native';
+import {palette} from '../../assets/palette';
+import {TOUCH_SIZE, radius, spacing} from '../../assets/spacing';
+import ErrorText from './ErrorText';
+import IconButton from './IconButton';
+import Line from './Line';
+import TextBox from './TextBox';
+
+// The input under a conversation. `onSend` gets the text as `schema` tidies it.
+const Composer = ({label, schema, text, error, canSend, onSend, ...props}) => {
+  const checked = schema.safeParse(text);
+  const refusal = text.trim() && checked.error?.issues[0].message;
+  return (
+    <View style={styles.composer}>
+      <ErrorText text={refusal || error} />
+      <Line gap="small" style={styles.line}>
+        <TextBox
+          multiline
+          aria-label={label}
+          placeholder={label}
+          value={text}
+          hasError={Boolean(refusal)}
+          frameStyle={styles.frame}
+          style={styles.input}
+          {...props}
+        />
+        <IconButton
+          icon="send"
+          label="Send"
+          tone="onPrimary"
+          disabled={!canSend || !checked.success}
+          onPress={() => onSend(checked.data)}
+          style={styles.send}
+        />
+      </Line>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  composer: {
+    gap: spacing.small,
+    paddingHorizontal: spacing.medium,
+    paddingVertical: spacing.small,
+  },
+  line: {alignItems: 'flex-end'},
+  frame: {flex: 1, paddingLeft: spacing.large, borderRadius: TOUCH_SIZE / 2},
+  input: {maxHeight: 120, paddingVertical: 14},
+  send: {borderRadius: radius.round, backgroundColor: palette.primary},
+});
+
+export default Composer;

@@ -1,0 +1,17 @@
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../assets/spacing';
+
+// Children side by side. `gap` names a step in spacing.js.
+const Line = ({gap = 'medium', wraps, style, ...props}) => (
+  <View
+    style={[styles.line, {gap: spacing[gap]}, wraps && styles.wraps, style]}
+    {...props}
+  />
+);
+
+const styles = StyleSheet.create({
+  line: {flexDirection: 'row', alignItems: 'center'},
+  wraps: {flexWrap: 'wrap'},
+});
+
+export default Line;

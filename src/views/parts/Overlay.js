@@ -1,0 +1,45 @@
+import {Modal, Pressable, ScrollView, StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useSelector} from 'react-redux';
+import {palette} from '../../assets/palette';
+import {spacing} from '../../assets/spacing';
+import {selectIsLocked} from '../../redux/reducers/sessionReducer';
+
+// Dims the screen behind a dialog or a menu. Back, or a press outside, closes it.
+const Overlay = ({onClose, children}) => {
+  // A modal would stand above the lock screen.
+  const isLocked = useSelector(selectIsLocked);
+  const paddingVertical = useSafeAreaInsets().top + spacing.huge;
+  return (
+    <Modal
+      visible={!isLocked}
+      transparent
+      statusBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrim}
+        contentContainerStyle={[styles.content, {paddingVertical}]}>
+        <Pressable
+          role="button"
+          aria-label="Close"
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        {children}
+      </ScrollView>
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  scrim: {backgroundColor: palette.scrim},
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.huge,
+  },
+});
+
+export default Overlay;

@@ -1,0 +1,32 @@
+import {StyleSheet, View} from 'react-native';
+import {palette} from '../../assets/palette';
+import {radius, spacing} from '../../assets/spacing';
+import Line from './Line';
+import Words from './Words';
+
+// Tags to read, or with `isMuted`, interests.
+const Pills = ({labels, isMuted, children}) => (
+  <Line gap="small" wraps>
+    {labels.map(label => (
+      <View key={label} style={[styles.pill, isMuted && styles.muted]}>
+        <Words kind="tag" tone={isMuted ? 'text' : 'tagText'}>
+          {label}
+        </Words>
+      </View>
+    ))}
+    {children}
+  </Line>
+);
+
+const styles = StyleSheet.create({
+  pill: {
+    maxWidth: '100%',
+    paddingHorizontal: spacing.medium,
+    paddingVertical: 6,
+    borderRadius: radius.bubble,
+    backgroundColor: palette.tagFill,
+  },
+  muted: {backgroundColor: palette.sunken},
+});
+
+export default Pills;

@@ -1,0 +1,41 @@
+import {StyleSheet, View} from 'react-native';
+import {palette} from '../../assets/palette';
+import {radius, spacing} from '../../assets/spacing';
+import Tappable from './Tappable';
+import Words from './Words';
+
+// One choice of a few, each `{value, label}`.
+const Segments = ({options, value, onChange}) => (
+  <View role="radiogroup" style={styles.group}>
+    {options.map(option => {
+      const isChosen = option.value === value;
+      return (
+        <Tappable
+          key={option.label}
+          role="radio"
+          aria-checked={isChosen}
+          onPress={() => onChange(option.value)}
+          style={[styles.segment, isChosen && styles.chosen]}>
+          <Words kind="button" tone={isChosen ? 'onPrimary' : 'text'} isCentred>
+            {option.label}
+          </Words>
+        </Tappable>
+      );
+    })}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  group: {
+    flexDirection: 'row',
+    overflow: 'hidden',
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.surface,
+  },
+  segment: {flex: 1, padding: spacing.tiny},
+  chosen: {backgroundColor: palette.primary},
+});
+
+export default Segments;

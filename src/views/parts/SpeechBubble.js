@@ -1,0 +1,49 @@
+import {StyleSheet} from 'react-native';
+import {palette} from '../../assets/palette';
+import {radius, spacing} from '../../assets/spacing';
+import {copyText} from '../../redux/actions/deviceActions';
+import {useTask} from '../hooks/useTask';
+import Tappable from './Tappable';
+import Words from './Words';
+
+const COPY_ACTION = [{name: 'longpress', label: 'Copy'}];
+
+const SpeechBubble = ({text, footnote, isOwn}) => {
+  const {run} = useTask();
+  const copy = () => run(copyText(text));
+  return (
+    <Tappable
+      role="listitem"
+      onLongPress={copy}
+      accessibilityActions={COPY_ACTION}
+      onAccessibilityAction={copy}
+      style={[styles.bubble, isOwn && styles.own]}>
+      <Words tone={isOwn ? 'onPrimary' : 'text'} style={styles.text}>
+        {text}
+      </Words>
+      <Words
+        kind="caption"
+        tone={isOwn ? 'onPrimary' : 'muted'}
+        style={styles.footnote}>
+        {footnote}
+      </Words>
+    </Tappable>
+  );
+};
+
+const styles = StyleSheet.create({
+  bubble: {
+    alignSelf: 'flex-start',
+    gap: spacing.tiny,
+    maxWidth: '85%',
+    paddingHorizontal: spacing.medium,
+    paddingVertical: spacing.small,
+    borderRadius: radius.bubble,
+    backgroundColor: palette.surface,
+  },
+  own: {alignSelf: 'flex-end', backgroundColor: palette.primary},
+  text: {textAlign: 'auto'},
+  footnote: {textAlign: 'right'},
+});
+
+export default SpeechBubble;

@@ -1,0 +1,56 @@
+import {useState} from 'react';
+import {StyleSheet, TextInput} from 'react-native';
+import {palette} from '../../assets/palette';
+import {TOUCH_SIZE, radius, spacing} from '../../assets/spacing';
+import {type} from '../../assets/type';
+import Glyph from './Glyph';
+import Line from './Line';
+
+// An input in its frame. Children stand at its end.
+const TextBox = ({icon, hasError, frameStyle, style, children, ...props}) => {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Line
+      gap="small"
+      style={[
+        styles.frame,
+        isFocused && styles.focused,
+        hasError && styles.faulty,
+        frameStyle,
+      ]}>
+      {icon && <Glyph name={icon} />}
+      <TextInput
+        placeholderTextColor={palette.muted}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.input, style]}
+        {...props}
+      />
+      {children}
+    </Line>
+  );
+};
+
+const styles = StyleSheet.create({
+  frame: {
+    paddingLeft: spacing.medium,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.surface,
+  },
+  focused: {borderColor: palette.primary},
+  faulty: {borderColor: palette.danger},
+  input: {
+    ...type.body,
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_SIZE,
+    paddingLeft: 0,
+    paddingRight: spacing.small,
+    paddingVertical: spacing.medium,
+    color: palette.text,
+  },
+});
+
+export default TextBox;

@@ -1,0 +1,58 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {palette} from '../../assets/palette';
+import {spacing} from '../../assets/spacing';
+import {LIMITED_FONT_SCALE} from '../../assets/type';
+import IconButton from './IconButton';
+import Words from './Words';
+
+const ONE_LINE = {
+  tone: 'onPrimary',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: LIMITED_FONT_SCALE,
+};
+
+// `isRoot` is for a screen with nothing behind it. Children stand at the end.
+const TitleBar = ({title, subtitle, isRoot, tone = 'primary', children}) => {
+  const navigation = useNavigation();
+  const {top} = useSafeAreaInsets();
+  return (
+    <View style={{paddingTop: top, backgroundColor: palette[tone]}}>
+      <View style={[styles.bar, isRoot && styles.root]}>
+        {!isRoot && (
+          <IconButton
+            icon="arrow-back"
+            label="Back"
+            tone="onPrimary"
+            onPress={() => navigation.goBack()}
+          />
+        )}
+        <View style={styles.titles}>
+          <Words role="heading" kind="title" {...ONE_LINE}>
+            {title}
+          </Words>
+          {subtitle && (
+            <Words kind="detail" {...ONE_LINE}>
+              {subtitle}
+            </Words>
+          )}
+        </View>
+        {children}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 56,
+    padding: spacing.tiny,
+  },
+  root: {paddingLeft: spacing.medium},
+  titles: {flex: 1, paddingHorizontal: spacing.tiny},
+});
+
+export default TitleBar;

@@ -1,0 +1,65 @@
+import {SECOND} from '@earshot/contract/time';
+import {useEffect} from 'react';
+import {AccessibilityInfo, StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useDispatch, useSelector} from 'react-redux';
+import {palette} from '../../assets/palette';
+import {radius, spacing} from '../../assets/spacing';
+import {selectToast, toastHidden} from '../../redux/reducers/deviceReducer';
+import {selectIsBeingRead} from '../../redux/selectors';
+import {useServices} from '../hooks/useServices';
+import Tappable from './Tappable';
+import Words from './Words';
+
+const LETTERS_READ_PER_SECOND = 12;
+
+const readingTime = text =>
+  (2 + text.length / LETTERS_READ_PER_SECOND) * SECOND;
+
+// Under the title, where no keyboard covers it. It waits for someone to look.
+const Toast = () => {
+  const dispatch = useDispatch();
+  const {clock} = useServices();
+  const {top} = useSafeAreaInsets();
+  const toast = useSelector(
+    state => selectIsBeingRead(state) && selectToast(state),
+  );
+
+  useEffect(() => {
+    if (toast) {
+      AccessibilityInfo.announceForAccessibility(toast.text);
+      const timer = clock.setTimeout(
+        () => dispatch(toastHidden()),
+        readingTime(toast.text),
+      );
+      return () => clock.clearTimeout(timer);
+    }
+  }, [clock, dispatch, toast]);
+
+  return (
+    toast && (
+      <Tappable
+        role="alert"
+        onPress={() => dispatch(toastHidden())}
+        style={[styles.toast, {marginTop: top}]}>
+        <Words kind="detail" tone="onPrimary">
+          {toast.text}
+        </Words>
+      </Tappable>
+    )
+  );
+};
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    top: 64,
+    left: spacing.large,
+    right: spacing.large,
+    padding: spacing.large,
+    borderRadius: radius.control,
+    backgroundColor: palette.stealth,
+  },
+});
+
+export default Toast;

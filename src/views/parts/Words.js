@@ -1,0 +1,25 @@
+import {StyleSheet, Text} from 'react-native';
+import {palette} from '../../assets/palette';
+import {type} from '../../assets/type';
+
+// All text. `kind` names a style in type.js, and `tone` a colour in the palette.
+const Words = ({kind = 'body', tone = 'text', isCentred, style, ...props}) => (
+  <Text
+    style={[
+      type[kind],
+      {color: palette[tone]},
+      styles.text,
+      isCentred && styles.centred,
+      style,
+    ]}
+    {...props}
+  />
+);
+
+const styles = StyleSheet.create({
+  // Left even for a right-to-left name, so that it stays beside its avatar.
+  text: {flexShrink: 1, textAlign: 'left'},
+  centred: {textAlign: 'center'},
+});
+
+export default Words;

@@ -1,0 +1,54 @@
+import {ScrollView} from 'react-native';
+import {useSelector} from 'react-redux';
+import {setStealth} from '../../redux/actions/preferenceActions';
+import {selectWaitingCount} from '../../redux/reducers/matchReducer';
+import {selectRadioStatus} from '../../redux/reducers/radioReducer';
+import {useTask} from '../hooks/useTask';
+import ActionButton from '../parts/ActionButton';
+import Caption from '../parts/Caption';
+import EmptyState from '../parts/EmptyState';
+import Glyph from '../parts/Glyph';
+import Line from '../parts/Line';
+import Notice from '../parts/Notice';
+import Panel from '../parts/Panel';
+import Remark from '../parts/Remark';
+import {scrolling} from '../parts/scrolling';
+import {plural} from '../wording';
+
+const HiddenState = () => {
+  const waiting = useSelector(selectWaitingCount);
+  const {eventNames} = useSelector(selectRadioStatus);
+  const {run} = useTask();
+  return (
+    <ScrollView {...scrolling}>
+      <Panel>
+        <Line>
+          <Glyph name="visibility-off" size={40} tone="stealth" />
+          <Caption
+            title="You are hidden"
+            detail="No one can find or reach you."
+          />
+        </Line>
+        {eventNames.length > 0 && (
+          <Remark icon="event" text={`At ${eventNames.join(', ')}`} />
+        )}
+      </Panel>
+      {waiting > 0 && (
+        <Notice
+          icon="schedule"
+          text={`${plural(waiting, 'message')} will go when you are visible again.`}
+        />
+      )}
+      <EmptyState
+        title="Matching is paused"
+        text="Turn stealth off to see who is nearby.">
+        <ActionButton
+          label="Be visible"
+          onPress={() => run(setStealth(false))}
+        />
+      </EmptyState>
+    </ScrollView>
+  );
+};
+
+export default HiddenState;

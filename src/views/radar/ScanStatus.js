@@ -1,0 +1,57 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import {selectRadioStatus} from '../../redux/reducers/radioReducer';
+import {selectObstacle} from '../../redux/selectors';
+import ActionButton from '../parts/ActionButton';
+import Caption from '../parts/Caption';
+import Line from '../parts/Line';
+import Panel from '../parts/Panel';
+import Pills from '../parts/Pills';
+import Rings from '../parts/Rings';
+import {timeLeft} from '../wording';
+import ObstacleNotice from './ObstacleNotice';
+import {CANNOT_ADVERTISE, OBSTACLES} from './obstacles';
+
+const ScanStatus = ({tags, now}) => {
+  const navigation = useNavigation();
+  const {eventNames, cannotAdvertise} = useSelector(selectRadioStatus);
+  const obstacle = OBSTACLES[useSelector(selectObstacle)];
+  const warning = obstacle ?? (cannotAdvertise && CANNOT_ADVERTISE);
+
+  return (
+    <>
+      <Panel>
+        <Line gap="tiny" wraps>
+          <Line style={styles.state}>
+            <Rings size={52} tone={obstacle ? 'faint' : 'primary'} />
+            <Caption
+              title={obstacle?.title ?? 'Scanning'}
+              detail={eventNames.length > 0 && `At ${eventNames.join(', ')}`}
+            />
+          </Line>
+          <ActionButton
+            kind="link"
+            label="Set intent"
+            onPress={() => navigation.navigate('setIntent')}
+          />
+        </Line>
+        {tags.length > 0 && (
+          <Pills
+            labels={tags.map(
+              tag => `${tag.label} · ${timeLeft(tag.expiresAt - now)}`,
+            )}
+          />
+        )}
+      </Panel>
+      {warning && <ObstacleNotice obstacle={warning} />}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  // With large text, the button drops to a line of its own.
+  state: {flexGrow: 1, flexShrink: 1, flexBasis: 160},
+});
+
+export default ScanStatus;

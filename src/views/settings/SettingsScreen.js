@@ -1,0 +1,96 @@
+import {useSelector} from 'react-redux';
+import {turnOffLock, turnOnLock} from '../../redux/actions/lockActions';
+import {savePreferences} from '../../redux/actions/preferenceActions';
+import {addPasskey} from '../../redux/actions/sessionActions';
+import {selectPreferences} from '../../redux/reducers/preferenceReducer';
+import {selectProfile} from '../../redux/reducers/profileReducer';
+import {useTask} from '../hooks/useTask';
+import Avatar from '../parts/Avatar';
+import Caption from '../parts/Caption';
+import Glyph from '../parts/Glyph';
+import LegalLinks from '../parts/LegalLinks';
+import Line from '../parts/Line';
+import MenuRow from '../parts/MenuRow';
+import Page from '../parts/Page';
+import Panel from '../parts/Panel';
+import RowGroup from '../parts/RowGroup';
+import SwitchRow from '../parts/SwitchRow';
+import Tappable from '../parts/Tappable';
+import Words from '../parts/Words';
+import NotificationsRow from './NotificationsRow';
+import SignOutRow from './SignOutRow';
+
+const SettingsScreen = ({navigation}) => {
+  const {displayName, headline} = useSelector(selectProfile);
+  const {locksApp, hasAdConsent} = useSelector(selectPreferences);
+  const {run, isBusy} = useTask();
+  const leadingTo = screen => ({
+    leadsOn: true,
+    onPress: () => navigation.navigate(screen),
+  });
+
+  return (
+    <Page title="Settings" isRoot>
+      <Tappable
+        aria-label="Edit profile"
+        onPress={() => navigation.navigate('editProfile')}>
+        <Panel>
+          <Line>
+            <Avatar name={displayName} size={56} />
+            <Caption title={displayName} detail={headline} />
+            <Glyph name="edit" />
+          </Line>
+        </Panel>
+      </Tappable>
+      <RowGroup>
+        <SwitchRow
+          icon="fingerprint"
+          label="Unlock with face or fingerprint"
+          isOn={locksApp}
+          onChange={isOn => run(isOn ? turnOnLock() : turnOffLock())}
+        />
+        <NotificationsRow />
+        <SwitchRow
+          icon="campaign"
+          label="Ad consent"
+          isOn={hasAdConsent}
+          onChange={isOn => run(savePreferences({hasAdConsent: isOn}))}
+        />
+      </RowGroup>
+      <RowGroup>
+        <MenuRow icon="help" label="Assistant" {...leadingTo('assistant')} />
+        <MenuRow
+          icon="podcasts"
+          label="Organiser console"
+          {...leadingTo('organiser')}
+        />
+        <MenuRow
+          icon="block"
+          label="Blocked people"
+          {...leadingTo('blocked')}
+        />
+      </RowGroup>
+      <RowGroup>
+        <MenuRow
+          icon="key"
+          label="Add a passkey"
+          onPress={() => !isBusy && run(addPasskey())}
+        />
+        <SignOutRow />
+        <MenuRow
+          icon="delete-forever"
+          label="Delete account"
+          tone="danger"
+          {...leadingTo('deleteAccount')}
+        />
+      </RowGroup>
+      <Words kind="detail" tone="muted" isCentred>
+        Your profile follows your account. Matches, chats, blocks and keys stay
+        on this phone.
+      </Words>
+      <LegalLinks />
+    </Page>
+  );
+};
+
+export default SettingsScreen;

@@ -81,6 +81,14 @@ const defaults = {
   },
   RNCClipboard: {...emitter, setString: () => {}},
   QuickBase64: {},
+  RNCSafeAreaContext: {
+    getConstants: () => ({
+      initialWindowMetrics: {
+        frame: {x: 0, y: 0, width: 390, height: 844},
+        insets: {top: 47, right: 0, bottom: 34, left: 0},
+      },
+    }),
+  },
 };
 
 const native = {};
@@ -104,6 +112,7 @@ for (const event of ['Scan', 'Read', 'StateChange', 'Disconnection']) {
   native.BlePlx[`${event}Event`] = `${event}Event`;
 }
 Object.assign(NativeModules, native);
+global.WebSocket = jest.fn();
 AppState.addEventListener = (type, listener) =>
   DeviceEventEmitter.addListener('appStateChange', listener);
 

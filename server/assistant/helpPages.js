@@ -5,19 +5,27 @@ import {serverPath} from '../serverPath.cjs';
 
 const HELP_FOLDER = serverPath('assistant', 'help');
 
+// A comment holds other words that people ask with. Only the search reads it.
+const KEYWORDS = /\s*<!--\s*(.*?)\s*-->/gs;
+
 // A chat bubble shows plain text, in which a list's dashes and numbers still read.
 const plainText = markdown =>
-  removeMarkdown(markdown, {stripListLeaders: false}).trim();
+  removeMarkdown(markdown.replace(KEYWORDS, ''), {
+    stripListLeaders: false,
+  }).trim();
+
+const parseSection = section => {
+  const [heading, ...lines] = section.split('\n');
+  return {
+    heading: plainText(heading),
+    text: plainText(lines.join('\n')),
+    keywords: [...section.matchAll(KEYWORDS)].map(([, words]) => words).join(),
+  };
+};
 
 // A passage is the text under one heading. The first heading is the title.
 const parseHelpPage = (name, markdown) => {
-  const sections = markdown
-    .split(/^#+ /m)
-    .slice(1)
-    .map(section => {
-      const [heading, ...lines] = section.split('\n');
-      return {heading: plainText(heading), text: plainText(lines.join('\n'))};
-    });
+  const sections = markdown.split(/^#+ /m).slice(1).map(parseSection);
   return {
     name,
     title: sections[0].heading,

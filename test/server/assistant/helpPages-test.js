@@ -1,0 +1,59 @@
+import {readFileSync} from 'node:fs';
+import {
+  parseHelpPage,
+  readHelpPages,
+} from '../../../server/assistant/helpPages.js';
+import {createHelpSearch} from '../../../server/assistant/helpSearch.js';
+import {serverPath} from '../../../server/serverPath.cjs';
+
+const LONGEST_PASSAGE = 450;
+
+const pages = readHelpPages();
+const passages = pages.flatMap(page => page.passages);
+const search = createHelpSearch(pages);
+
+it.each([
+  ['Why do I have no matches?', 'no-matches'],
+  ['What can others see about me?', 'what-others-see'],
+  ['How do I swap contacts?', 'swap-contacts'],
+  ['What does stealth do?', 'stealth'],
+])('answers the starter %j with the opening of %s', (question, name) => {
+  const [opening] = pages.find(page => page.name === name).passages;
+
+  expect(search(question)[0].passage).toBe(opening);
+});
+
+it('finds each page by each of its headings', () => {
+  const lost = pages.flatMap(page =>
+    page.passages.filter(({heading}) => search(heading)[0]?.page !== page),
+  );
+
+  expect(lost.map(({heading}) => heading)).toEqual([]);
+});
+
+it('keeps every passage short enough for a chat bubble', () => {
+  expect(passages.filter(({text}) => text.length > LONGEST_PASSAGE)).toEqual(
+    [],
+  );
+});
+
+it('leaves no markup in a passage', () => {
+  expect(passages.filter(({text}) => /[*`|<>[\]]/.test(text))).toEqual([]);
+});
+
+it('keeps keywords out of what a person or a model reads', () => {
+  const page = parseHelpPage('range', '# Range\n\nA room.\n\n<!-- radius -->');
+
+  expect(page).toMatchObject({
+    text: 'Range\n\nA room.',
+    passages: [{text: 'A room.'}],
+  });
+});
+
+it('links every page, and no other, from docs/help.md', () => {
+  const index = readFileSync(serverPath('..', 'docs', 'help.md'), 'utf8');
+
+  const linked = index.match(/(?<=assistant\/help\/)[\w-]+(?=\.md)/g);
+
+  expect(linked.sort()).toEqual(pages.map(({name}) => name).sort());
+});

@@ -64,7 +64,7 @@ const addMemory = async radio => {
 
 const addListening = radio => {
   const {central, crypto, listener, presence, steadyClock: clock} = radio;
-  const sightings = createSightings(clock);
+  const sightings = createSightings({clock, crypto});
   const anchors = createAnchorWatch({
     crypto,
     clock,

@@ -43,7 +43,8 @@ const ANCHORS = {
 };
 
 const DIAL = {
-  // Android holds about 7 links. The rest are left for phones that dial us.
+  // Android holds about 7 links. The rest are left for pressing dials and for
+  // phones that dial us.
   maxLinks: 4,
   // All but 2 in 1,000 real connections are made sooner.
   timeout: 7 * SECOND,

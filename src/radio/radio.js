@@ -47,12 +47,16 @@ const openRadio = async ({services, records, listener, chooseDial}) => {
     }
   };
 
-  // A new card goes out under a new id, which makes everyone meet us afresh.
   const updateCard = next => {
-    if (!card || !isSameCard(card, next)) {
-      card = next;
+    if (card && isSameCard(card, next)) {
+      return;
+    }
+    card = next;
+    sightings.forgetMeetings();
+    // A new id makes everyone meet us afresh. One that no one has met yet can
+    // stay, so hearing the anchor on the way in does not restart our dwell.
+    if (ownIds.wasCalled()) {
       ownIds.retireCurrent();
-      sightings.forgetMeetings();
     }
   };
 

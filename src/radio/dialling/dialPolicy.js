@@ -1,6 +1,15 @@
 import {DWELL_TIME} from '../../matching/dwell';
 import {DIAL} from '../constants';
 
+// The most pressing first, each with the number of open links that stops it.
+const ORDER = [
+  {standing: 'deliver', maxLinks: DIAL.maxLinks + 2},
+  {standing: 'keepInTouch', maxLinks: DIAL.maxLinks + 1},
+  {standing: 'referred', maxLinks: DIAL.maxLinks + 1},
+  {standing: 'ourTurn', maxLinks: DIAL.maxLinks},
+  {standing: 'steppingIn', maxLinks: DIAL.maxLinks},
+];
+
 // Picks one dialler for a pair. Both phones get the same answer, and each has
 // the turn with half the room. "The lower id dials" would leave the lowest id
 // to dial everyone.
@@ -9,43 +18,38 @@ const isOurTurn = (ownId, peerId) => {
   return isEven ? ownId < peerId : ownId > peerId;
 };
 
-// Lower goes first. Null waits.
-const placeInLine = ({sighting, reason}, {ownId, now}) => {
-  if (reason === 'deliver') {
-    return 0;
-  }
-  if (reason === 'keepInTouch') {
-    return 1;
+// A standing in ORDER, or null to leave the dial to the peer for now.
+const standingOf = ({sighting, reason}, {ownId, isUnseen, now}) => {
+  if (reason === 'deliver' || reason === 'keepInTouch') {
+    return reason;
   }
   if (sighting.isReferred) {
-    return isOurTurn(ownId, sighting.id) ? 2 : 3;
+    return 'referred';
   }
-  if (reason === 'search' || isOurTurn(ownId, sighting.id)) {
-    return 4;
+  if (reason === 'search' || isUnseen || isOurTurn(ownId, sighting.id)) {
+    return 'ourTurn';
   }
-  return now - sighting.firstSeen >= DWELL_TIME + DIAL.stepInAfter ? 5 : null;
+  const waited = now - sighting.firstSeen - DWELL_TIME;
+  return waited >= DIAL.stepInAfter ? 'steppingIn' : null;
 };
 
-const strength = ({trace}) => trace.levels.at(-1);
+// By lot, not by signal. Phones that dial their nearest first all meet the same
+// few neighbours, who then have no one new to refer them to.
+const drawnFirst = (one, other) => (other.lot < one.lot ? other : one);
 
 // Who to dial next: one of the candidates' sightings, or null for no one.
-const chooseDial = ({candidates, calls, ownId, now}) => {
-  if (calls.length >= DIAL.maxLinks) {
-    return null;
-  }
-  let best = {place: Infinity, sighting: null};
-  for (const candidate of candidates) {
-    const place = placeInLine(candidate, {ownId, now});
-    const {sighting} = candidate;
-    if (
-      place !== null &&
-      (place < best.place ||
-        (place === best.place && strength(sighting) > strength(best.sighting)))
-    ) {
-      best = {place, sighting};
+const chooseDial = ({candidates, calls, ...situation}) => {
+  for (const {standing} of ORDER.filter(
+    ({maxLinks}) => calls.length < maxLinks,
+  )) {
+    const equals = candidates.filter(
+      each => standingOf(each, situation) === standing,
+    );
+    if (equals.length > 0) {
+      return equals.map(({sighting}) => sighting).reduce(drawnFirst);
     }
   }
-  return best.sighting;
+  return null;
 };
 
 export {chooseDial};

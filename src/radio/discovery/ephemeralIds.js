@@ -24,6 +24,7 @@ const idInAdvert = ({serviceData, localName}) => {
 const openOwnIds = async ({records, crypto, clock, onTrouble}) => {
   let ids = await storedEphemeralIds.read(records);
   let currentPeriod = null;
+  let wasCalled = false;
   const lastToldTo = new Map();
 
   const periodNow = () => Math.floor(clock.now() / IDS.lifetime);
@@ -34,6 +35,7 @@ const openOwnIds = async ({records, crypto, clock, onTrouble}) => {
       (_, index) => kept[index] ?? newId(crypto),
     );
     currentPeriod = periodNow();
+    wasCalled = false;
     storedEphemeralIds.write(records, ids).catch(onTrouble);
   };
 
@@ -49,6 +51,12 @@ const openOwnIds = async ({records, crypto, clock, onTrouble}) => {
     retireCurrent: () => {
       currentPeriod = null;
     },
+
+    markCalled: () => {
+      wasCalled = true;
+    },
+
+    wasCalled: () => wasCalled,
 
     discardAll: () => startFrom([]),
 

@@ -1,8 +1,10 @@
 import {addReading, createTrace} from '../../matching/dwell';
 import {IDS, RANGE} from '../constants';
 
-const newSighting = (id, now) => ({
+const newSighting = (id, lot, now) => ({
   id,
+  // Its place in this phone's own random order of the room.
+  lot,
   deviceId: null,
   firstSeen: now,
   lastSeen: now,
@@ -20,14 +22,18 @@ const newSighting = (id, now) => ({
 });
 
 // Every id heard lately. All of it is in memory only, and goes when the id lapses.
-const createSightings = clock => {
+const createSightings = ({clock, crypto}) => {
   const sightings = new Map();
 
   // Past the limit, a new id gets a sighting that is not kept.
   const of = id => {
     let sighting = sightings.get(id);
     if (!sighting) {
-      sighting = newSighting(id, clock.now());
+      sighting = newSighting(
+        id,
+        crypto.randomBytes(2).readUInt16BE(0),
+        clock.now(),
+      );
       if (sightings.size < RANGE.maxSightings) {
         sightings.set(id, sighting);
       }

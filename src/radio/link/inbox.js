@@ -9,29 +9,31 @@ const createInbox = () => {
   let ending = null;
   let wakeReader = () => {};
 
-  const accept = ({kind, body}) => {
-    if (kind === 'goodbye') {
-      throw new Goodbye();
-    }
-    if (kind === 'hangUp') {
-      throw new LinkError('The peer hung up');
-    }
-    if (bodies.length >= LINK.maxWaitingFrames) {
-      throw new LinkError('Too many frames');
-    }
-    bodies.push(body);
+  // Frames that came before the end can still be read.
+  const end = error => {
+    ending ??= error;
     wakeReader();
   };
 
-  return {
-    // Throws when the chunk ends the link.
-    add: chunk => readFrames(chunk).forEach(accept),
-
-    // Frames that came before the end can still be read.
-    end: error => {
-      ending ??= error;
+  const accept = ({kind, body}) => {
+    if (bodies.length >= LINK.maxWaitingFrames) {
+      throw new LinkError('Too many frames');
+    }
+    if (kind === 'data') {
+      bodies.push(body);
       wakeReader();
-    },
+    } else {
+      end(
+        kind === 'goodbye' ? new Goodbye() : new LinkError('The peer hung up'),
+      );
+    }
+  };
+
+  return {
+    end,
+
+    // Throws at a bad frame.
+    add: chunk => readFrames(chunk).forEach(accept),
 
     discard: () => {
       bodies = [];

@@ -17,10 +17,10 @@ const createLink = (pipe, clock) => {
     markDropped = resolve;
   });
 
-  const drop = (error = new LinkError('The link was dropped')) => {
+  const drop = () => {
     if (!isDropped) {
       isDropped = true;
-      inbox.end(error);
+      inbox.end(new LinkError('The link was dropped'));
       pipe.hangUp();
       markDropped();
     }
@@ -39,7 +39,7 @@ const createLink = (pipe, clock) => {
     if (unsentFrames > LINK.maxWaitingFrames) {
       drop();
     }
-    sending = sending.then(() => sendChunks(frame)).catch(() => drop());
+    sending = sending.then(() => sendChunks(frame)).catch(drop);
   };
 
   const expect = patience => {
@@ -56,7 +56,7 @@ const createLink = (pipe, clock) => {
       expect(PATIENCE.lastFrame);
       inbox.end(new LinkError('The link was closed'));
       send(encodeFrame(kind));
-      sending.then(() => drop());
+      sending.then(drop);
     }
   };
 
@@ -70,7 +70,7 @@ const createLink = (pipe, clock) => {
     write: body => send(encodeFrame('data', body)),
     sayGoodbye: () => endWith('goodbye'),
     hangUp: () => endWith('hangUp'),
-    drop: () => drop(),
+    drop,
 
     receive: chunk => {
       if (inbox.hasEnded()) {
@@ -79,8 +79,11 @@ const createLink = (pipe, clock) => {
       activeAt = clock.now();
       try {
         inbox.add(chunk);
-      } catch (error) {
-        drop(error);
+        if (inbox.hasEnded()) {
+          drop();
+        }
+      } catch {
+        endWith('hangUp');
       }
     },
 

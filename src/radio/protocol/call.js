@@ -9,7 +9,8 @@ import {deliver, resume} from './delivery';
 import {ownDwell, passDwellGate} from './dwellGate';
 
 // Every refusal is the same goodbye, so no one learns that they are blocked.
-const vetPeer = ({matches, card}, peerKey) => {
+const vetPeer = ({matches, card, ownIds}, peerKey) => {
+  ownIds.markCalled();
   const isWanted = card().tags.length > 0 || isPaired(matches.get(peerKey));
   if (matches.isBlocked(peerKey) || !isWanted) {
     throw new Goodbye();
@@ -35,9 +36,10 @@ const swapHellos = async (radio, call, channel) => {
   const {peerKey, hasLowerKey} = channel;
   const first = hasLowerKey ? null : await channel.receive('hello');
   await switchboard.claim(call, peerKey);
+  const id = ownIds.current();
   vetPeer(radio, peerKey);
   const matchId = matches.get(peerKey)?.id ?? null;
-  channel.send('hello', {id: ownIds.current(), matchId});
+  channel.send('hello', {id, matchId});
   const hello = first ?? (await channel.receive('hello'));
 
   noteClaimedId(radio, call, hello.id);

@@ -25,7 +25,9 @@ const changerOf = ({matches}, {peerKey, id}) => {
 // Resolves to whether either wants the link to stay open.
 const resume = async (radio, channel, match) => {
   const {clock, ownIds, presence} = radio;
-  const staysOpen = match.outbox.length > 0 || radio.isUnseen();
+  const isMidChat =
+    clock.now() - match.lastMessage?.passedAt < PATIENCE.chat.silence;
+  const staysOpen = match.outbox.length > 0 || isMidChat || radio.isUnseen();
   const ids = ownIds.list();
   const theirs = await channel.swap('resume', {
     ids,

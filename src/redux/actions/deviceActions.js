@@ -1,6 +1,6 @@
 import {deviceChanged, toastShown} from '../reducers/deviceReducer';
 import {Refusal} from '../../matching/refusal';
-import {showTrouble} from './troubleActions';
+import {attempt} from './troubleActions';
 
 // These can be changed in the phone's settings while the app is away.
 const checkPhoneSettings =
@@ -27,9 +27,7 @@ const watchDevice =
     appState.watch(isOnScreen => {
       dispatch(deviceChanged({isOnScreen}));
       if (isOnScreen) {
-        dispatch(checkPhoneSettings()).catch(error =>
-          dispatch(showTrouble(error)),
-        );
+        dispatch(attempt(checkPhoneSettings()));
       }
     });
   };

@@ -11,4 +11,15 @@ const showTrouble = error => dispatch => {
   }
 };
 
-export {showTrouble};
+// Dispatches a thunk, shows any failure, and resolves to whether it worked.
+const attempt = thunk => async dispatch => {
+  try {
+    await dispatch(thunk);
+    return true;
+  } catch (error) {
+    dispatch(showTrouble(error));
+    return false;
+  }
+};
+
+export {attempt, showTrouble};

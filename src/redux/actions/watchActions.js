@@ -1,7 +1,7 @@
 import {Unreachable} from '../../api/apiErrors';
 import {createSyncJob} from '../../api/syncJob';
 import {selectIsOnScreen, selectIsOnline} from '../reducers/deviceReducer';
-import {showTrouble} from './troubleActions';
+import {attempt, showTrouble} from './troubleActions';
 
 // Calls `react` with the selected value now and at each change, for as long as
 // the account is open.
@@ -9,13 +9,7 @@ const watch =
   (select, react) =>
   (dispatch, getState, {account, subscribe}) => {
     let value = select(getState());
-    const run = async () => {
-      try {
-        await react(value);
-      } catch (error) {
-        dispatch(showTrouble(error));
-      }
-    };
+    const run = () => dispatch(attempt(() => react(value)));
     const unsubscribe = subscribe(() => {
       const previous = value;
       value = select(getState());

@@ -1,9 +1,9 @@
 import {messageSchema} from '@earshot/contract/chat';
-import {useCallback, useEffect, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {loadDraft, saveDraft} from '../../redux/actions/conversationActions';
 import {sendMessage} from '../../redux/actions/matchActions';
-import {showTrouble} from '../../redux/actions/troubleActions';
+import {attempt} from '../../redux/actions/troubleActions';
 import {useTask} from '../hooks/useTask';
 import Composer from '../parts/Composer';
 
@@ -12,23 +12,20 @@ const ChatInput = ({peerKey}) => {
   const {run, isBusy} = useTask();
   // Null until the stored draft has been read, or the user has typed.
   const [text, setText] = useState(null);
-  const showFailure = useCallback(
-    error => dispatch(showTrouble(error)),
-    [dispatch],
-  );
 
   useEffect(() => {
-    dispatch(loadDraft(peerKey)).then(
-      draft => setText(typed => typed ?? draft),
-      showFailure,
-    );
-  }, [dispatch, peerKey, showFailure]);
+    const restoreDraft = async () => {
+      const draft = await dispatch(loadDraft(peerKey));
+      setText(typed => typed ?? draft);
+    };
+    dispatch(attempt(restoreDraft));
+  }, [dispatch, peerKey]);
 
   useEffect(() => {
     if (text !== null) {
-      dispatch(saveDraft(peerKey, text)).catch(showFailure);
+      dispatch(attempt(saveDraft(peerKey, text)));
     }
-  }, [dispatch, peerKey, showFailure, text]);
+  }, [dispatch, peerKey, text]);
 
   // The text goes only once the message is stored. Anything typed meanwhile stays.
   const send = async body => {

@@ -7,9 +7,9 @@ import {
   openConversation,
 } from '../../redux/actions/conversationActions';
 import {markRead} from '../../redux/actions/matchActions';
+import {attempt} from '../../redux/actions/troubleActions';
 import {selectConversation} from '../../redux/reducers/conversationReducer';
 import {selectIsBeingRead} from '../../redux/selectors';
-import {useTask} from '../hooks/useTask';
 import {useAnnouncements} from './useAnnouncements';
 
 const NO_MESSAGES = [];
@@ -18,7 +18,6 @@ const NO_MESSAGES = [];
 const useConversation = match => {
   const {peerKey, unreadCount} = match;
   const dispatch = useDispatch();
-  const {run} = useTask();
   const messages =
     useSelector(state => selectConversation(state, peerKey)?.messages) ??
     NO_MESSAGES;
@@ -26,19 +25,22 @@ const useConversation = match => {
   const isBeingRead = useSelector(selectIsBeingRead) && isFocused;
 
   useEffect(() => {
-    run(openConversation(peerKey));
+    dispatch(attempt(openConversation(peerKey)));
     return () => dispatch(closeConversation(peerKey));
   }, [dispatch, peerKey, run]);
 
   useEffect(() => {
     if (isBeingRead && unreadCount > 0) {
-      run(markRead(peerKey));
+      dispatch(attempt(markRead(peerKey)));
     }
   }, [isBeingRead, peerKey, run, unreadCount]);
 
   useAnnouncements(match, isBeingRead);
 
-  return {messages, loadOlder: () => run(loadOlderMessages(peerKey))};
+  return {
+    messages,
+    loadOlder: () => dispatch(attempt(loadOlderMessages(peerKey))),
+  };
 };
 
 export {useConversation};

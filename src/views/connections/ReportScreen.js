@@ -5,8 +5,8 @@ import {
   readReportableMessages,
   reportPeer,
 } from '../../redux/actions/reportActions';
-import {showTrouble} from '../../redux/actions/troubleActions';
 import {useCheckedForm} from '../hooks/useCheckedForm';
+import {useTask} from '../hooks/useTask';
 import FormField from '../parts/FormField';
 import FormPage from '../parts/FormPage';
 import Panel from '../parts/Panel';
@@ -20,6 +20,7 @@ const formSchema = reportSchema.pick({reason: true, details: true});
 
 const ReportScreen = ({navigation, match}) => {
   const dispatch = useDispatch();
+  const {run} = useTask();
   const [messages, setMessages] = useState([]);
   const [alsoBlocks, setAlsoBlocks] = useState(true);
   const {peerKey, peerName, peerHeadline} = match;
@@ -41,11 +42,9 @@ const ReportScreen = ({navigation, match}) => {
   });
 
   const includeMessages = isOn =>
-    isOn
-      ? dispatch(readReportableMessages(match)).then(setMessages, error =>
-          dispatch(showTrouble(error)),
-        )
-      : setMessages([]);
+    run(async () =>
+      setMessages(isOn ? await dispatch(readReportableMessages(match)) : []),
+    );
 
   return (
     <FormPage form={form} title="Report" submitLabel="Send report">

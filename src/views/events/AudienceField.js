@@ -21,7 +21,7 @@ const AudienceField = ({form, wasPublic}) => {
       <Words kind="detail" tone="muted">
         {field.value
           ? 'Only people who enter the code see this event.'
-          : 'Everyone near an anchor sees this event, with nothing to set up. Its name and times are published.'}
+          : 'Every phone that has been online since you added an anchor sees this event near it. Its name and times are published.'}
       </Words>
       {field.value && wasPublic && (
         <Notice text="An event that turns private gets a new key. After saving, enter the new namespace in each of its beacons." />

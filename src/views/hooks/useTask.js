@@ -1,8 +1,8 @@
 import {useCallback, useState} from 'react';
 import {useDispatch} from 'react-redux';
-import {showTrouble} from '../../redux/actions/troubleActions';
+import {attempt} from '../../redux/actions/troubleActions';
 
-// `run(thunk)` dispatches it, shows any failure, and resolves to whether it worked.
+// `run(thunk)` shows any failure, and resolves to whether the thunk worked.
 const useTask = () => {
   const dispatch = useDispatch();
   const [isBusy, setIsBusy] = useState(false);
@@ -10,15 +10,9 @@ const useTask = () => {
   const run = useCallback(
     async thunk => {
       setIsBusy(true);
-      try {
-        await dispatch(thunk);
-        return true;
-      } catch (error) {
-        dispatch(showTrouble(error));
-        return false;
-      } finally {
-        setIsBusy(false);
-      }
+      const hasWorked = await dispatch(attempt(thunk));
+      setIsBusy(false);
+      return hasWorked;
     },
     [dispatch],
   );

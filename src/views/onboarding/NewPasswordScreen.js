@@ -21,7 +21,7 @@ const NewPasswordScreen = ({route}) => {
       <Panel>
         <Words tone="muted">
           If {email} has an account, a code is on its way there. A new password
-          signs your other phones out.
+          signs your other phones out and removes your passkeys.
         </Words>
         <FormField
           form={form}

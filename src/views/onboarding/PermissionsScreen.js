@@ -18,7 +18,7 @@ const FOR_EVERYONE = [
     icon: 'visibility',
     title: 'What others receive',
     detail:
-      'While you have tags on, nearby Earshot users receive your name, headline, tags and interests. Never your contact details. Stealth hides you with one tap.',
+      'While you have tags on, nearby Earshot users receive your name, headline, tags and interests. Your matches do at any time. Contact details go only when you both agree. Stealth hides you with one tap.',
   },
 ];
 

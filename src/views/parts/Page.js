@@ -1,4 +1,5 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {palette} from '../../assets/palette';
 import {spacing} from '../../assets/spacing';
 import ScreenFrame from './ScreenFrame';
 import {scrolling} from './scrolling';
@@ -20,6 +21,8 @@ const styles = StyleSheet.create({
     gap: spacing.small,
     paddingHorizontal: spacing.large,
     paddingVertical: spacing.medium,
+    borderTopWidth: 1,
+    borderTopColor: palette.line,
   },
 });
 

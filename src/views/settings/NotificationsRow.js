@@ -4,7 +4,6 @@ import {
   savePreferences,
   turnOnNotifications,
 } from '../../redux/actions/preferenceActions';
-import {showTrouble} from '../../redux/actions/troubleActions';
 import {selectNotifies} from '../../redux/selectors';
 import {useDialog} from '../hooks/useDialog';
 import {useTask} from '../hooks/useTask';
@@ -20,10 +19,12 @@ const NotificationsRow = () => {
   const turnOff = () => run(savePreferences({wantsNotifications: false}));
 
   const turnOn = () =>
-    dispatch(turnOnNotifications()).then(
-      isAllowed => !isAllowed && dialog.open(),
-      error => dispatch(showTrouble(error)),
-    );
+    run(async () => {
+      const isAllowed = await dispatch(turnOnNotifications());
+      if (!isAllowed) {
+        dialog.open();
+      }
+    });
 
   return (
     <>

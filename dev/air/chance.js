@@ -1,3 +1,4 @@
+import {Buffer} from 'buffer';
 import seedrandom from 'seedrandom';
 
 const createChance = seed => {
@@ -18,6 +19,8 @@ const createChance = seed => {
     weighted,
     happens: probability => random() < probability,
     wholeNumber: (from, to) => Math.floor(between(from, to + 1)),
+    bytes: length =>
+      Buffer.from(Array.from({length}, () => Math.floor(between(0, 256)))),
     oneOf: items => items[Math.floor(between(0, items.length))],
   };
 };

@@ -1,7 +1,7 @@
 // A phone's storage and keystore, in memory. `contents` is plain JSON, and
 // `onChange` is called with it after each write.
 const createDisk = (contents = {stores: {}, keys: {}}, onChange = () => {}) => {
-  const faults = {isFull: false, isKeystoreBroken: false};
+  const faults = {isFull: false, isKeystoreBroken: false, afterWrite: null};
   const {stores, keys} = contents;
 
   const change = edit => {
@@ -24,6 +24,7 @@ const createDisk = (contents = {stores: {}, keys: {}}, onChange = () => {}) => {
           throw new Error('The disk is full');
         }
         change(() => Object.assign(store, entries));
+        faults.afterWrite?.();
       },
       clear: () => removeMany(Object.keys(store)),
     };
@@ -43,7 +44,14 @@ const createDisk = (contents = {stores: {}, keys: {}}, onChange = () => {}) => {
     remove: name => reachKeystore(() => change(() => delete keys[name])),
   };
 
-  return {contents, faults, keystore, openKeyValue};
+  const erase = () =>
+    change(() =>
+      [stores, keys].forEach(all =>
+        Object.keys(all).forEach(name => delete all[name]),
+      ),
+    );
+
+  return {contents, erase, faults, keystore, openKeyValue};
 };
 
 export {createDisk};

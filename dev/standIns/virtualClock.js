@@ -8,6 +8,8 @@ const createVirtualClock = startsAt => {
     setTimeout: (run, delay) => timers.setTimeout(run, delay),
     clearTimeout: timer => timers.clearTimeout(timer),
     advance: duration => timers.tickAsync(duration),
+    // Skips ahead, so that each timer on the way fires only once.
+    jump: duration => timers.jump(duration),
   };
 };
 

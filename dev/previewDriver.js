@@ -1,0 +1,63 @@
+/* global window */
+
+const CONTROL_ROLES = ['button', 'checkbox', 'link', 'radio', 'switch', 'tab'];
+
+const drivePhone = (page, platform, title) => {
+  const screen = page.frameLocator(`iframe[name=${platform}]`);
+  const controls = page.getByRole('region', {name: title});
+  const control = name =>
+    CONTROL_ROLES.map(role => screen.getByRole(role, {name, exact: true}))
+      .reduce((either, other) => either.or(other))
+      .last();
+  const text = words => screen.getByText(words).filter({visible: true}).last();
+
+  return {
+    frame: page.locator(`iframe[name=${platform}]`),
+    text,
+    see: words => text(words).waitFor(),
+    press: async (...names) => {
+      for (const name of names) {
+        await control(name).click();
+      }
+    },
+    fill: async fields => {
+      for (const [name, value] of Object.entries(fields)) {
+        await screen.getByLabel(name, {exact: true}).last().fill(value);
+      }
+    },
+    // These three act on the phone from outside the app.
+    set: (name, isOn) => controls.getByLabel(name).setChecked(isOn),
+    restart: () => controls.getByRole('button', {name: 'Restart'}).click(),
+    change: async edit => {
+      const phone = await page.evaluateHandle(
+        name => window.room.phones[name],
+        platform,
+      );
+      await phone.evaluate(edit);
+    },
+  };
+};
+
+// Works the preview in Chromium, for the journeys and the screenshots.
+const openPreview = async (browser, previewUrl, pageOptions) => {
+  const page = await browser.newPage({
+    viewport: {width: 1200, height: 960},
+    ...pageOptions,
+  });
+  const errors = [];
+  page.on('pageerror', error => errors.push(error.message));
+  await page.goto(previewUrl);
+  return {
+    page,
+    errors,
+    android: drivePhone(page, 'android', 'Android phone'),
+    iphone: drivePhone(page, 'ios', 'iPhone'),
+    advance: duration =>
+      page.evaluate(time => window.room.advance(time), duration),
+    jump: duration => page.evaluate(time => window.room.jump(time), duration),
+    addPerson: person =>
+      page.evaluateHandle(who => window.room.addPerson(who), person),
+  };
+};
+
+export {openPreview};

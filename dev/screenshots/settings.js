@@ -1,0 +1,38 @@
+const tourAssistant = async ({phone, shoot}) => {
+  await phone.press('Assistant');
+  await shoot('assistant-empty');
+  await phone.press('What does stealth do?');
+  await phone.see('19 questions left');
+  await shoot('assistant');
+  await phone.set('Internet', false);
+  await shoot('assistant-offline');
+  await phone.set('Internet', true);
+  await phone.press('Back');
+};
+
+const tourSettings = async tour => {
+  const {phone, shoot} = tour;
+  await phone.press('Unlock with face or fingerprint');
+  await phone.text('Sam Rivera').scrollIntoViewIfNeeded();
+  await shoot('settings');
+  await tourAssistant(tour);
+  await phone.press('Blocked people');
+  await shoot('blocked');
+  await phone.press(/^Unblock/);
+  await shoot('blocked-empty');
+  await phone.press('Back', 'Sign out');
+  await shoot('sign-out-question');
+  await phone.press('Cancel', 'Delete account', 'Delete my account');
+  await shoot('delete-account');
+
+  await phone.change(({system}) => (system.answers.isOwner = false));
+  await phone.restart();
+  await phone.see('Earshot is locked.');
+  await shoot('locked');
+  await phone.change(({disk}) => (disk.faults.isKeystoreBroken = true));
+  await phone.restart();
+  await phone.see('could not open');
+  await shoot('open-failed');
+};
+
+export {tourSettings};

@@ -35,15 +35,15 @@ module.exports = {
       'matching',
       'storage',
       'radio',
-      'api',
+      'properties',
       'air',
     ]),
-    project('server', ['server'], withDatabase),
+    project('server', ['server', 'api', 'redux'], withDatabase),
     project('native', ['native'], {
       preset: '@react-native/jest-preset',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
     }),
-    project('app', ['views', 'redux', 'acceptance'], {
+    project('app', ['views', 'acceptance'], {
       ...withDatabase,
       preset: '@react-native/jest-preset',
       setupFiles: ['react-native-gesture-handler/jestSetup'],

@@ -1,0 +1,62 @@
+import {twoPhonesChatting} from '../support/radioRoom';
+
+let room, ana, ben;
+beforeEach(async () => {
+  ({room, ana, ben} = await twoPhonesChatting({ana: {phone: '+442079460000'}}));
+  await ana.radio.offerContact(ben.key);
+});
+
+it('sends an offer as a flag, without the details', async () => {
+  await room.settle();
+
+  expect(ben.matchWith(ana).contact.peerOffered).toBe(true);
+  expect(ben.hasDecrypted('ana@example.com')).toBe(false);
+});
+
+it('reveals both contacts when the offers cross', async () => {
+  await ben.radio.offerContact(ana.key);
+  await room.settle();
+
+  expect([
+    ana.matchWith(ben).contact,
+    ben.matchWith(ana).contact,
+  ]).toMatchObject([
+    {peerEmail: 'ben@example.com', peerPhone: null},
+    {peerEmail: 'ana@example.com', peerPhone: '+442079460000'},
+  ]);
+});
+
+it("keeps the details back while the other's flag cannot be stored", async () => {
+  await room.settle();
+  ana.phone.disk.faults.isFull = true;
+
+  await ben.radio.offerContact(ana.key);
+  await room.settle();
+
+  expect(ben.hasDecrypted('ana@example.com')).toBe(false);
+});
+
+it.each([
+  [
+    'an e-mail that would add a vCard field',
+    {contactEmail: 'ben@example.com\nURL:https://example.com'},
+  ],
+  [
+    'an e-mail that would add to a mailto link',
+    {contactEmail: 'ben@example.com?bcc=eve@example.com'},
+  ],
+  [
+    'a phone number that would dial a service code',
+    {contactPhone: '*21*5551234#'},
+  ],
+])('takes no details with %s', async (_, fields) => {
+  ben.editProfile(fields);
+
+  await ben.radio.offerContact(ana.key);
+  await room.settle();
+
+  expect(ana.matchWith(ben).contact).toMatchObject({
+    peerEmail: null,
+    peerPhone: null,
+  });
+});

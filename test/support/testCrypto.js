@@ -1,0 +1,22 @@
+import nodeCrypto from 'node:crypto';
+import {createChance} from '../../dev/air/chance';
+import {createPrimitives} from '../../src/crypto/primitives';
+
+const primitives = createPrimitives(nodeCrypto);
+
+// The real primitives with seeded randomness. `onDecrypt` sees all that this
+// phone decrypts, which is all that it can learn from a peer.
+const createTestCrypto = (seed = 'test', onDecrypt = () => {}) => {
+  const chance = createChance(seed);
+  return {
+    ...primitives,
+    randomBytes: chance.bytes,
+    decrypt: (parameters, ciphertext) => {
+      const plaintext = primitives.decrypt(parameters, ciphertext);
+      onDecrypt(plaintext);
+      return plaintext;
+    },
+  };
+};
+
+export {createTestCrypto};

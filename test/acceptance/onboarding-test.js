@@ -1,0 +1,58 @@
+import {MINUTE} from '@earshot/contract/time';
+import {appRoomForEachTest} from '../support/appRoom';
+import {
+  passAgeGate,
+  setIntent,
+  signIn,
+  signUp,
+  signedIn,
+} from '../support/appSteps';
+
+const room = appRoomForEachTest();
+
+it('check 1: a birth date 17 years ago blocks sign-up with the age message', async () => {
+  const phone = await room.addPhone('Ana');
+
+  await phone.fill({Day: '14', Month: '5', Year: '2013'});
+  await phone.press('Continue');
+
+  expect(phone.shows('You must be 18 or older to use Earshot.')).toBe(true);
+  expect(phone.hasControl('Create account')).toBe(false);
+});
+
+it('check 2: a tag for 1 hour is gone from Radar after 61 minutes', async () => {
+  const ana = await signedIn(room, 'Ana');
+  await setIntent(ana, ['ai', '1 h']);
+  expect(ana.shows('ai · 1 h')).toBe(true);
+
+  await room.wait(61 * MINUTE);
+
+  expect(ana.shows(/^ai ·/)).toBe(false);
+  expect(ana.shows('What are you open to?')).toBe(true);
+});
+
+it('check 11: deleting the account in Settings returns to Welcome, and the old credentials fail', async () => {
+  const ana = await signedIn(room, 'Ana');
+
+  await ana.press('Settings', 'Delete account');
+  await ana.fill({'Type DELETE to confirm': 'DELETE'});
+  await ana.press('Delete my account');
+  expect(ana.shows('When were you born?')).toBe(true);
+
+  await passAgeGate(ana);
+  await signIn(ana);
+  expect(ana.shows(/password is wrong/)).toBe(true);
+});
+
+it('check 12: with the permission denied, Radar links to settings and no scan runs', async () => {
+  const ana = await room.addPhone('Ana');
+  ana.system.answers.bluetooth = 'blocked';
+  await signUp(ana);
+  await setIntent(ana);
+  await room.wait(MINUTE);
+
+  expect(ana.shows(/without the Bluetooth permission/)).toBe(true);
+  await ana.press('Open settings');
+  expect(ana.system.log).toContainEqual({openedSettings: 'app'});
+  expect(ana.device.scanStarts).toEqual([]);
+});

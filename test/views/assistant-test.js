@@ -1,0 +1,98 @@
+import {DAY, MINUTE} from '@earshot/contract/time';
+import {appRoomForEachTest} from '../support/appRoom';
+import {signedIn} from '../support/appSteps';
+import {scriptedSocket} from '../support/scriptedSocket';
+
+const room = appRoomForEachTest();
+const QUESTION = 'What does stealth do?';
+
+let ana;
+beforeEach(async () => {
+  ana = await signedIn(room, 'Ana');
+  await ana.press('Settings', 'Assistant');
+});
+
+const askWithScript = (...events) => {
+  room.internet.ScriptedSocket = scriptedSocket(events);
+  return ana.press(QUESTION);
+};
+
+it('labels a reply as AI-generated', async () => {
+  await ana.press(QUESTION);
+
+  expect(ana.count('AI-generated')).toBe(1);
+});
+
+it('shows a reply as it streams in', async () => {
+  await askWithScript(
+    {type: 'token', text: 'Stealth '},
+    {type: 'token', text: 'hides'},
+  );
+
+  expect(ana.shows('Stealth hides')).toBe(true);
+});
+
+it('keeps the history and the count through a restart', async () => {
+  await askWithScript(
+    {type: 'token', text: 'It hides you.'},
+    {type: 'done', remaining: 7},
+  );
+
+  await ana.restart();
+  await ana.press('Settings', 'Assistant');
+
+  expect([
+    ana.shows('It hides you.'),
+    ana.shows('7 questions left today'),
+  ]).toEqual([true, true]);
+});
+
+it('has all 20 questions again the next day', async () => {
+  await askWithScript({type: 'done', remaining: 0});
+
+  await room.skip(DAY);
+
+  expect(ana.shows('20 questions left today')).toBe(true);
+});
+
+it('learns from the server that another phone used up the questions', async () => {
+  await askWithScript({type: 'error', error: 'daily_limit'});
+
+  expect(ana.shows('0 questions left today')).toBe(true);
+});
+
+it.each([
+  ['an error', [{type: 'error', error: 'unavailable'}]],
+  ['a cut stream', [{type: 'token', text: 'Stealth'}, 'close']],
+  ['rubbish', [{type: 'surprise'}]],
+  ['silence', []],
+])(
+  'says that it is unavailable and keeps the question after %s',
+  async (_, events) => {
+    await askWithScript(...events);
+    await room.wait(2 * MINUTE);
+
+    expect(ana.shows('Assistant unavailable, try later')).toBe(true);
+    expect(ana.field('Question')).toHaveDisplayValue(QUESTION);
+  },
+);
+
+it('is disabled offline', async () => {
+  await ana.setOnline(false);
+
+  expect(ana.field('Question')).toBeDisabled();
+});
+
+it('meets an expired token with one refresh and no error', async () => {
+  // The phone's own syncing must not get there first.
+  room.internet.intercept = ({call, pass}) =>
+    call.startsWith('GET') ? Promise.reject(new Error()) : pass();
+  await room.skip(20 * MINUTE);
+
+  await ana.press(QUESTION);
+
+  expect(
+    room.internet.calls.filter(call => call === 'POST /auth/refresh'),
+  ).toHaveLength(1);
+  expect(ana.shows('19 questions left today')).toBe(true);
+});

@@ -1,0 +1,125 @@
+import {appRoomForEachTest} from '../support/appRoom';
+import {
+  PASSWORD,
+  createAccount,
+  loginOf,
+  passAgeGate,
+  signIn,
+  signedIn,
+} from '../support/appSteps';
+
+const room = appRoomForEachTest();
+
+describe('Welcome', () => {
+  const enter = async (Day, Month, Year) => {
+    const phone = await room.addPhone('Ana');
+    await phone.fill({Day, Month, Year});
+    await phone.press('Continue');
+    return phone;
+  };
+
+  it.each([
+    ['18 today', '14', '5', '2012'],
+    ['typed with spaces and zeros', ' 01', '02 ', '1990'],
+    ['typed in Arabic digits', '١', '٢', '١٩٩٠'],
+  ])('lets through a birth date that is %s', async (_, ...parts) => {
+    const phone = await enter(...parts);
+
+    expect(phone.hasControl('Create account')).toBe(true);
+  });
+
+  it.each([
+    ['30', '2', '1990', 'That date does not exist.'],
+    ['1', '2', '90', 'Enter the year with four digits.'],
+    ['15', '5', '2012', 'You must be 18 or older to use Earshot.'],
+  ])('answers %s/%s/%s with "%s"', async (day, month, year, message) => {
+    const phone = await enter(day, month, year);
+
+    expect(phone.shows(message)).toBe(true);
+  });
+});
+
+describe('Sign in', () => {
+  it('says offline that the first sign-in needs a connection', async () => {
+    const phone = await room.addPhone('Ana');
+    await phone.setOnline(false);
+
+    await passAgeGate(phone);
+
+    expect(phone.shows(/first sign-in needs a connection/)).toBe(true);
+  });
+
+  it('keeps what was typed when the server refuses it', async () => {
+    await signedIn(room, 'Ana');
+    const second = await room.addPhone('Second');
+
+    await createAccount(second, 'Ana');
+
+    expect(second.shows(/already/)).toBe(true);
+    expect(second.field('Password')).toHaveDisplayValue(PASSWORD);
+  });
+
+  it('skips Profile setup on a second phone', async () => {
+    await signedIn(room, 'Ana');
+    const second = await room.addPhone('Second');
+
+    await passAgeGate(second);
+    await signIn(second, 'Ana');
+
+    expect(second.shows('Permissions')).toBe(true);
+  });
+
+  it('signs in with a mailed code and a new password', async () => {
+    const ana = await signedIn(room, 'Ana');
+    await ana.press('Settings', 'Sign out', 'Sign me out');
+    await ana.fill(loginOf('Ana'));
+    await ana.press('Forgot your password?', 'Send code');
+
+    const [Code] = room.server.mails[0].text.match(/\d{4} ?\d{4}/);
+    await ana.fill({Code, 'New password': 'another password'});
+    await ana.press('Save and sign in');
+
+    expect(ana.hasControl('Set intent')).toBe(true);
+  });
+});
+
+describe('Profile setup', () => {
+  const saveWith = async fields => {
+    const phone = await room.addPhone('Ana');
+    await createAccount(phone);
+    await phone.fill({'Display name': 'Ana', ...fields});
+    await phone.press('Save');
+    return phone;
+  };
+
+  it.each([
+    [{'Display name': 'A'}, 'The name needs at least 2 characters.'],
+    [{Headline: 'Mail ana@example.com'}, /Leave out the e-mail address/],
+    [
+      {Headline: 'Call 7946-0000', Phone: '+44 20 7946 0000'},
+      /Leave out your phone number/,
+    ],
+    [{Phone: 'ask me'}, /Enter a phone number/],
+  ])('refuses %j with the reason', async (fields, message) => {
+    const phone = await saveWith(fields);
+
+    expect(phone.shows(message)).toBe(true);
+  });
+
+  it('keeps what was typed in a refused field', async () => {
+    const phone = await saveWith({Headline: 'x'.repeat(81)});
+
+    expect(phone.field('Headline')).toHaveDisplayValue('x'.repeat(81));
+  });
+
+  it('leads to Permissions, before which nothing goes on air', async () => {
+    const phone = await saveWith({});
+    phone.system.permissions.bluetooth = 'granted';
+
+    await phone.restart();
+    await room.wait(5000);
+
+    expect(phone.shows(/nearby Earshot users receive your name/)).toBe(true);
+    expect(phone.device.advert).toBeNull();
+  });
+});

@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import notifee, {
   AlarmType,
   EventType,
@@ -6,10 +7,16 @@ import notifee, {
 import {createTurns} from '../storage/turns';
 import {androidOptionsFor} from './notificationChannels';
 
+// On Android, notify-kit reads a title and a body as HTML.
+const asPlainText = text =>
+  Platform.OS === 'android'
+    ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;')
+    : text;
+
 const toNotification = async ({id, title, body, target, isQuiet}) => ({
   id,
-  title,
-  body,
+  title: asPlainText(title),
+  body: asPlainText(body),
   // One string, since notify-kit drops data under the keys that it reserves.
   data: {target: JSON.stringify(target)},
   android: await androidOptionsFor(isQuiet ? 'quiet' : 'alerts'),

@@ -1,5 +1,6 @@
 import './fakes/onAndroid';
 import {emit, holdNextCall, native, settle} from './fakes/nativeModules';
+import {Platform} from 'react-native';
 import {AlarmType, AndroidImportance, EventType} from 'react-native-notify-kit';
 import {createNotificationEvents} from '../../src/native/notificationEvents';
 import {createNotifications} from '../../src/native/notifications';
@@ -19,6 +20,10 @@ const watchPresses = notifications => {
   return targets;
 };
 
+afterEach(() => {
+  Platform.OS = 'android';
+});
+
 it('shows a notification under its id, with our icon', async () => {
   await launch().show(content);
 
@@ -27,6 +32,20 @@ it('shows a notification under its id, with our icon', async () => {
     title: 'Ana',
     body: 'Hello',
     android: {smallIcon: 'ic_notification'},
+  });
+});
+
+it.each([
+  ['android', 'R&amp;D &lt;b>'],
+  ['ios', 'R&D <b>'],
+])('on %s, hands over typed markup as %s', async (platform, text) => {
+  Platform.OS = platform;
+
+  await launch().show({...content, title: 'R&D <b>', body: 'R&D <b>'});
+
+  expect(notifee.displayNotification.mock.lastCall[0]).toMatchObject({
+    title: text,
+    body: text,
   });
 });
 

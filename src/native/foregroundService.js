@@ -30,13 +30,25 @@ const createForegroundService = notificationEvents => {
   const inTurn = createTurns();
   let isWanted = false;
   let isRunning = false;
+  let isShowing = false;
   let finishTask;
 
-  const update = async () => {
-    if (isWanted && !isRunning && (await mayStart())) {
+  // The service can start before notifications are allowed. Android then drops
+  // its notification, and does not bring it back.
+  const keepRunning = async () => {
+    const mayShow = (await permissions.check('notifications')) === 'granted';
+    const needsStart = !isRunning || (mayShow && !isShowing);
+    if (needsStart && (await mayStart())) {
       await showServiceNotification();
       isRunning = true;
-    } else if (!isWanted && isRunning) {
+      isShowing = mayShow;
+    }
+  };
+
+  const update = async () => {
+    if (isWanted) {
+      await keepRunning();
+    } else if (isRunning) {
       await notifee.stopForegroundService();
       finishTask?.();
       isRunning = false;

@@ -9,6 +9,11 @@ const {displayNotification, stopForegroundService} = native.NotifeeApiModule;
 const registerTask = jest.spyOn(notifee, 'registerForegroundService');
 const onBackgroundEvent = jest.spyOn(notifee, 'onBackgroundEvent');
 
+const allowNotifications = () =>
+  native.RNPermissions.checkNotifications.mockResolvedValue({
+    status: 'granted',
+  });
+
 let service;
 beforeEach(() => {
   Platform.OS = 'android';
@@ -46,6 +51,26 @@ it('puts off a start in the background until the app is on screen', async () => 
 
   moveAppTo('active');
   await settle();
+  expect(displayNotification).toHaveBeenCalledTimes(1);
+});
+
+it('shows its notification again once notifications are allowed', async () => {
+  await service.start();
+
+  allowNotifications();
+  moveAppTo('active');
+  await settle();
+
+  expect(displayNotification).toHaveBeenCalledTimes(2);
+});
+
+it('leaves a notification that is showing alone', async () => {
+  allowNotifications();
+  await service.start();
+
+  moveAppTo('active');
+  await settle();
+
   expect(displayNotification).toHaveBeenCalledTimes(1);
 });
 

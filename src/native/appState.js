@@ -20,6 +20,18 @@ const duringSystemPrompt = async prompt => {
   }
 };
 
+const whenInFront = () =>
+  new Promise(resolve => {
+    const check = () => {
+      if (AppState.currentState === 'active') {
+        subscription.remove();
+        resolve();
+      }
+    };
+    const subscription = AppState.addEventListener('change', check);
+    check();
+  });
+
 const appState = {
   watch: listener => {
     const reportChange = changesOnly(listener);
@@ -34,4 +46,4 @@ const appState = {
   },
 };
 
-export {appState, duringSystemPrompt};
+export {appState, duringSystemPrompt, whenInFront};

@@ -8,7 +8,7 @@ import {
   resetGenericPassword,
   setGenericPassword,
 } from 'react-native-keychain';
-import {duringSystemPrompt} from './appState';
+import {duringSystemPrompt, whenInFront} from './appState';
 
 // Before this, Android has no prompt that takes a fingerprint or the passcode.
 const ANDROID_11 = 30;
@@ -32,12 +32,18 @@ const disable = async () => {
 
 // The item is made afresh each time. Removing the passcode destroys an old
 // one, which would then lock its owner out for good.
-const askForOwner = () =>
-  duringSystemPrompt(async () => {
-    await disable();
-    await setGenericPassword('owner', 'present', GUARDED_ITEM);
-    return Boolean(await getGenericPassword(GUARDED_ITEM));
-  }).catch(() => false);
+const openGuardedItem = async () => {
+  await disable();
+  await setGenericPassword('owner', 'present', GUARDED_ITEM);
+  return Boolean(await getGenericPassword(GUARDED_ITEM));
+};
+
+// Android ignores a prompt from the background. keychain would wait for its
+// answer for good, and hold up every other call to the keystore.
+const askForOwner = async () => {
+  await whenInFront();
+  return duringSystemPrompt(openGuardedItem).catch(() => false);
+};
 
 const screenLock = {
   isAvailable,

@@ -1,4 +1,4 @@
-import {native} from './fakes/nativeModules';
+import {moveAppTo, native, settle} from './fakes/nativeModules';
 import {Platform} from 'react-native';
 import {screenLock} from '../../src/native/screenLock';
 
@@ -36,6 +36,17 @@ describe.each(['enable', 'unlock'])('%s', method => {
 
     expect(await screenLock[method]()).toBe(false);
   });
+});
+
+it('puts off its prompt until the app is in front', async () => {
+  moveAppTo('background');
+  const unlocking = screenLock.unlock();
+  await settle();
+  expect(write).not.toHaveBeenCalled();
+
+  moveAppTo('active');
+  await unlocking;
+  expect(write).toHaveBeenCalledTimes(1);
 });
 
 it('cannot be enabled without a passcode', async () => {

@@ -1,4 +1,3 @@
-import {isPaired} from '../matching/matchState';
 import {loadIdentity} from '../storage/identityStorage';
 import {openMatchStorage} from '../storage/matchStorage';
 import {RANGE} from './constants';
@@ -32,10 +31,8 @@ const addMemory = async radio => {
         .catch(listener.trouble),
   });
 
-  const follow = match =>
-    isPaired(match)
-      ? presence.learnIds(match.peerKey, match.peerIds)
-      : presence.forget(match.peerKey);
+  const follow = ({peerKey, peerIds, isBlocked}) =>
+    isBlocked ? presence.forget(peerKey) : presence.learnIds(peerKey, peerIds);
 
   const matches = await openMatchStorage({
     records,

@@ -1,6 +1,16 @@
 import {DAY, HOUR, MINUTE, SECOND} from '@earshot/contract/time';
 import {matchState} from '../../src/matching/matchState';
-import {twoPhonesMatched} from '../support/radioRoom';
+import {twoPhones, twoPhonesMatched} from '../support/radioRoom';
+
+// Whether Ana had Ben in range: each value that was seen, second by second.
+const rangeOver = async (duration, {room, ana, ben}) => {
+  const seen = new Set();
+  for (let elapsed = 0; elapsed < duration; elapsed += SECOND) {
+    await room.wait(SECOND);
+    seen.add(ana.hasInRange(ben));
+  }
+  return [...seen];
+};
 
 describe('a match', () => {
   it('stays in range for almost two minutes of silence', async () => {
@@ -53,16 +63,19 @@ describe('a match', () => {
       const {room, ana, ben} = await twoPhonesMatched();
       ana.setTags(tags);
       ben.setTags(tags);
-      const seen = new Set();
-
-      for (let elapsed = 0; elapsed < 2 * HOUR; elapsed += SECOND) {
-        await room.wait(SECOND);
-        seen.add(ana.hasInRange(ben)).add(ben.hasInRange(ana));
-      }
-
-      expect([...seen]).toEqual([true]);
+      expect(await rangeOver(2 * HOUR, {room, ana, ben})).toEqual([true]);
     },
   );
+
+  it('stays on Radar when the link breaks just after the cards', async () => {
+    const {room, ana, ben} = await twoPhones();
+    while (!ana.hasInRange(ben)) {
+      await room.wait(10);
+    }
+    ana.phone.device.connections.forEach(connection => connection.cut());
+
+    expect(await rangeOver(3 * MINUTE, {room, ana, ben})).toEqual([true]);
+  });
 
   it('is known at once after both phones restart', async () => {
     const {room, ana, ben} = await twoPhonesMatched();

@@ -1,5 +1,6 @@
 import {Buffer} from 'buffer';
 import {uuidFrom} from '../../crypto/keys';
+import {isPaired} from '../../matching/matchState';
 import {applyExchange, newMatch} from '../../matching/pairing';
 import {scoreCards} from '../../matching/score';
 import {Goodbye} from '../link/linkErrors';
@@ -24,7 +25,7 @@ const swapAndScore = async ({crypto, identity}, channel, own) => {
 };
 
 // Stores nothing of a stranger who does not match.
-const storeExchange = ({matches, clock}, channel, exchange) => {
+const storeExchange = ({matches, clock}, call, channel, exchange) => {
   const isMatch = exchange.result.band !== null;
   return matches.change(
     channel.peerKey,
@@ -34,8 +35,10 @@ const storeExchange = ({matches, clock}, channel, exchange) => {
         throw new Goodbye();
       }
       applyExchange(match, exchange);
-      if (isMatch) {
-        match.id ??= uuidFrom(Buffer.from(channel.handshakeHash));
+      if (isMatch && !isPaired(match)) {
+        match.id = uuidFrom(Buffer.from(channel.handshakeHash));
+        // Until they tell us their next ids, in case this link breaks first.
+        match.peerIds = [call.sighting.id];
       }
     },
     isMatch ? newMatch(channel, clock.now()) : null,
@@ -74,7 +77,7 @@ const exchangeCards = async (radio, call, channel) => {
   const own = radio.card();
   const exchange = await swapAndScore(radio, channel, own);
   const {card, result, sharedEvents} = exchange;
-  await storeExchange(radio, channel, exchange);
+  await storeExchange(radio, call, channel, exchange);
   call.sighting.traits = {tags: card.tags, interests: card.interests};
 
   if (result.band) {

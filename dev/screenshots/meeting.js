@@ -116,7 +116,7 @@ const tourTheDayAfter = async ({phone, jump, shoot}) => {
   await phone.press('Cancel', 'Save');
   await phone.text('Private note').scrollIntoViewIfNeeded();
   await shoot('match-with-note');
-  await phone.press('Back');
+  await phone.press('Back', 'Back');
 };
 
 const tourMeeting = async tour => {

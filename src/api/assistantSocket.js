@@ -71,6 +71,8 @@ const askOverSocket = ({server, clock}, {accessToken, text, onProgress}) => {
 
   return answered.finally(() => {
     clock.clearTimeout(timer);
+    // Android ignores a close while the socket is still connecting.
+    socket.onopen = () => socket.close();
     socket.close();
   });
 };

@@ -48,7 +48,8 @@ const createHttp = ({server: {url, fetch}, clock}) => {
       method,
       body: body && JSON.stringify(body),
       headers: {
-        ...(body && {'Content-Type': 'application/json'}),
+        // Even with no body, or iOS would name a type that the server refuses.
+        ...(method !== 'GET' && {'Content-Type': 'application/json'}),
         ...(accessToken && {Authorization: `Bearer ${accessToken}`}),
         ...(etag && {'If-None-Match': etag}),
       },

@@ -6,7 +6,7 @@ const type = {
   body: {fontSize: 16},
   button: {fontSize: 16, fontWeight: '700'},
   label: {fontSize: 14, fontWeight: '600'},
-  detail: {fontSize: 14},
+  detail: {fontSize: 14, lineHeight: 19},
   tag: {fontSize: 13, fontWeight: '700'},
   caption: {fontSize: 12},
 };

@@ -1,9 +1,10 @@
 import {Buffer} from 'buffer';
 import {keyPairFrom, peerKeyOf} from '../crypto/keys';
 import {KEY_BYTES} from '../crypto/primitives';
-import {singleRecord} from './records';
+import {hasRecord, singleRecord} from './records';
 
-const storedPrivateKey = singleRecord('privateKey', null);
+const PRIVATE_KEY = 'privateKey';
+const storedPrivateKey = singleRecord(PRIVATE_KEY, null);
 const storedEphemeralIds = singleRecord('ephemeralIds', []);
 
 // The key pair that this account goes by on this phone, made on first use.
@@ -17,4 +18,7 @@ const loadIdentity = async (records, crypto) => {
   return {...keyPair, ownKey: peerKeyOf(crypto, keyPair.publicKey)};
 };
 
-export {loadIdentity, storedEphemeralIds};
+const hasIdentity = (services, userId) =>
+  hasRecord(services, userId, PRIVATE_KEY);
+
+export {hasIdentity, loadIdentity, storedEphemeralIds};

@@ -114,6 +114,11 @@ const openRecords = async (services, userId, onUnreadable) => {
   };
 };
 
+const hasRecord = async ({openKeyValue}, userId, name) => {
+  const texts = await openKeyValue(storeName(userId)).getMany([name]);
+  return Boolean(texts[name]);
+};
+
 const wipeRecords = async ({openKeyValue, keystore}, userId) => {
   await openKeyValue(storeName(userId)).clear();
   await keystore.remove(storeName(userId));
@@ -126,4 +131,4 @@ const singleRecord = (name, initialValue) => ({
   write: (records, value) => records.write({[name]: value}),
 });
 
-export {MissingKeyError, openRecords, singleRecord, wipeRecords};
+export {MissingKeyError, hasRecord, openRecords, singleRecord, wipeRecords};

@@ -4,7 +4,6 @@ import {
   cleanupAsync,
   render,
 } from '@testing-library/react-native';
-import {setImmediate as nextTurn} from 'node:timers/promises';
 import {Text, View} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {launchApp} from '../../App';
@@ -49,12 +48,7 @@ const openAppRoom = async serverOptions => {
   const {rerender} = render(<Phones roots={roots} />);
 
   // The server answers in real time, during which the room's clock stands still.
-  const settle = async () => {
-    do {
-      await internet.whenQuiet();
-      await nextTurn();
-    } while (internet.isBusy());
-  };
+  const settle = internet.whenQuiet;
 
   // The second round is for what the first one's renders have started.
   const act = async action => {

@@ -1,3 +1,4 @@
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import NodeWebSocket from 'ws';
 
 // Real requests and sockets that a test can list, wait for and intercept.
@@ -8,8 +9,13 @@ const createTestInternet = () => {
     // Set these to stand between the phones and the server.
     intercept: null,
     ScriptedSocket: null,
-    isBusy: () => underWay.size > 0,
-    whenQuiet: () => Promise.allSettled(underWay),
+    // One answer often leads to the next request.
+    whenQuiet: async () => {
+      do {
+        await Promise.allSettled(underWay);
+        await nextTurn();
+      } while (underWay.size > 0);
+    },
   };
 
   const track = promise => {

@@ -60,6 +60,15 @@ it('opens for the owner where they left off', async () => {
   expect(ana.field('Message')).toHaveDisplayValue('Half a thou');
 });
 
+it('is not got round by reinstalling, though the keystore survives that', async () => {
+  const {contents, openKeyValue} = ana.disk;
+  await openKeyValue(Object.keys(contents.stores)[0]).clear();
+
+  await ana.restart();
+
+  expect(ana.shows('When were you born?')).toBe(true);
+});
+
 it('leaves the radio running', async () => {
   await ana.restart();
 

@@ -145,6 +145,30 @@ it('does not announce the end of an intent that was renewed', async () => {
   expect(ana.tray.shown.get()).toEqual([]);
 });
 
+describe('when Android starts the killed app with no screen', () => {
+  const startUnseenAfter = async time => {
+    const ana = await looking();
+    await ana.setOnScreen(false);
+    ana.kill();
+    await room.skip(time);
+    await ana.restart();
+    await room.wait(MINUTE);
+    return ana;
+  };
+
+  it('the notice of expired tags stays', async () => {
+    const ana = await startUnseenAfter(2 * HOUR);
+
+    expect(ana.tray.shown.get()).toMatchObject([
+      {title: 'Your tags have expired'},
+    ]);
+  });
+
+  it('nothing goes on air', async () => {
+    expect((await startUnseenAfter(HOUR)).device.advert).toBeNull();
+  });
+});
+
 it('asks for the permission once, after the first intent', async () => {
   const ana = await signedIn(room, 'Ana');
   const timesAsked = () =>

@@ -60,10 +60,16 @@ const startNotifications =
   () =>
   (dispatch, getState, {account, clock, notifications}) => {
     // The system shows this one, so it comes even if the app was killed.
-    const scheduleIntentEnd = at =>
-      at > clock.now()
-        ? notifications.schedule({...INTENT_ENDED, at})
-        : notifications.cancel(INTENT_ENDED.id);
+    // Showing it can start the app, which must not then take it away.
+    const scheduleIntentEnd = async at => {
+      const isComing = at > clock.now();
+      if (isComing || at === 0) {
+        await notifications.cancel(INTENT_ENDED.id);
+      }
+      if (isComing) {
+        await notifications.schedule({...INTENT_ENDED, at});
+      }
+    };
 
     // On screen, the tabs' badges take over.
     const emptyTray = () => {

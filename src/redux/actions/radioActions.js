@@ -5,6 +5,7 @@ import {conversationSlice} from '../reducers/conversationReducer';
 import {
   selectIsOnScreen,
   selectMayUseBluetooth,
+  selectWasEverOnScreen,
 } from '../reducers/deviceReducer';
 import {
   selectPublicEvents,
@@ -27,9 +28,13 @@ import {watch} from './watchActions';
 
 // The one place where the radio and the store meet.
 
-// Not before the Permissions screen has said what goes on air.
+// Not before the Permissions screen has said what goes on air. Nor when Android
+// has started us only to show a notification: no service can start then, so our
+// timers would stop and leave one id on air for good.
 const selectIsPermitted = state =>
-  selectMayUseBluetooth(state) && selectPreferences(state).wasAskedForBluetooth;
+  selectMayUseBluetooth(state) &&
+  selectWasEverOnScreen(state) &&
+  selectPreferences(state).wasAskedForBluetooth;
 
 const selectKnownEvents = createSelector(
   [selectPublicEvents, selectUnlockedEvents],

@@ -1,27 +1,29 @@
 import {Refusal} from '../../matching/refusal';
+import {hasIdentity} from '../../storage/identityStorage';
 import {toastShown} from '../reducers/deviceReducer';
 import {accountClosed, openingFailed} from '../reducers/sessionReducer';
 import {closeAccount, openAccount} from './accountActions';
 import {checkPhoneSettings, watchDevice} from './deviceActions';
 
 // Asks nothing of the server, so the app opens offline with no wait.
-const restoreSession =
-  () =>
-  async (dispatch, getState, {api}) => {
-    try {
-      const [userId] = await Promise.all([
-        api.session.restore(),
-        dispatch(checkPhoneSettings()),
-      ]);
-      await dispatch(
-        userId
-          ? openAccount({userId, hasJustSignedIn: false})
-          : accountClosed(null),
-      );
-    } catch {
-      dispatch(openingFailed('openFailed'));
-    }
-  };
+const restoreSession = () => async (dispatch, getState, services) => {
+  try {
+    const [userId] = await Promise.all([
+      services.api.session.restore(),
+      dispatch(checkPhoneSettings()),
+    ]);
+    // An iPhone's keystore outlives an uninstall. Reinstalling must not be a
+    // way round the lock.
+    const isKnown = userId && (await hasIdentity(services, userId));
+    await dispatch(
+      isKnown
+        ? openAccount({userId, hasJustSignedIn: false})
+        : accountClosed(null),
+    );
+  } catch {
+    dispatch(openingFailed('openFailed'));
+  }
+};
 
 const startApp = () => dispatch => {
   dispatch(watchDevice());

@@ -5,7 +5,8 @@ const deviceSlice = createSlice({
   name: 'device',
   initialState: {
     isOnline: true,
-    isOnScreen: true,
+    isOnScreen: false,
+    wasEverOnScreen: false,
     hasPasscode: false,
     mayUseBluetooth: false,
     mayNotify: false,
@@ -14,6 +15,7 @@ const deviceSlice = createSlice({
   reducers: {
     deviceChanged: (state, {payload}) => {
       Object.assign(state, payload);
+      state.wasEverOnScreen ||= state.isOnScreen;
     },
     toastShown: (state, {payload: text}) => ({...state, toast: {text}}),
     toastHidden: state => ({...state, toast: null}),
@@ -21,6 +23,7 @@ const deviceSlice = createSlice({
   selectors: {
     selectIsOnline: state => state.isOnline,
     selectIsOnScreen: state => state.isOnScreen,
+    selectWasEverOnScreen: state => state.wasEverOnScreen,
     selectHasPasscode: state => state.hasPasscode,
     selectMayUseBluetooth: state => state.mayUseBluetooth,
     selectMayNotify: state => state.mayNotify,
@@ -32,6 +35,7 @@ const {deviceChanged, toastShown, toastHidden} = deviceSlice.actions;
 const {
   selectIsOnline,
   selectIsOnScreen,
+  selectWasEverOnScreen,
   selectHasPasscode,
   selectMayUseBluetooth,
   selectMayNotify,
@@ -45,6 +49,7 @@ export {
   toastHidden,
   selectIsOnline,
   selectIsOnScreen,
+  selectWasEverOnScreen,
   selectHasPasscode,
   selectMayUseBluetooth,
   selectMayNotify,

@@ -27,13 +27,13 @@ const useConversation = match => {
   useEffect(() => {
     dispatch(attempt(openConversation(peerKey)));
     return () => dispatch(closeConversation(peerKey));
-  }, [dispatch, peerKey, run]);
+  }, [dispatch, peerKey]);
 
   useEffect(() => {
     if (isBeingRead && unreadCount > 0) {
       dispatch(attempt(markRead(peerKey)));
     }
-  }, [isBeingRead, peerKey, run, unreadCount]);
+  }, [dispatch, isBeingRead, peerKey, unreadCount]);
 
   useAnnouncements(match, isBeingRead);
 

@@ -1,5 +1,6 @@
 import {canChat, canRequest, isPending} from '../../matching/matchState';
 import {sendRequest} from '../../redux/actions/matchActions';
+import {useAnnounced} from '../hooks/useAnnounced';
 import {useTask} from '../hooks/useTask';
 import ActionButton from '../parts/ActionButton';
 import Words from '../parts/Words';
@@ -11,15 +12,17 @@ import {describeRequest} from './requestWording';
 const NextStep = ({match, isInRange, now}) => {
   const {run, isBusy} = useTask();
   const {peerKey} = match;
+  const progress = match.request && describeRequest(match, now);
+  useAnnounced(progress);
 
   if (canChat(match)) {
     return <OpenChatButton peerKey={peerKey} />;
   }
   return (
     <>
-      {match.request && (
-        <Words aria-live="polite" kind="label" tone="muted" isCentred>
-          {describeRequest(match, now)}
+      {progress && (
+        <Words kind="label" tone="muted" isCentred>
+          {progress}
         </Words>
       )}
       {isPending(match, 'in', now) ? (

@@ -52,7 +52,7 @@ const WelcomeScreen = ({navigation}) => {
               aria-label={label}
               placeholder={label}
               inputMode="numeric"
-              autoComplete={`birthdate-${part}`}
+              autoComplete={`bday-${part}`}
               maxFontSizeMultiplier={LIMITED_FONT_SCALE}
               value={parts[part]}
               onChangeText={text =>

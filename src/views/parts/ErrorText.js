@@ -1,10 +1,15 @@
+import {useAnnounced} from '../hooks/useAnnounced';
 import Words from './Words';
 
-const ErrorText = ({text}) =>
-  Boolean(text) && (
-    <Words role="alert" aria-live="polite" kind="detail" tone="danger">
-      {text}
-    </Words>
+const ErrorText = ({text}) => {
+  useAnnounced(text);
+  return (
+    Boolean(text) && (
+      <Words role="alert" kind="detail" tone="danger">
+        {text}
+      </Words>
+    )
   );
+};
 
 export default ErrorText;

@@ -1,12 +1,13 @@
 import {SECOND} from '@earshot/contract/time';
 import {useEffect} from 'react';
-import {AccessibilityInfo, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 import {palette} from '../../assets/palette';
 import {radius, spacing} from '../../assets/spacing';
 import {selectToast, toastHidden} from '../../redux/reducers/deviceReducer';
 import {selectIsBeingRead} from '../../redux/selectors';
+import {useAnnounced} from '../hooks/useAnnounced';
 import {useServices} from '../hooks/useServices';
 import Tappable from './Tappable';
 import Words from './Words';
@@ -25,9 +26,10 @@ const Toast = () => {
     state => selectIsBeingRead(state) && selectToast(state),
   );
 
+  useAnnounced(toast?.text);
+
   useEffect(() => {
     if (toast) {
-      AccessibilityInfo.announceForAccessibility(toast.text);
       const timer = clock.setTimeout(
         () => dispatch(toastHidden()),
         readingTime(toast.text),

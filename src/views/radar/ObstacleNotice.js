@@ -4,15 +4,12 @@ import {useTask} from '../hooks/useTask';
 import ActionButton from '../parts/ActionButton';
 import Notice from '../parts/Notice';
 
-const ObstacleNotice = ({
-  obstacle: {text, androidText = text, action, page},
-}) => {
+const ObstacleNotice = ({obstacle}) => {
   const {platform} = useServices();
   const {run} = useTask();
+  const {text, action, page} = {...obstacle, ...obstacle[platform]};
   return (
-    <Notice
-      icon="warning-amber"
-      text={platform === 'android' ? androidText : text}>
+    <Notice icon="warning-amber" text={text}>
       {action && (
         <ActionButton
           label={action}

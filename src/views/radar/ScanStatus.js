@@ -6,15 +6,19 @@ import {selectObstacle} from '../../redux/selectors';
 import ActionButton from '../parts/ActionButton';
 import Caption from '../parts/Caption';
 import Line from '../parts/Line';
+import Notice from '../parts/Notice';
 import Panel from '../parts/Panel';
 import Pills from '../parts/Pills';
 import Rings from '../parts/Rings';
-import {timeLeft} from '../wording';
+import Words from '../parts/Words';
+import {plural, timeLeft} from '../wording';
 import ObstacleNotice from './ObstacleNotice';
 import {CANNOT_ADVERTISE, OBSTACLES} from './obstacles';
+import {useActiveTags} from './useActiveTags';
 
-const ScanStatus = ({tags, now}) => {
+const ScanStatus = ({matchCount}) => {
   const navigation = useNavigation();
+  const tags = useActiveTags();
   const {eventNames, cannotAdvertise} = useSelector(selectRadioStatus);
   const obstacle = OBSTACLES[useSelector(selectObstacle)];
   const warning = obstacle ?? (cannotAdvertise && CANNOT_ADVERTISE);
@@ -39,12 +43,20 @@ const ScanStatus = ({tags, now}) => {
         {tags.length > 0 && (
           <Pills
             labels={tags.map(
-              tag => `${tag.label} · ${timeLeft(tag.expiresAt - now)}`,
+              tag => `${tag.label} · ${timeLeft(tag.remaining)}`,
             )}
           />
         )}
       </Panel>
       {warning && <ObstacleNotice obstacle={warning} />}
+      {matchCount > 0 && tags.length === 0 && (
+        <Notice text="You have no tags on. Set an intent to find new people." />
+      )}
+      {matchCount > 0 && (
+        <Words kind="label" tone="muted">
+          {plural(matchCount, 'match', 'matches')} nearby
+        </Words>
+      )}
     </>
   );
 };

@@ -1,10 +1,12 @@
 // Each reason why Radar cannot find people, with the settings page that mends it.
+// `android` and `ios` hold what differs there.
 const OBSTACLES = {
   unauthorized: {
     title: 'No permission',
     text: 'Earshot cannot find people without the Bluetooth permission.',
-    androidText:
-      'Earshot cannot find people without the Bluetooth permission. Allow Nearby devices and precise Location.',
+    android: {
+      text: 'Earshot cannot find people without the Bluetooth permission. Allow Nearby devices and precise Location.',
+    },
     action: 'Open settings',
     page: 'app',
   },
@@ -13,6 +15,11 @@ const OBSTACLES = {
     text: 'Earshot finds people and carries messages over Bluetooth.',
     action: 'Turn on Bluetooth',
     page: 'bluetooth',
+    // iOS lets an app open only its own page of Settings.
+    ios: {
+      text: 'Turn Bluetooth on in Control Centre, or on the first page of Settings.',
+      action: 'Open settings',
+    },
   },
   locationOff: {
     title: 'Location is off',

@@ -14,6 +14,7 @@ const drivePhone = (page, platform, title) => {
   return {
     frame: page.locator(`iframe[name=${platform}]`),
     text,
+    control,
     see: words => text(words).waitFor(),
     press: async (...names) => {
       for (const name of names) {

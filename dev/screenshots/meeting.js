@@ -35,6 +35,8 @@ const tourFirstChat = async ({phone, advance, shoot}) => {
   await phone.press('Send request');
   await shoot('match-request-sent');
   await advance(20 * SECOND);
+  await phone.press('Back', 'Requests');
+  await shoot('requests-accepted');
   await phone.press('Open chat');
   await shoot('chat-empty');
   await say(phone, 'Hi Mira! We seem to be after the same thing.');
@@ -50,7 +52,7 @@ const tourFirstChat = async ({phone, advance, shoot}) => {
   await shoot('chat');
   await phone.press('Find each other');
   await shoot('find-each-other');
-  await phone.press('Close', 'Back', 'Back');
+  await phone.press('Close', 'Back', 'Radar');
 };
 
 const tourRequests = async ({phone, advance, addPerson, shoot}) => {
@@ -60,7 +62,7 @@ const tourRequests = async ({phone, advance, addPerson, shoot}) => {
     await towardsUs(person, 'sendRequest');
   }
   await advance(20 * SECOND);
-  await phone.text(RIGHT_TO_LEFT.name).scrollIntoViewIfNeeded();
+  await phone.control(/^Maximiliana/).scrollIntoViewIfNeeded();
   await shoot('radar-long-names');
   await phone.press(new RegExp(`^${RIGHT_TO_LEFT.name}`));
   await shoot('match-right-to-left');
@@ -116,7 +118,7 @@ const tourTheDayAfter = async ({phone, jump, shoot}) => {
   await phone.press('Cancel', 'Save');
   await phone.text('Private note').scrollIntoViewIfNeeded();
   await shoot('match-with-note');
-  await phone.press('Back', 'Back');
+  await phone.press('More', 'Block', 'Block');
 };
 
 const tourMeeting = async tour => {

@@ -1,4 +1,4 @@
-const tourAssistant = async ({phone, shoot}) => {
+const tourAssistant = async ({page, phone, shoot}) => {
   await phone.press('Assistant');
   await shoot('assistant-empty');
   await phone.press('What does stealth do?');
@@ -7,6 +7,12 @@ const tourAssistant = async ({phone, shoot}) => {
   await phone.set('Internet', false);
   await shoot('assistant-offline');
   await phone.set('Internet', true);
+  await page.context().setOffline(true);
+  await phone.fill({Question: 'How do I swap contacts?'});
+  await phone.press('Send');
+  await phone.see('Assistant unavailable');
+  await shoot('assistant-unavailable');
+  await page.context().setOffline(false);
   await phone.press('Back');
 };
 
@@ -18,9 +24,11 @@ const tourSettings = async tour => {
   await tourAssistant(tour);
   await phone.press('Blocked people');
   await shoot('blocked');
-  await phone.press(/^Unblock/);
+  await phone.press(/^Unblock Max/, /^Unblock [^M]/);
   await shoot('blocked-empty');
-  await phone.press('Back', 'Sign out');
+  await phone.press('Back', /^Connections/, /^Maximiliana/);
+  await shoot('chat-closed');
+  await phone.press('Back', 'Settings', 'Sign out');
   await shoot('sign-out-question');
   await phone.press('Cancel', 'Delete account', 'Delete my account');
   await shoot('delete-account');

@@ -32,7 +32,9 @@ const timeOrDate = (time, now) =>
   isSameDay(time, now) ? clockTime(time) : dayjs(time).format('D MMM');
 
 const eventTimes = ({startsAt, endsAt}) => {
-  const inFull = time => dayjs(time).format('ddd D MMM, HH:mm');
+  // With no-break spaces, so that a line never ends inside a date.
+  const inFull = time =>
+    dayjs(time).format('ddd D MMM, HH:mm').replace(/ /g, '\u00A0');
   return `${inFull(startsAt)} – ${isSameDay(startsAt, endsAt) ? clockTime(endsAt) : inFull(endsAt)}`;
 };
 

@@ -1,7 +1,8 @@
 import {UNDER_AGE_MESSAGE, isAdult} from '@earshot/contract/account';
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
+import {spacing} from '../../assets/spacing';
 import {LIMITED_FONT_SCALE} from '../../assets/type';
 import {selectSessionEnding} from '../../redux/reducers/sessionReducer';
 import {useServices} from '../hooks/useServices';
@@ -47,19 +48,24 @@ const WelcomeScreen = ({navigation}) => {
         />
         <Line gap="small">
           {Object.entries(PART_LABELS).map(([part, label]) => (
-            <TextBox
-              key={part}
-              aria-label={label}
-              placeholder={label}
-              inputMode="numeric"
-              autoComplete={`bday-${part}`}
-              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-              value={parts[part]}
-              onChangeText={text =>
-                setParts(typed => ({...typed, [part]: text}))
-              }
-              frameStyle={styles.part}
-            />
+            <View key={part} style={styles.part}>
+              <Words
+                kind="label"
+                tone="muted"
+                maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+                {label}
+              </Words>
+              <TextBox
+                aria-label={label}
+                inputMode="numeric"
+                autoComplete={`bday-${part}`}
+                maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+                value={parts[part]}
+                onChangeText={text =>
+                  setParts(typed => ({...typed, [part]: text}))
+                }
+              />
+            </View>
           ))}
         </Line>
         <ErrorText text={error} />
@@ -73,7 +79,7 @@ const WelcomeScreen = ({navigation}) => {
 };
 
 const styles = StyleSheet.create({
-  part: {flex: 1},
+  part: {flex: 1, gap: spacing.tiny},
 });
 
 export default WelcomeScreen;

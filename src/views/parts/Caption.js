@@ -2,11 +2,13 @@ import {StyleSheet, View} from 'react-native';
 import Words from './Words';
 
 // A bold line over a muted one, filling the space beside an icon or an avatar.
-const Caption = ({title, detail, detailLines}) => (
+const Caption = ({title, detail, maxLines}) => (
   <View style={styles.caption}>
-    <Words kind="heading">{title}</Words>
+    <Words kind="heading" numberOfLines={maxLines}>
+      {title}
+    </Words>
     {Boolean(detail) && (
-      <Words kind="detail" tone="muted" numberOfLines={detailLines}>
+      <Words kind="detail" tone="muted" numberOfLines={maxLines}>
         {detail}
       </Words>
     )}

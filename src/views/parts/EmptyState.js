@@ -17,7 +17,7 @@ const EmptyState = ({icon, title, text, children}) => (
     <Words kind="detail" tone="muted" isCentred style={styles.text}>
       {text}
     </Words>
-    {children}
+    <View style={styles.action}>{children}</View>
   </View>
 );
 
@@ -29,6 +29,7 @@ const styles = StyleSheet.create({
     gap: spacing.small,
     padding: spacing.large,
   },
+  action: {minWidth: 200, maxWidth: '100%'},
   text: {marginBottom: spacing.medium},
 });
 

@@ -39,7 +39,8 @@ const styles = StyleSheet.create({
     borderColor: palette.outline,
     backgroundColor: palette.surface,
   },
-  focused: {borderColor: palette.primary},
+  // Not the primary colour, which is too like the colour of an error.
+  focused: {borderColor: palette.text},
   faulty: {borderColor: palette.danger},
   input: {
     ...type.body,

@@ -1,20 +1,12 @@
 import MiniSearch from 'minisearch';
-import {
-  VAGUE_TERMS,
-  createTypoMender,
-  searchTerms,
-  wordPairs,
-} from './searchTerms.js';
+import {hasEnoughEvidence} from './evidence.js';
+import {isEveryday, isPair, searchTerms, termPairs} from './searchTerms.js';
+import {createTypoMender} from './typos.js';
 
 // How passages rank. Measure a change with bench/assistant.js.
 const REPEATS = {title: 1, heading: 3, keywords: 2, text: 1};
-const BOOSTS = {pair: 0.25, vague: 0.7, usual: 1};
-const BM25 = {k: 3, b: 0.5, d: 0};
-
-// A passage fits when it holds more than this share of the question's weight.
-// A term that no page has weighs most: it is the "car" in "my car's Bluetooth".
-const FITTING_SHARE = 0.5;
-const WEIGHTS = {vague: 0.5, usual: 1, foreign: 2};
+const BOOSTS = {pair: 0.25, everyday: 0.7, usual: 1};
+const BM25 = {k: 2, b: 0.5, d: 0};
 
 const MAX_PAGES = 3;
 
@@ -28,10 +20,10 @@ const contentOf = ({page, passage}) => {
 };
 
 const boostOf = term => {
-  if (term.includes(' ')) {
+  if (isPair(term)) {
     return BOOSTS.pair;
   }
-  return VAGUE_TERMS.has(term) ? BOOSTS.vague : BOOSTS.usual;
+  return isEveryday(term) ? BOOSTS.everyday : BOOSTS.usual;
 };
 
 // MiniSearch multiplies by the number of terms found, which favours small words.
@@ -48,25 +40,15 @@ const createHelpSearch = pages => {
   const mendTypos = createTypoMender(contents.join(''));
   const index = new MiniSearch({
     fields: ['content'],
-    tokenize: text => [...searchTerms(text), ...wordPairs(text)],
+    tokenize: text => [...searchTerms(text), ...termPairs(text)],
     searchOptions: {bm25: BM25, boostTerm: boostOf},
   });
   index.addAll(contents.map((content, id) => ({id, content})));
 
-  const weightOf = term => {
-    if (VAGUE_TERMS.has(term)) {
-      return WEIGHTS.vague;
-    }
-    return knownTerms.has(term) ? WEIGHTS.usual : WEIGHTS.foreign;
-  };
-  const weigh = terms => terms.reduce((sum, term) => sum + weightOf(term), 0);
-
   return typed => {
     const question = mendTypos(typed);
-    const terms = [...new Set(searchTerms(question))];
-    const fits = ({queryTerms}) =>
-      weigh(terms.filter(term => queryTerms.includes(term))) >
-      FITTING_SHARE * weigh(terms);
+    const fits = ({queryTerms: foundTerms}) =>
+      hasEnoughEvidence(question, {foundTerms, knownTerms});
 
     const ranked = index
       .search(question)

@@ -4,6 +4,8 @@ import {
   readHelpPages,
 } from '../../../server/assistant/helpPages.js';
 import {createHelpSearch} from '../../../server/assistant/helpSearch.js';
+import {searchTerms, termOf} from '../../../server/assistant/searchTerms.js';
+import {OTHER_SUBJECTS} from '../../../server/assistant/wordLists.js';
 import {serverPath} from '../../../server/serverPath.cjs';
 
 const LONGEST_PASSAGE = 450;
@@ -39,6 +41,12 @@ it('keeps every passage short enough for a chat bubble', () => {
 
 it('leaves no markup in a passage', () => {
   expect(passages.filter(({text}) => /[*`|<>[\]]/.test(text))).toEqual([]);
+});
+
+it('uses no word that is listed as of another subject', () => {
+  const terms = new Set(passages.flatMap(Object.values).flatMap(searchTerms));
+
+  expect(OTHER_SUBJECTS.filter(word => terms.has(termOf(word)))).toEqual([]);
 });
 
 it('keeps keywords out of what a person or a model reads', () => {

@@ -48,12 +48,45 @@ it('finds a page by a synonym', () => {
   expect(namesFor('Can I go incognito?')).toEqual(['stealth']);
 });
 
-it('lets one foreign word outweigh two of ours', () => {
-  expect(search('My car battery drains')).toEqual([]);
+it('lets a word of another subject outweigh two of ours', () => {
+  expect(search('Does it drain a car battery?')).toEqual([]);
 });
 
-it('does not count a vague word as foreign', () => {
-  expect(namesFor('Where do I hide?')).toEqual(['stealth']);
+it('lets two of our words outweigh an unknown one', () => {
+  expect(namesFor('Does it drain a Fairphone battery?')).toEqual(['battery']);
+});
+
+it('lets several unknown words outweigh two of ours', () => {
+  expect(search('Does it drain a forklift lithium battery?')).toEqual([]);
+});
+
+it('does not count scene-setting against a question', () => {
+  const question =
+    'I am at our booth until Friday lunchtime. Will it drain my battery?';
+
+  expect(namesFor(question)).toEqual(['battery']);
+});
+
+it('does not count a word of another page against a question', () => {
+  expect(namesFor('Does it drain my battery on Radar?')[0]).toBe('battery');
+});
+
+it('refuses a question that only touches on a page', () => {
+  expect(search('Hide a ticket')).toEqual([]);
+});
+
+it('counts a pointer to a person in favour of a question', () => {
+  expect(namesFor('Hide from him at lunch')).toEqual(['stealth']);
+});
+
+it('refuses a question that shares only filler with a page', () => {
+  expect(search('Is it true that you are her boss?')).toEqual([]);
+});
+
+it('does not read “signal in” as “sign in”', () => {
+  const page = parseHelpPage('offline', '# Offline\n\nNo signal is needed.');
+
+  expect(createHelpSearch([page])('no signal in here')).toHaveLength(1);
 });
 
 it('finds a passage by its keywords', () => {

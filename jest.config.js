@@ -31,7 +31,7 @@ module.exports = {
   projects: [
     project('core', [
       'contract',
-      'crypto',
+
       'matching',
       'storage',
       'radio',

@@ -55,11 +55,4 @@ const lineSchema = (label, length) => typedText(label, length, tidyLine);
 const paragraphsSchema = (label, length) =>
   typedText(label, length, tidyParagraphs);
 
-export {
-  countCharacters,
-  tidyLine,
-  compact,
-  typedText,
-  lineSchema,
-  paragraphsSchema,
-};
+export {tidyLine, compact, typedText, lineSchema, paragraphsSchema};

@@ -87,11 +87,4 @@ const SIGNED_OUT = {
   body: 'Earshot has stopped looking. Sign in to go on.',
 };
 
-export {
-  INTENT_ENDED,
-  MATCH_NEWS_ID,
-  RADIO_STOPPED,
-  SIGNED_OUT,
-  matchNews,
-  peerNews,
-};
+export {INTENT_ENDED, RADIO_STOPPED, SIGNED_OUT, matchNews, peerNews};

@@ -35,4 +35,4 @@ const enterCode = async (phone, code) => {
   await phone.press('Unlock');
 };
 
-export {enterCode, openConsole, organiseEvent, shownCode, shownNamespace};
+export {enterCode, organiseEvent, shownCode, shownNamespace};

@@ -11,8 +11,8 @@ const MAIN_TERMS = new Map(
 
 // Expressions that would lose their meaning if split or stemmed.
 const PHRASES = [
-  [/\b(logg?|sign)(s|ed|ing)? (me |back )?(in|into|on)\b/g, 'login'],
-  [/\b(logg?|sign)(s|ed|ing)? (me )?(out|off)\b/g, 'logout'],
+  [/\b(logg?|sign)(s|ed|ing)? (me |myself |back )?(in|into|on)\b/g, 'login'],
+  [/\b(logg?|sign)(s|ed|ing)? (me |myself )?(out|off)\b/g, 'logout'],
   [/\bsign(s|ed|ing)? up\b/g, 'signup'],
   [/\be mail/g, 'email'],
   [/\bwi fi\b/g, 'wifi'],

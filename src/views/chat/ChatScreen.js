@@ -1,6 +1,4 @@
-import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {spacing} from '../../assets/spacing';
 import {canChat} from '../../matching/matchState';
 import {selectIsStealth} from '../../redux/reducers/preferenceReducer';
 import {selectObstacle} from '../../redux/selectors';
@@ -69,15 +67,10 @@ const ChatScreen = ({navigation, match, isInRange}) => {
           label="Share contact"
         />
       )}
-      <Timeline match={match} />
-      {notice && <View style={styles.notice}>{notice}</View>}
+      <Timeline match={match} notice={notice} />
       {isOpen && <ChatInput peerKey={peerKey} />}
     </ScreenFrame>
   );
 };
-
-const styles = StyleSheet.create({
-  notice: {paddingHorizontal: spacing.medium, paddingTop: spacing.small},
-});
 
 export default withMatch(ChatScreen);

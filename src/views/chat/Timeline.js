@@ -8,7 +8,8 @@ import ContactSwap from './ContactSwap';
 import MessageRow from './MessageRow';
 import {useConversation} from './useConversation';
 
-const Timeline = ({match}) => {
+// The notice scrolls with the messages, so that it leaves room for the keyboard.
+const Timeline = ({match, notice}) => {
   const now = useNow();
   const {messages, loadOlder} = useConversation(match);
   const stage = swapStage(match);
@@ -40,7 +41,12 @@ const Timeline = ({match}) => {
       keyExtractor={message => String(message.position)}
       renderItem={renderMessage}
       onEndReached={loadOlder}
-      last={!firstAfterSwap && swap}
+      last={
+        <>
+          {!firstAfterSwap && swap}
+          {notice}
+        </>
+      }
       empty={
         match.messageCount === 0 && (
           <EmptyState

@@ -15,7 +15,8 @@ const BubbleList = ({data, empty, last, ...props}) =>
     <FlatList
       inverted
       data={data}
-      ListHeaderComponent={last || null}
+      ListHeaderComponent={last}
+      ListHeaderComponentStyle={styles.last}
       keyboardShouldPersistTaps="handled"
       style={styles.list}
       contentContainerStyle={styles.content}
@@ -25,6 +26,7 @@ const BubbleList = ({data, empty, last, ...props}) =>
 
 const styles = StyleSheet.create({
   list: {backgroundColor: palette.background},
+  last: {gap: spacing.small},
   content: {gap: spacing.small, padding: spacing.large},
 });
 

@@ -2,7 +2,7 @@ const forbid = (target, from) => ({target, from});
 const inSrc = (...folders) => folders.map(folder => `./src/${folder}`);
 
 // Imports run one way: views, redux, then radio, storage and api, then
-// matching and crypto, then contract.
+// matching, crypto and basics, then contract.
 const importZones = [
   forbid(
     ['./index.js', './App.js', './src', './server', './contract'],
@@ -21,7 +21,9 @@ const importZones = [
         'api',
         'matching',
         'crypto',
+        'basics',
       ),
+      ,
     ],
     './src/native',
   ),
@@ -29,7 +31,7 @@ const importZones = [
   forbid('./src/redux', './src/views'),
   forbid(inSrc('radio', 'storage', 'api'), inSrc('views', 'redux')),
   forbid(
-    inSrc('matching', 'crypto'),
+    inSrc('matching', 'crypto', 'basics'),
     inSrc('views', 'redux', 'radio', 'storage', 'api'),
   ),
 ];

@@ -1,6 +1,6 @@
 import {HOUR, MINUTE} from '@earshot/contract/time';
 import dayjs from 'dayjs';
-import {createTurns} from '../../src/storage/turns';
+import {createTurns} from '../../src/basics/turns';
 import {createAir} from '../air/air';
 import {createVirtualClock} from '../standIns/virtualClock';
 import {button, spaced, toggle} from './controls';

@@ -1,4 +1,4 @@
-import {Refusal} from '../matching/refusal';
+import {Refusal} from '../basics/refusal';
 
 // The server could not be asked just now. The same call may work later.
 class Unreachable extends Refusal {}

@@ -1,6 +1,6 @@
 import {REFRESH_TOKEN_LIFETIME} from '@earshot/contract/account';
 import {z} from 'zod';
-import {Refusal} from '../matching/refusal';
+import {Refusal} from '../basics/refusal';
 import {NEEDS_CONNECTION, Unreachable, hasStatus} from './apiErrors';
 
 const KEYSTORE_ITEM = 'session';

@@ -1,7 +1,8 @@
 import {MINUTE, SECOND} from '@earshot/contract/time';
+import {retryPause} from '../basics/retryPause';
 
-const FIRST_RETRY = 2 * SECOND;
 const REPEAT_EVERY = 15 * MINUTE;
+const RETRY = {first: 2 * SECOND, longest: REPEAT_EVERY};
 
 // Runs `task` when asked and every quarter hour, never twice at once. After a
 // failure it tries again, doubling the pause each time.
@@ -12,12 +13,8 @@ const createSyncJob = ({clock, crypto}, task, onFailure) => {
   let isWantedAgain = false;
   let isStopped = false;
 
-  // The jitter keeps a hall of phones from coming back at the same moment.
-  const pause = () => {
-    const jitter = 1 + crypto.randomBytes(1)[0] / 255;
-    const backOff = FIRST_RETRY * 2 ** (failures - 1) * jitter;
-    return failures === 0 ? REPEAT_EVERY : Math.min(backOff, REPEAT_EVERY);
-  };
+  const pause = () =>
+    failures === 0 ? REPEAT_EVERY : retryPause(crypto, failures, RETRY);
 
   const run = async () => {
     isWantedAgain = isRunning;

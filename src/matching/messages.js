@@ -1,6 +1,6 @@
 import {canChat, countWaitingMessages} from './matchState';
 import {enqueue} from './outbox';
-import {Refusal} from './refusal';
+import {Refusal} from '../basics/refusal';
 
 const MAX_WAITING_MESSAGES = 200;
 

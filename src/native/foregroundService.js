@@ -1,6 +1,6 @@
 import {AppState, Platform} from 'react-native';
 import notifee, {EventType} from 'react-native-notify-kit';
-import {createTurns} from '../storage/turns';
+import {createTurns} from '../basics/turns';
 import {androidOptionsFor} from './notificationChannels';
 import {permissions} from './permissions';
 

@@ -4,7 +4,7 @@ import notifee, {
   EventType,
   TriggerType,
 } from 'react-native-notify-kit';
-import {createTurns} from '../storage/turns';
+import {createTurns} from '../basics/turns';
 import {androidOptionsFor} from './notificationChannels';
 
 // On Android, notify-kit reads a title and a body as HTML.

@@ -49,8 +49,7 @@ const DIAL = {
   // All but 2 in 1,000 real connections are made sooner.
   timeout: 7 * SECOND,
   // Constant dialling can wedge Android's Bluetooth until a reboot.
-  firstRetry: SECOND,
-  longestRetry: MINUTE,
+  retry: {first: SECOND, longest: MINUTE},
   // How long a phone leaves a dial to the peer whose turn it is.
   stepInAfter: 5 * SECOND,
   // How often a phone that no one can dial calls on its matches.

@@ -1,9 +1,9 @@
 import {DAY} from '@earshot/contract/time';
 import {produce} from 'immer';
-import {Refusal} from '../matching/refusal';
+import {Refusal} from '../basics/refusal';
 import {messageRecords, removeChat} from './messageStorage';
 import {singleRecord} from './records';
-import {createTurns} from './turns';
+import {createTurns} from '../basics/turns';
 
 const MAX_MATCHES = 5000;
 // Without this, someone who was removed would match again within seconds.

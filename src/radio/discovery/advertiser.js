@@ -1,4 +1,4 @@
-import {createTurns} from '../../storage/turns';
+import {createTurns} from '../../basics/turns';
 import {ADVERT_RETRY} from '../constants';
 
 // Keeps our service open and our id on air. `update` is called on every tick

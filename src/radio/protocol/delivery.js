@@ -1,6 +1,6 @@
 import {acknowledge, giveUp, startSending} from '../../matching/outbox';
 import {hasReceived, readMessage} from '../../storage/messageStorage';
-import {createTurns} from '../../storage/turns';
+import {createTurns} from '../../basics/turns';
 import {PATIENCE} from '../constants';
 import {LinkError, endAfterError} from '../link/linkErrors';
 import {applyIncomingItem, outgoingItem, packetTypeOf} from './items';

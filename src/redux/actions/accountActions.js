@@ -1,6 +1,6 @@
 import {Unreachable} from '../../api/apiErrors';
 import {MissingKeyError, openRecords, wipeRecords} from '../../storage/records';
-import {createTurns} from '../../storage/turns';
+import {createTurns} from '../../basics/turns';
 import {SIGNED_OUT} from '../news';
 import {toastShown} from '../reducers/deviceReducer';
 import {selectPreferences} from '../reducers/preferenceReducer';

@@ -1,5 +1,5 @@
 import {deviceChanged, toastShown} from '../reducers/deviceReducer';
-import {Refusal} from '../../matching/refusal';
+import {Refusal} from '../../basics/refusal';
 import {attempt} from './troubleActions';
 
 // These can be changed in the phone's settings while the app is away.

@@ -1,5 +1,5 @@
 import {MINUTE} from '@earshot/contract/time';
-import {Refusal} from '../../matching/refusal';
+import {Refusal} from '../../basics/refusal';
 import {selectHasPasscode, selectIsOnScreen} from '../reducers/deviceReducer';
 import {selectPreferences} from '../reducers/preferenceReducer';
 import {lockChanged} from '../reducers/sessionReducer';

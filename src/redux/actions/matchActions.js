@@ -1,4 +1,4 @@
-import {toVCards} from '../../storage/vCards';
+import {toVCards} from '../../matching/vCards';
 import {openUrl} from './deviceActions';
 
 const withRadio =

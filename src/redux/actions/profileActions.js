@@ -1,6 +1,6 @@
 import {contactLeakIn, syncedProfileSchema} from '@earshot/contract/profile';
 import {hasContactDetails} from '../../matching/contacts';
-import {Refusal} from '../../matching/refusal';
+import {Refusal} from '../../basics/refusal';
 import {selectTags} from '../reducers/intentReducer';
 import {
   profileSlice,

@@ -1,4 +1,4 @@
-import {Refusal} from '../../matching/refusal';
+import {Refusal} from '../../basics/refusal';
 import {hasIdentity} from '../../storage/identityStorage';
 import {toastShown} from '../reducers/deviceReducer';
 import {accountClosed, openingFailed} from '../reducers/sessionReducer';

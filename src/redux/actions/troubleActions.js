@@ -1,5 +1,5 @@
 import {SessionEnded} from '../../api/session';
-import {Refusal} from '../../matching/refusal';
+import {Refusal} from '../../basics/refusal';
 import {toastShown} from '../reducers/deviceReducer';
 
 const showTrouble = error => dispatch => {

@@ -2,7 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useRef} from 'react';
 import {useForm} from 'react-hook-form';
 import {useDispatch} from 'react-redux';
-import {Refusal} from '../../matching/refusal';
+import {Refusal} from '../../basics/refusal';
 import {showTrouble} from '../../redux/actions/troubleActions';
 
 // A form that is checked against a schema and then dispatches `toThunk(values)`.

@@ -1,5 +1,5 @@
 import ICAL from 'ical.js';
-import {toVCards} from '../../src/storage/vCards';
+import {toVCards} from '../../src/matching/vCards';
 
 const connection = changes => ({
   peerName: 'Ben',

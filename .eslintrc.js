@@ -23,7 +23,6 @@ const importZones = [
         'crypto',
         'basics',
       ),
-      ,
     ],
     './src/native',
   ),

@@ -35,8 +35,16 @@ const createEventFinder = (hmac, {publicEvents, unlockedEvents}) => {
     }
   }
 
+  // A public event can be unlocked too, and must go on the card as everyone
+  // else has it.
+  const publicKeys = new Set(publicEvents.map(event => event.eventKey));
+  const unlocked = unlockedEvents.map(event => ({
+    ...event,
+    isPublic: publicKeys.has(event.eventKey),
+  }));
+
   return ({namespace, beaconId}) =>
-    [...(publicByBeaconId.get(beaconId) ?? []), ...unlockedEvents].find(
+    [...(publicByBeaconId.get(beaconId) ?? []), ...unlocked].find(
       ({eventKey}) => anchorNamespace(hmac, eventKey, beaconId) === namespace,
     ) ?? null;
 };

@@ -5,6 +5,10 @@ import {enqueue} from './outbox';
 const hasContactDetails = profile =>
   Boolean(profile.contactEmail ?? profile.contactPhone);
 
+const isOwedOurDetails = ({contact, outbox}) =>
+  contact.selfOffered &&
+  (!contact.peerOffered || outbox.some(({kind}) => kind === 'details'));
+
 const swapStage = ({contact: {selfOffered, peerOffered, revealedAt}}) => {
   if (selfOffered !== peerOffered) {
     return selfOffered ? 'weOffered' : 'theyOffered';
@@ -49,6 +53,7 @@ const receiveDetails = (match, {email, phone}, now) => {
 
 export {
   hasContactDetails,
+  isOwedOurDetails,
   offerContact,
   receiveDetails,
   receiveOffer,

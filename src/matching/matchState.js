@@ -2,7 +2,7 @@ import {DAY, HOUR} from '@earshot/contract/time';
 
 // How long a match, a pending request and a queued message last.
 const LIFETIME = DAY;
-// How long after a message an answer is still expected.
+// How long after a message or an acceptance an answer is still expected.
 const CHAT_WARM_TIME = HOUR;
 
 const matchState = (match, isInRange, now) => {
@@ -47,16 +47,13 @@ const countWaitingMessages = match =>
 
 const lastActivity = match => match.lastMessage?.passedAt ?? match.createdAt;
 
-// Answers and offers never expire, but after a day they wait for the two
-// phones to meet, and no longer send the radio looking.
-const searchUntil = ({outbox}) =>
-  outbox.length > 0 ? outbox.at(-1).queuedAt + LIFETIME : 0;
-
 // Until when this match keeps the radio running in the background.
 const needsRadioUntil = match => {
-  const {request, lastMessage} = match;
+  const {outbox, request, lastMessage} = match;
   return Math.max(
-    searchUntil(match),
+    // Answers and offers never expire, and must not drain the battery for good.
+    outbox.length > 0 ? outbox.at(-1).queuedAt + LIFETIME : 0,
+    canChat(match) ? request.acceptedAt + CHAT_WARM_TIME : 0,
     request?.state === 'pending' ? request.createdAt + LIFETIME : 0,
     lastMessage ? lastMessage.passedAt + CHAT_WARM_TIME : 0,
   );
@@ -76,5 +73,4 @@ export {
   matchState,
   needsRadioUntil,
   requestState,
-  searchUntil,
 };

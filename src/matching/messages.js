@@ -32,12 +32,14 @@ const queueMessage = (match, position, now) => {
 const sendMessage = (match, {id, body}, now) => {
   const message = append(match, {id, body, fromSelf: true, sentAt: now}, now);
   queueMessage(match, message.position, now);
-  return message;
+  return {message};
 };
 
 const receiveMessage = (match, {id, body, age}, now) => {
   match.unreadCount += 1;
-  return append(match, {id, body, fromSelf: false, sentAt: now - age}, now);
+  return {
+    message: append(match, {id, body, fromSelf: false, sentAt: now - age}, now),
+  };
 };
 
 const sendAgain = (match, position, now) => {

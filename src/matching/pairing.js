@@ -1,3 +1,4 @@
+import {LIFETIME} from './matchState';
 import {giveUpAll} from './outbox';
 
 // What holds only while both phones keep the same match id.
@@ -35,17 +36,20 @@ const newMatch = ({peerKey, publicKey}, now) => ({
 });
 
 // A lower score later on takes nothing away from a match that was made.
-const applyExchange = (match, {card, result, sharedEvents, ownEvents}) => {
+const applyExchange = (match, {card, result, sharedEvents, ownEvents}, now) => {
   match.peerName = card.name;
   match.peerHeadline = card.headline;
-
-  const event = sharedEvents[0] ?? ownEvents[0];
-  if (event && !match.event) {
-    match.event = {eventId: event.eventId, name: event.name};
-  }
   if (result.band) {
     Object.assign(match, result);
-    match.sharedEventId = sharedEvents[0]?.eventId ?? null;
+  }
+
+  const event = sharedEvents[0] ?? ownEvents[0];
+  match.currentEvent = event
+    ? {name: event.name, isShared: sharedEvents.length > 0}
+    : null;
+  // Where they met is set once. A code entered later that day can still name it.
+  if (event && now - match.createdAt < LIFETIME) {
+    match.event ??= {eventId: event.eventId, name: event.name};
   }
 };
 

@@ -11,9 +11,16 @@ const sendRequest = (match, now) => {
   enqueue(match, {kind: 'request'}, now);
 };
 
-const accept = (match, now) => {
+const markAccepted = (match, now) => {
   match.request.state = 'accepted';
-  enqueue(match, {kind: 'accept'}, now);
+  match.request.acceptedAt = now;
+};
+
+const accept = (match, now) => {
+  markAccepted(match, now);
+  if (!match.outbox.some(({kind}) => kind === 'accept')) {
+    enqueue(match, {kind: 'accept'}, now);
+  }
 };
 
 const markDeclined = match => {
@@ -34,18 +41,18 @@ const answerRequest = (match, isAccepted, now) => {
 };
 
 const receiveRequest = (match, {age}, now) => {
-  if (isPending(match, 'out', now)) {
-    // Crossed requests count as accepted. Say so, as ours may yet expire unsent.
+  if (isPending(match, 'out', now) || canChat(match)) {
+    // Crossed requests count as accepted. Say so, as ours may never have arrived.
     accept(match, now);
-  } else if (!canChat(match) && !isDeclined(match, 'in')) {
+  } else if (!isDeclined(match, 'in')) {
     match.request = {direction: 'in', state: 'pending', createdAt: now - age};
   }
 };
 
 // An answer counts however late it comes, but only if we asked.
-const receiveAccept = match => {
+const receiveAccept = (match, item, now) => {
   if (match.hasAsked) {
-    match.request.state = 'accepted';
+    markAccepted(match, now);
   }
 };
 

@@ -53,7 +53,9 @@ const DIAL = {
   // How long a phone leaves a dial to the peer whose turn it is.
   stepInAfter: 5 * SECOND,
   // How often a phone that no one can dial calls on its matches.
-  pollEvery: 30 * SECOND,
+  pollEvery: 45 * SECOND,
+  // It keeps this many of those links open. Their ending wakes a dozing iPhone.
+  pollsKeptOpen: 2,
 };
 
 const LINK = {

@@ -43,7 +43,8 @@ const openRadio = async ({services, records, listener, chooseDial}) => {
       .filter(match => overdueItems(match, now).length > 0)) {
       matches
         .change(peerKey, match => giveUpOverdue(match, now))
-        .catch(listener.trouble);
+        // Nothing is lost if this write fails, and the next tick tries again.
+        .catch(() => {});
     }
   };
 

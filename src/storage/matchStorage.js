@@ -12,6 +12,8 @@ const REMOVAL_BLOCK_TIME = DAY;
 const MATCH_PREFIX = 'match/';
 // Lists the match records, so that start-up need not list every message too.
 const INDEX_NAME = 'matchIndex';
+// Kept apart from the matches too, so that a damaged one lifts no block.
+const BLOCKS_NAME = 'blocks';
 const storedRemovals = singleRecord('removals', []);
 
 const matchName = peerKey => MATCH_PREFIX + peerKey;
@@ -30,6 +32,7 @@ const openMatchStorage = async ({records, clock, onChange, onRemove}) => {
     (await readMatches(records)).map(match => [match.peerKey, match]),
   );
   let removals = await storedRemovals.read(records);
+  let blocks = (await records.read(BLOCKS_NAME)) ?? [];
   const inTurn = createTurns();
 
   const currentRemovals = () =>
@@ -44,7 +47,16 @@ const openMatchStorage = async ({records, clock, onChange, onRemove}) => {
     return {[INDEX_NAME]: [...matches.keys(), peerKey].map(matchName)};
   };
 
-  // `edit` changes a draft of the match. If it returns a message, that is
+  const blocksAfter = ({peerKey, isBlocked}) => {
+    if (isBlocked === blocks.includes(peerKey)) {
+      return blocks;
+    }
+    return isBlocked
+      ? [...blocks, peerKey]
+      : blocks.filter(key => key !== peerKey);
+  };
+
+  // `edit` changes a draft of the match. If it returns `{message}`, that is
   // stored in the same write. `blank` stands in when there is no match yet.
   const change = (peerKey, edit, blank) =>
     inTurn(async () => {
@@ -54,31 +66,52 @@ const openMatchStorage = async ({records, clock, onChange, onRemove}) => {
       }
       let message;
       const match = produce(before ?? blank, draft => {
-        message = edit(draft);
+        message = edit(draft)?.message;
       });
       if (match === before) {
         return;
       }
+      const nextBlocks = blocksAfter(match);
       await records.write({
         [matchName(peerKey)]: match,
         ...(message && messageRecords(peerKey, message)),
         ...(!before && indexWith(peerKey)),
+        ...(nextBlocks !== blocks && {[BLOCKS_NAME]: nextBlocks}),
       });
+      blocks = nextBlocks;
       matches.set(peerKey, match);
       onChange({before, match, message});
     });
 
+  const erase = async peerKey => {
+    await removeChat(records, peerKey);
+    await records.removeUnder(matchName(peerKey));
+    matches.delete(peerKey);
+  };
+
   const remove = peerKey =>
     inTurn(async () => {
       const until = clock.now() + REMOVAL_BLOCK_TIME;
-      const withThisOne = [...currentRemovals(), {peerKey, until}];
+      const matchCreatedAt = matches.get(peerKey)?.createdAt;
+      const withThisOne = [
+        ...currentRemovals(),
+        {peerKey, until, matchCreatedAt},
+      ];
       await storedRemovals.write(records, withThisOne);
       removals = withThisOne;
-      await removeChat(records, peerKey);
-      await records.removeUnder(matchName(peerKey));
-      matches.delete(peerKey);
+      await erase(peerKey);
       onRemove(peerKey);
     });
+
+  // Finishes a removal that a kill cut short.
+  for (const {peerKey, matchCreatedAt} of removals) {
+    if (
+      matches.has(peerKey) &&
+      matches.get(peerKey).createdAt === matchCreatedAt
+    ) {
+      await erase(peerKey);
+    }
+  }
 
   return {
     change,
@@ -88,6 +121,7 @@ const openMatchStorage = async ({records, clock, onChange, onRemove}) => {
     all: () => [...matches.values()],
     isBlocked: peerKey =>
       matches.get(peerKey)?.isBlocked ||
+      blocks.includes(peerKey) ||
       currentRemovals().some(removal => removal.peerKey === peerKey),
   };
 };

@@ -47,10 +47,16 @@ const openRecords = async (services, userId, onUnreadable) => {
     seal(crypto, {key, label: FORMAT_PREFIX + name}, value).toString('base64');
 
   const decode = (name, text) => {
-    const prefix = text.slice(0, FORMAT_PREFIX.length);
-    const sealed = Buffer.from(text.slice(prefix.length), 'base64');
+    if (!text.startsWith(FORMAT_PREFIX)) {
+      throw new Error('Unknown format');
+    }
+    const sealed = Buffer.from(text.slice(FORMAT_PREFIX.length), 'base64');
+    return unseal(crypto, {key, label: FORMAT_PREFIX + name}, sealed);
+  };
+
+  const decodeOrNull = (name, text) => {
     try {
-      return unseal(crypto, {key, label: prefix + name}, sealed);
+      return text ? decode(name, text) : null;
     } catch {
       onUnreadable();
       return null;
@@ -63,9 +69,7 @@ const openRecords = async (services, userId, onUnreadable) => {
         inBatches(names).map(batch => keyValue.getMany(batch)),
       );
       const texts = Object.assign({}, ...batches);
-      return names.map(name =>
-        texts[name] ? decode(name, texts[name]) : null,
-      );
+      return names.map(name => decodeOrNull(name, texts[name]));
     });
 
   const save = async task => {

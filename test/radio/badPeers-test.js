@@ -1,4 +1,4 @@
-import {SECOND} from '@earshot/contract/time';
+import {MINUTE, SECOND} from '@earshot/contract/time';
 import {encodeFrame} from '../../src/radio/link/frames';
 import {twoPhonesChatting} from '../support/radioRoom';
 import {
@@ -60,12 +60,6 @@ describe.each([
     'a packet with a bad field',
     afterHandshake(({channel}) => channel.send('hello', {...HELLO, id: 7})),
   ],
-  [
-    "another match's id",
-    afterHandshake(({channel}) =>
-      channel.send('hello', {...HELLO, id: ben.advertisedId()}),
-    ),
-  ],
 ])('a peer that sends %s', (_, misbehave) => {
   it('is hung up on at once', async () => {
     const rogue = await misbehave();
@@ -113,6 +107,19 @@ it('hangs up within seconds on a frame that never ends', async () => {
   }
 
   expect(rogue.wasHungUpOn).toBe(true);
+});
+
+it('still delivers to a match whose id another phone has claimed', async () => {
+  await room.wait(2 * MINUTE);
+  const rogue = await shakeHandsAsRogue(room, ana);
+  rogue.channel.send('hello', {...HELLO, id: ben.advertisedId()});
+  rogue.link.sayGoodbye();
+  await room.wait(SECOND);
+
+  await ana.send(ben, 'Hello');
+  await room.settle();
+
+  expect(await ben.textsWith(ana)).toEqual(['Hello']);
 });
 
 it('takes no card with a control character in its name', async () => {

@@ -1,3 +1,4 @@
+import {DAY, HOUR} from '@earshot/contract/time';
 import {twoPhonesChatting} from '../support/radioRoom';
 
 let room, ana, ben;
@@ -24,6 +25,19 @@ it('reveals both contacts when the offers cross', async () => {
     {peerEmail: 'ben@example.com', peerPhone: null},
     {peerEmail: 'ana@example.com', peerPhone: '+442079460000'},
   ]);
+});
+
+it('finishes a swap when the two meet days later, with no tags on', async () => {
+  await room.settle();
+  [ana, ben].forEach(person => person.setTags([]));
+  await room.leave(ben);
+  await ben.radio.offerContact(ana.key);
+  await room.wait(2 * HOUR);
+  await room.skip(2 * DAY);
+
+  await room.enter(ben);
+
+  expect(ben.matchWith(ana).contact.peerEmail).toBe('ana@example.com');
 });
 
 it("keeps the details back while the other's flag cannot be stored", async () => {

@@ -6,7 +6,7 @@ const [OUR_TURN, THEIR_TURN] = ['BAAAAAAA', 'BBAAAAAA'];
 
 const candidate = (id, reason = 'meet', traits = {}) => ({
   reason,
-  sighting: {id, lot: 0, firstSeen: 0, ...traits},
+  sighting: {id, lot: 0, dialledAt: 0, firstSeen: 0, ...traits},
 });
 
 const choose = (candidates, situation) =>
@@ -17,7 +17,7 @@ const choose = (candidates, situation) =>
     isUnseen: false,
     now: 10000,
     ...situation,
-  })?.id;
+  })?.sighting.id;
 
 it.each([OUR_TURN, THEIR_TURN])(
   'has exactly one of a pair dial (%s)',
@@ -56,6 +56,18 @@ it('dials a peer with something queued before a referral', () => {
     ]),
   ).toBe('queued');
 });
+
+it.each([
+  ['meet', 'match'],
+  ['poll', OUR_TURN],
+])(
+  'shares the dials between polls and strangers: after a %s comes %s',
+  (lastReason, id) => {
+    expect(
+      choose([candidate('match', 'poll'), candidate(OUR_TURN)], {lastReason}),
+    ).toBe(id);
+  },
+);
 
 describe('with four links open', () => {
   const calls = [{}, {}, {}, {}];

@@ -1,5 +1,5 @@
 import {anchorNamespace} from '@earshot/contract/anchor';
-import {HOUR, MINUTE, SECOND} from '@earshot/contract/time';
+import {DAY, HOUR, MINUTE, SECOND} from '@earshot/contract/time';
 import {twoPhones} from '../support/radioRoom';
 import {meetAsRogue} from '../support/roguePhone';
 import {createTestCrypto} from '../support/testCrypto';
@@ -61,9 +61,22 @@ describe('a pair that scores 0.4', () => {
     await room.settle();
 
     expect(ana.matchWith(ben)).toMatchObject({
-      sharedEventId: EVENT.eventId,
+      currentEvent: {isShared: true},
       event: {name: EVENT.name},
     });
+  });
+
+  it('matches at a public event that one of them knows only by its code', async () => {
+    const listWith = beaconIds => [{...EVENT, beaconIds}];
+    ana.configure({
+      knownEvents: {publicEvents: listWith([BEACON_ID]), unlockedEvents: []},
+    });
+    ben.configure({
+      knownEvents: {publicEvents: listWith([]), unlockedEvents: [EVENT]},
+    });
+    await room.settle();
+
+    expect(ana.hasInRange(ben)).toBe(true);
   });
 
   it('is counted by one phone, once, however often they meet', async () => {
@@ -110,8 +123,27 @@ describe('a peer without the key', () => {
 
     expect(ana.matchWith(rogue)).toMatchObject({
       score: 0.9,
-      sharedEventId: null,
+      currentEvent: {isShared: false},
     });
+  });
+});
+
+it('names a later event on an old match, but not as where they met', async () => {
+  const cy = await room.add('Cy');
+  await room.settle();
+  await room.skip(30 * DAY);
+
+  ana.configure({
+    knownEvents: {
+      publicEvents: [],
+      unlockedEvents: [{...EVENT, endsAt: '2031-01-01T00:00:00Z'}],
+    },
+  });
+  await room.settle();
+
+  expect(ana.matchWith(cy)).toMatchObject({
+    event: null,
+    currentEvent: {name: EVENT.name},
   });
 });
 

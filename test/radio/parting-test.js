@@ -25,6 +25,16 @@ describe('someone who is blocked', () => {
     expect(ana.hasDecrypted('Let me in')).toBe(false);
   });
 
+  it('stays blocked when the record of the match is lost', async () => {
+    await ana.radio.block(ben.key);
+    await ana.records.removeUnder('match/');
+
+    await ana.restart();
+    await room.settle();
+
+    expect(ana.matchWith(ben)).toBeUndefined();
+  });
+
   it('gets no new card', async () => {
     await ana.radio.block(ben.key);
 
@@ -73,6 +83,17 @@ describe('someone who is blocked', () => {
 
     expect(ana.hasInRange(ben)).toBe(true);
   });
+});
+
+it('finishes a Remove that a kill cut short', async () => {
+  ana.phone.disk.faults.afterWrite = ana.phone.kill;
+  ana.radio.remove(ben.key);
+  await room.settle();
+
+  ana.phone.disk.faults.afterWrite = null;
+  await ana.restart();
+
+  expect(ana.matchWith(ben)).toBeUndefined();
 });
 
 describe('Remove', () => {

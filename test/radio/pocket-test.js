@@ -40,6 +40,20 @@ describe.each([
     expect(ana.radio.matches()).toEqual([]);
   });
 
+  it('match though twenty other matches are being called on', async () => {
+    const {room, ana, ben} = await meet();
+    ben.phone.setInRoom(false);
+    await Promise.all(
+      Array.from({length: 20}, (unused, number) => room.add(`Guest${number}`)),
+    );
+    await room.wait(4 * MINUTE);
+
+    ben.phone.setInRoom(true);
+    await room.wait(MINUTE);
+
+    expect(ana.hasInRange(ben)).toBe(true);
+  });
+
   it('chat both ways, long after their last word', async () => {
     const {room, ana, ben} = await meet();
     await room.settle();
@@ -86,6 +100,16 @@ describe('in the background', () => {
       advert: null,
       timers: 0,
     });
+  });
+
+  it('the first message after an acceptance still arrives', async () => {
+    const {room, ana, ben} = await twoPhonesChatting();
+    await pocket({room, ana}, 10 * MINUTE);
+
+    await ben.send(ana, 'Hello');
+    await room.settle();
+
+    expect(await ana.textsWith(ben)).toEqual(['Hello']);
   });
 
   it('the radio stops when the last tag expires', async () => {

@@ -1,5 +1,4 @@
 import {hasDwelt} from '../../matching/dwell';
-import {searchUntil} from '../../matching/matchState';
 import {DIAL} from '../constants';
 
 const reasonToDialMatch = (
@@ -10,11 +9,16 @@ const reasonToDialMatch = (
   if (match.outbox.length > 0) {
     return 'deliver';
   }
-  const needsIds =
-    sighting.id === match.peerIds.at(-1) || !knowsOurNextId(match.peerKey);
-  const isPollDue = isUnseen && now - sighting.dialledAt >= DIAL.pollEvery;
-  if (needsIds || isPollDue) {
-    return 'keepInTouch';
+  // The rest between dials keeps a peer that tells us no new ids from being
+  // dialled without end.
+  const hasRested =
+    sighting.failures > 0 || now - sighting.dialledAt >= DIAL.pollEvery;
+  const isLastId = sighting.id === match.peerIds.at(-1);
+  if (!knowsOurNextId(match.peerKey) || (isLastId && hasRested)) {
+    return 'swapIds';
+  }
+  if (isUnseen && hasRested) {
+    return 'poll';
   }
   return sighting.hasMet ? null : 'meet';
 };
@@ -34,10 +38,10 @@ const reasonToDialUnknown = (
 };
 
 // Something is queued for a peer that we hear under none of its told ids.
-const isSearching = ({matches, presence, switchboard, clock}, heard) =>
+const isSearching = ({matches, presence, switchboard}, heard) =>
   matches
     .all()
-    .filter(match => clock.now() < searchUntil(match))
+    .filter(({outbox}) => outbox.some(item => !item.isGivenUp))
     .some(
       ({peerKey}) =>
         !switchboard.callWith(peerKey) &&
@@ -68,7 +72,7 @@ const findCandidates = radio => {
 
   const candidates = [];
   for (const sighting of heard) {
-    if (sighting.isRefused || situation.now < sighting.retryAt) {
+    if (sighting.isGivenUp || situation.now < sighting.retryAt) {
       continue;
     }
     const match = matches.get(presence.ownerOf(sighting.id));

@@ -8,6 +8,7 @@ const ORDER = [
   {standing: 'referred', maxLinks: DIAL.maxLinks + 1},
   {standing: 'ourTurn', maxLinks: DIAL.maxLinks},
   {standing: 'steppingIn', maxLinks: DIAL.maxLinks},
+  {standing: 'pollAgain', maxLinks: DIAL.maxLinks + 1},
 ];
 
 // Picks one dialler for a pair. Both phones get the same answer, and each has
@@ -19,9 +20,16 @@ const isOurTurn = (ownId, peerId) => {
 };
 
 // A standing in ORDER, or null to leave the dial to the peer for now.
-const standingOf = ({sighting, reason}, {ownId, isUnseen, now}) => {
-  if (reason === 'deliver' || reason === 'keepInTouch') {
-    return reason;
+const standingOf = ({sighting, reason}, {ownId, isUnseen, lastReason, now}) => {
+  if (reason === 'deliver') {
+    return 'deliver';
+  }
+  // Polls take every other dial at most, or many matches would leave none for strangers.
+  if (reason === 'poll' && lastReason === 'poll') {
+    return 'pollAgain';
+  }
+  if (reason === 'poll' || reason === 'swapIds') {
+    return 'keepInTouch';
   }
   if (sighting.isReferred) {
     return 'referred';
@@ -33,11 +41,17 @@ const standingOf = ({sighting, reason}, {ownId, isUnseen, now}) => {
   return waited >= DIAL.stepInAfter ? 'steppingIn' : null;
 };
 
-// By lot, not by signal. Phones that dial their nearest first all meet the same
-// few neighbours, who then have no one new to refer them to.
-const drawnFirst = (one, other) => (other.lot < one.lot ? other : one);
+// Whoever was dialled longest ago, and then by lot. Not by signal: phones that
+// dial their nearest first all meet the same few neighbours, who then have no
+// one new to refer them to.
+const sooner = (one, other) => {
+  const lead =
+    one.sighting.dialledAt - other.sighting.dialledAt ||
+    one.sighting.lot - other.sighting.lot;
+  return lead <= 0 ? one : other;
+};
 
-// Who to dial next: one of the candidates' sightings, or null for no one.
+// Who to dial next: one of the candidates, or null for no one.
 const chooseDial = ({candidates, calls, ...situation}) => {
   for (const {standing} of ORDER.filter(
     ({maxLinks}) => calls.length < maxLinks,
@@ -46,7 +60,7 @@ const chooseDial = ({candidates, calls, ...situation}) => {
       each => standingOf(each, situation) === standing,
     );
     if (equals.length > 0) {
-      return equals.map(({sighting}) => sighting).reduce(drawnFirst);
+      return equals.reduce(sooner);
     }
   }
   return null;

@@ -8,6 +8,7 @@ import {findCandidates} from './candidates';
 const createDialler = (radio, chooseDial) => {
   const {central, ownIds, steadyClock, switchboard} = radio;
   let abandonAttempt = null;
+  let lastReason = null;
 
   // Resolves to the connection, or to null if the dial fails or is abandoned.
   const connect = async (deviceId, listeners) => {
@@ -61,15 +62,17 @@ const createDialler = (radio, chooseDial) => {
     if (abandonAttempt || !radio.isOnAir()) {
       return;
     }
-    const sighting = chooseDial({
+    const chosen = chooseDial({
+      lastReason,
       candidates: findCandidates(radio),
       calls: switchboard.calls(),
       ownId: ownIds.current(),
       isUnseen: radio.isUnseen(),
       now: steadyClock.now(),
     });
-    if (sighting) {
-      dial(sighting);
+    if (chosen) {
+      lastReason = chosen.reason;
+      dial(chosen.sighting);
     }
   };
 

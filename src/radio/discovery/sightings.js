@@ -12,7 +12,8 @@ const newSighting = (id, lot, now) => ({
   // What links to this id have shown.
   isStranger: false,
   hasMet: false,
-  isRefused: false,
+  // Never to be dialled again, as after a goodbye.
+  isGivenUp: false,
   traits: null,
   isReferred: false,
   // How dialling it has gone.
@@ -25,15 +26,14 @@ const newSighting = (id, lot, now) => ({
 const createSightings = ({clock, crypto}) => {
   const sightings = new Map();
 
+  const unkept = id =>
+    newSighting(id, crypto.randomBytes(2).readUInt16BE(0), clock.now());
+
   // Past the limit, a new id gets a sighting that is not kept.
   const of = id => {
     let sighting = sightings.get(id);
     if (!sighting) {
-      sighting = newSighting(
-        id,
-        crypto.randomBytes(2).readUInt16BE(0),
-        clock.now(),
-      );
+      sighting = unkept(id);
       if (sightings.size < RANGE.maxSightings) {
         sightings.set(id, sighting);
       }
@@ -43,6 +43,7 @@ const createSightings = ({clock, crypto}) => {
 
   return {
     of,
+    unkept,
     find: id => sightings.get(id),
 
     hear: (id, {deviceId, rssi}) => {
@@ -60,7 +61,7 @@ const createSightings = ({clock, crypto}) => {
     forgetMeetings: () =>
       sightings.forEach(sighting => {
         sighting.hasMet = false;
-        sighting.isRefused = false;
+        sighting.isGivenUp = false;
         sighting.isReferred = false;
       }),
 

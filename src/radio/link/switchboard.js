@@ -35,11 +35,12 @@ const createSwitchboard = ({clock, runCall, onCallEnded}) => {
     await Promise.all(older.map(({ended}) => ended));
   };
 
+  const chatLinks = () =>
+    [...calls].filter(call => call.sendQueued).map(call => call.link);
+
   // Chats must not hold every slot, or no one else could be dialled.
   const freeASlot = () => {
-    const chats = [...calls]
-      .filter(call => call.sendQueued)
-      .map(call => call.link);
+    const chats = chatLinks();
     const [quietest] = chats.sort((a, b) => b.quietFor() - a.quietFor());
     if (
       chats.length >= DIAL.maxLinks &&
@@ -53,6 +54,7 @@ const createSwitchboard = ({clock, runCall, onCallEnded}) => {
     start,
     claim,
     callWith,
+    chatLinks,
     calls: () => [...calls],
     isFull: () => calls.size >= LINK.maxOpen,
 

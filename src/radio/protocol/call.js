@@ -2,7 +2,7 @@ import {isPaired} from '../../matching/matchState';
 import {unpair} from '../../matching/pairing';
 import {PATIENCE} from '../constants';
 import {backOff} from '../dialling/backOff';
-import {Goodbye, LinkError, endAfterError} from '../link/linkErrors';
+import {Goodbye, endAfterError} from '../link/linkErrors';
 import {exchangeCards} from './cardExchange';
 import {openChannel} from './channel';
 import {deliver, resume} from './delivery';
@@ -18,15 +18,14 @@ const vetPeer = ({matches, card, ownIds}, peerKey) => {
 };
 
 const noteClaimedId = ({presence, sightings}, call, id) => {
-  const owner = presence.ownerOf(id);
-  if (owner && owner !== call.peerKey) {
-    throw new LinkError('That id belongs to another match');
+  // Two keys claim this id. What one of them does must not count against the other.
+  const isDisputed = (presence.ownerOf(id) ?? call.peerKey) !== call.peerKey;
+  const claimed = isDisputed ? sightings.unkept(id) : sightings.of(id);
+  // The id that we dialled has gone out of use, or led to the wrong phone.
+  if (call.sighting && call.sighting !== claimed) {
+    call.sighting.isGivenUp = true;
   }
-  // The id that we dialled has gone out of use.
-  if (call.sighting && call.sighting.id !== id) {
-    call.sighting.isRefused = true;
-  }
-  call.sighting = sightings.of(id);
+  call.sighting = claimed;
 };
 
 // The phone with the lower key speaks first. If the two have dialled each
@@ -85,7 +84,7 @@ const runCall = async (radio, call) => {
   } catch (error) {
     endAfterError(radio, call, error);
     if (call.sighting && error instanceof Goodbye) {
-      call.sighting.isRefused = true;
+      call.sighting.isGivenUp = true;
     } else if (call.sighting) {
       backOff(radio, call.sighting);
     }

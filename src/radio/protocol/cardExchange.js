@@ -34,7 +34,7 @@ const storeExchange = ({matches, clock}, call, channel, exchange) => {
       if (matches.isBlocked(match.peerKey)) {
         throw new Goodbye();
       }
-      applyExchange(match, exchange);
+      applyExchange(match, exchange, clock.now());
       if (isMatch && !isPaired(match)) {
         match.id = uuidFrom(Buffer.from(channel.handshakeHash));
         // Until they tell us their next ids, in case this link breaks first.

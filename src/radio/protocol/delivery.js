@@ -1,7 +1,7 @@
 import {acknowledge, giveUp, startSending} from '../../matching/outbox';
 import {hasReceived, readMessage} from '../../storage/messageStorage';
 import {createTurns} from '../../basics/turns';
-import {PATIENCE} from '../constants';
+import {DIAL, PATIENCE} from '../constants';
 import {LinkError, endAfterError} from '../link/linkErrors';
 import {applyIncomingItem, outgoingItem, packetTypeOf} from './items';
 import {createChatSeal} from './pairKeys';
@@ -27,7 +27,10 @@ const resume = async (radio, channel, match) => {
   const {clock, ownIds, presence} = radio;
   const isMidChat =
     clock.now() - match.lastMessage?.passedAt < PATIENCE.chat.silence;
-  const staysOpen = match.outbox.length > 0 || isMidChat || radio.isUnseen();
+  const isKeptPoll =
+    radio.isUnseen() &&
+    radio.switchboard.chatLinks().length < DIAL.pollsKeptOpen;
+  const staysOpen = match.outbox.length > 0 || isMidChat || isKeptPoll;
   const ids = ownIds.list();
   const theirs = await channel.swap('resume', {
     ids,

@@ -35,8 +35,8 @@ const outgoingItem = ({kind, number, queuedAt}, {message, contact, now}) => {
   }
 };
 
-// Applies the peer's next item to the match, and gives the message to store, if
-// there is one. What is refused here is never acknowledged.
+// Applies the peer's next item to the match, and gives `{message}` if there is
+// one to store. What is refused here is never acknowledged.
 const applyIncomingItem = (match, item, {isRepeat, now}) => {
   if (item.number !== match.receivedCount + 1) {
     throw new LinkError('An item is out of order');

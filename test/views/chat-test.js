@@ -141,6 +141,23 @@ describe('Chat', () => {
     );
   });
 
+  it('does not let the contact be emptied while it is on offer', async () => {
+    await ana.press('Share contact', 'Back', 'Settings', 'Edit profile');
+    await ana.fill({'Contact e-mail': ''});
+
+    await ana.press('Save');
+
+    expect(ana.shows(/You have offered your contact to Ben/)).toBe(true);
+  });
+
+  it("shows the safety number that the other's phone works out", async () => {
+    await ana.press('Find each other');
+
+    expect(
+      ana.shows(ben.radio.meetingSign(ana.key).safetyNumber.join(' ')),
+    ).toBe(true);
+  });
+
   it("says when the other's details are still to come", async () => {
     await ben.radio.offerContact(ana.key);
     await room.wait(TIME_TO_DELIVER);

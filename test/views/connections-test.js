@@ -80,6 +80,17 @@ describe('Connections', () => {
   });
 });
 
+it('declines a request', async () => {
+  const {ana, ben} = await matchedWithBen(room);
+  await ben.radio.sendRequest(ana.key);
+  await room.wait(TIME_TO_DELIVER);
+
+  await ana.press(/^Requests/, 'Decline');
+  await room.wait(TIME_TO_DELIVER);
+
+  expect(ben.matchWith(ana).request.state).toBe('declined');
+});
+
 describe('blocking', () => {
   const requestedByBen = async () => {
     const {ana, ben} = await matchedWithBen(room);

@@ -33,6 +33,14 @@ describe('an attendee of a private event', () => {
     expect(ana.shows('Makers Summit')).toBe(true);
   });
 
+  it('can forget it again', async () => {
+    await enterCode(ana, code);
+
+    await ana.press('Forget Makers Summit', 'Forget');
+
+    expect(ana.shows('No unlocked events')).toBe(true);
+  });
+
   it('is told when a code is wrong', async () => {
     await enterCode(ana, 'WRONG123');
 

@@ -7,6 +7,7 @@ import {
   signIn,
   signedIn,
 } from '../support/appSteps';
+import {answerWith} from '../support/testInternet';
 
 const room = appRoomForEachTest();
 
@@ -67,6 +68,18 @@ describe('Sign in', () => {
     await signIn(second, 'Ana');
 
     expect(second.shows('Permissions')).toBe(true);
+  });
+
+  it('does not offer Profile setup while it cannot tell whether there is a profile', async () => {
+    await signedIn(room, 'Ana');
+    const second = await room.addPhone('Second');
+    room.internet.intercept = ({call, pass}) =>
+      call === 'GET /profile' ? answerWith(503, '{}')() : pass();
+
+    await passAgeGate(second);
+    await signIn(second, 'Ana');
+
+    expect(second.shows(/server is not answering/)).toBe(true);
   });
 
   it('signs in with a mailed code and a new password', async () => {

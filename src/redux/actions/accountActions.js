@@ -1,4 +1,3 @@
-import {Unreachable} from '../../api/apiErrors';
 import {MissingKeyError, openRecords, wipeRecords} from '../../storage/records';
 import {createTurns} from '../../basics/turns';
 import {SIGNED_OUT} from '../news';
@@ -13,7 +12,7 @@ import {
 import {syncPublicEvents, syncUnlockedEvents} from './eventActions';
 import {lockAfterAbsence} from './lockActions';
 import {selectShouldNotify, startNotifications} from './notificationActions';
-import {syncProfile} from './profileActions';
+import {adoptServerProfile, syncProfile} from './profileActions';
 import {startRadio} from './radioActions';
 import {loadStoredSlices} from './storageActions';
 import {showTrouble} from './troubleActions';
@@ -30,19 +29,9 @@ const stopAccount = async account => {
   }
 };
 
-// On a second phone, this decides whether Profile setup shows.
-const fetchMissingProfile = () => async (dispatch, getState) => {
-  if (!selectProfile(getState())) {
-    await dispatch(syncProfile()).catch(error => {
-      if (!(error instanceof Unreachable)) {
-        throw error;
-      }
-    });
-  }
-};
-
 const startAccount =
-  hasJustSignedIn => async (dispatch, getState, services) => {
+  ({hasJustSignedIn, serverProfile}) =>
+  async (dispatch, getState, services) => {
     const {account} = services;
     account.records = await openRecords(services, account.userId, () =>
       dispatch(
@@ -51,8 +40,8 @@ const startAccount =
     );
     account.onClose.push(account.records.close);
     await dispatch(loadStoredSlices());
-    if (hasJustSignedIn) {
-      await dispatch(fetchMissingProfile());
+    if (!selectProfile(getState())) {
+      await dispatch(adoptServerProfile(serverProfile));
     }
     await dispatch(startRadio());
 
@@ -67,11 +56,11 @@ const startAccount =
   };
 
 const openAccount =
-  ({userId, hasJustSignedIn}) =>
+  ({userId, ...arrival}) =>
   async (dispatch, getState, services) => {
     services.account = {userId, inTurn: createTurns(), onClose: []};
     try {
-      await dispatch(startAccount(hasJustSignedIn));
+      await dispatch(startAccount(arrival));
     } catch (error) {
       await stopAccount(services.account);
       dispatch(
@@ -115,8 +104,9 @@ const leaveRefusedSession =
 // For when the key to this phone's records is gone for good.
 const startAfresh = () => async (dispatch, getState, services) => {
   const {userId} = services.account;
+  const serverProfile = await services.api.getProfile();
   await wipeRecords(services, userId);
-  await dispatch(openAccount({userId, hasJustSignedIn: true}));
+  await dispatch(openAccount({userId, serverProfile, hasJustSignedIn: true}));
 };
 
 export {closeAccount, leaveRefusedSession, openAccount, startAfresh};

@@ -17,6 +17,8 @@ const unlockEvent =
   ({code}) =>
   async (dispatch, getState, {api}) => {
     const event = await api.unlockEvent(code);
+    // Only the list can tell whether this event is a public one.
+    await dispatch(syncPublicEvents());
     await dispatch(save(unlockedEventSlice, unlocked({...event, code})));
   };
 

@@ -6,12 +6,10 @@ const {changed} = preferenceSlice.actions;
 
 const savePreferences = changes => save(preferenceSlice, changed(changes));
 
+// Applied first and stored after: hiding must not wait for the disk, or depend on it.
 const setStealth = isStealth => dispatch => {
-  // Hiding must not wait for the disk, or depend on it.
-  if (isStealth) {
-    dispatch(changed({isStealth}));
-  }
-  return dispatch(savePreferences({isStealth}));
+  dispatch(changed({isStealth}));
+  return dispatch(savePreferences({}));
 };
 
 const askForBluetooth = () => async dispatch => {

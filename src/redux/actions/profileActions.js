@@ -1,7 +1,9 @@
 import {contactLeakIn, syncedProfileSchema} from '@earshot/contract/profile';
-import {hasContactDetails} from '../../matching/contacts';
+import {hasContactDetails, isOwedOurDetails} from '../../matching/contacts';
+import {activeTags} from '../../matching/tags';
 import {Refusal} from '../../basics/refusal';
 import {selectTags} from '../reducers/intentReducer';
+import {selectConnections} from '../reducers/matchReducer';
 import {
   profileSlice,
   selectProfile,
@@ -12,19 +14,31 @@ import {save} from './storageActions';
 
 const {edited, synced, becameOrganiser} = profileSlice.actions;
 
+const checkAgainstTags = ({contactPhone}, tags) => {
+  if (tags.some(({label}) => contactLeakIn(label, contactPhone))) {
+    throw new Refusal(
+      'One of your tags holds this number. Take that tag off first.',
+      'contactPhone',
+    );
+  }
+};
+
+// Or this phone would get the other's contact and give none.
+const checkAgainstOffers = (fields, matches) => {
+  const promised = matches.find(isOwedOurDetails);
+  if (promised && !hasContactDetails(fields)) {
+    throw new Refusal(
+      `You have offered your contact to ${promised.peerName}. Keep an e-mail or a phone number, or remove them first.`,
+      'contactEmail',
+    );
+  }
+};
+
 const saveProfile =
   fields =>
   async (dispatch, getState, {clock}) => {
-    if (
-      selectTags(getState()).some(({label}) =>
-        contactLeakIn(label, fields.contactPhone),
-      )
-    ) {
-      throw new Refusal(
-        'One of your tags holds this number. Take that tag off first.',
-        'contactPhone',
-      );
-    }
+    checkAgainstTags(fields, activeTags(selectTags(getState()), clock.now()));
+    checkAgainstOffers(fields, selectConnections(getState()));
     // An edit is later than what it replaces, even on a phone whose clock is slow.
     const before = selectProfile(getState());
     const time = Math.max(
@@ -50,6 +64,15 @@ const saveProfileAndOfferContact = (fields, peerKey) => async dispatch => {
   await dispatch(offerContact(peerKey));
 };
 
+const adoptServerProfile = (answer, askedWith) => async dispatch => {
+  const {data: fields} = syncedProfileSchema.safeParse(answer);
+  if (fields) {
+    await dispatch(
+      save(profileSlice, synced({askedWith, fields, role: answer.role})),
+    );
+  }
+};
+
 // The server answers with whichever profile was written last.
 const syncProfile =
   () =>
@@ -59,12 +82,7 @@ const syncProfile =
     const winner = await (unsynced
       ? api.putProfile(unsynced)
       : api.getProfile());
-    const {data: fields} = syncedProfileSchema.safeParse(winner);
-    if (fields) {
-      await dispatch(
-        save(profileSlice, synced({askedWith, fields, role: winner.role})),
-      );
-    }
+    await dispatch(adoptServerProfile(winner, askedWith));
   };
 
 const becomeOrganiser =
@@ -74,4 +92,10 @@ const becomeOrganiser =
     await dispatch(save(profileSlice, becameOrganiser()));
   };
 
-export {becomeOrganiser, saveProfile, saveProfileAndOfferContact, syncProfile};
+export {
+  adoptServerProfile,
+  becomeOrganiser,
+  saveProfile,
+  saveProfileAndOfferContact,
+  syncProfile,
+};

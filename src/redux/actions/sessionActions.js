@@ -34,7 +34,9 @@ const enterWith =
   getTokens =>
   async (dispatch, getState, {api}) => {
     const userId = await api.session.begin(await getTokens(api));
-    await dispatch(openAccount({userId, hasJustSignedIn: true}));
+    // Without this answer, Profile setup could overwrite a profile that exists.
+    const serverProfile = await api.getProfile();
+    await dispatch(openAccount({userId, serverProfile, hasJustSignedIn: true}));
   };
 
 const signUp = form => enterWith(api => api.signUp(form));

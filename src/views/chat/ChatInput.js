@@ -31,7 +31,7 @@ const ChatInput = ({peerKey}) => {
   const send = async body => {
     if (await run(sendMessage(peerKey, body))) {
       setText(latest =>
-        latest.startsWith(text) ? latest.slice(text.length) : '',
+        latest.startsWith(text) ? latest.slice(text.length) : latest,
       );
     }
   };

@@ -7,17 +7,16 @@ import Panel from '../parts/Panel';
 import Pills from '../parts/Pills';
 import Tappable from '../parts/Tappable';
 import Words from '../parts/Words';
-import {clockTime, dayName} from '../wording';
 import ContactRows from './ContactRows';
 import MatchPortrait from './MatchPortrait';
 import NextStep from './NextStep';
 import PeerMenu from './PeerMenu';
+import WhereAndWhen from './WhereAndWhen';
 import {withMatch} from './withMatch';
 
 const MatchScreen = ({navigation, match, isInRange}) => {
   const now = useNow();
-  const {peerKey, sharedTags, sharedInterests, event, createdAt, note} = match;
-  const areBothThere = isInRange && match.sharedEventId === event?.eventId;
+  const {peerKey, sharedTags, sharedInterests, note} = match;
 
   return (
     <Page
@@ -40,22 +39,7 @@ const MatchScreen = ({navigation, match, isInRange}) => {
           </>
         )}
       </Panel>
-      <Panel>
-        {event && (
-          <Fact
-            icon="event"
-            title={event.name}
-            detail={
-              areBothThere ? 'You are both at this event' : 'Where you met'
-            }
-          />
-        )}
-        <Fact
-          icon="schedule"
-          title={`${dayName(createdAt, now)}, ${clockTime(createdAt)}`}
-          detail="When you met"
-        />
-      </Panel>
+      <WhereAndWhen match={match} isInRange={isInRange} now={now} />
       <Tappable onPress={() => navigation.navigate('note', {peerKey})}>
         <Panel>
           <Fact

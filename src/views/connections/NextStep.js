@@ -1,4 +1,9 @@
-import {canChat, canRequest, isPending} from '../../matching/matchState';
+import {
+  canChat,
+  canRequest,
+  isPaired,
+  isPending,
+} from '../../matching/matchState';
 import {sendRequest} from '../../redux/actions/matchActions';
 import {useAnnounced} from '../hooks/useAnnounced';
 import {useTask} from '../hooks/useTask';
@@ -12,7 +17,9 @@ import {describeRequest} from './requestWording';
 const NextStep = ({match, isInRange, now}) => {
   const {run, isBusy} = useTask();
   const {peerKey} = match;
-  const progress = match.request && describeRequest(match, now);
+  const progress = isPaired(match)
+    ? match.request && describeRequest(match, now)
+    : 'You need to match again before you can chat.';
   useAnnounced(progress);
 
   if (canChat(match)) {

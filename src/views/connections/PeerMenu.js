@@ -12,7 +12,7 @@ import {isolated} from '../wording';
 const PARTINGS = {
   Block: {
     toThunk: blockPeer,
-    text: 'Their phone can no longer find or reach this one, and they are not told. Anything still queued for them is dropped. You can undo this in Settings.',
+    text: 'No card or message passes between your phones any more, and they are not told. Anything still queued for them is dropped. You can undo this in Settings.',
   },
   Remove: {
     toThunk: removeMatch,

@@ -2,6 +2,8 @@ import Caption from '../parts/Caption';
 import FormField from '../parts/FormField';
 import FormPage from '../parts/FormPage';
 import Panel from '../parts/Panel';
+import RowGroup from '../parts/RowGroup';
+import SignOutRow from '../settings/SignOutRow';
 import ContactFields from './ContactFields';
 import InterestsField from './InterestsField';
 import {useProfileForm} from './useProfileForm';
@@ -37,6 +39,11 @@ const ProfileScreen = ({navigation, route}) => {
       </Panel>
       <InterestsField form={form} />
       <ContactFields form={form} title="Contact details (optional)" />
+      {isSetup && (
+        <RowGroup>
+          <SignOutRow />
+        </RowGroup>
+      )}
     </FormPage>
   );
 };

@@ -10,7 +10,7 @@ import Tappable from '../parts/Tappable';
 
 const MatchCard = ({match}) => {
   const navigation = useNavigation();
-  const {peerKey, peerName, band, sharedTags, event} = match;
+  const {peerKey, peerName, band, sharedTags, currentEvent: event} = match;
   return (
     <Tappable
       aria-label={`${peerName}, ${band} match`}

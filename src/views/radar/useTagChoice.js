@@ -11,8 +11,11 @@ const union = (one, other) => [...new Set([...one, ...other])];
 
 // The tags being picked on Set intent, starting from the last choice.
 const useTagChoice = () => {
-  const lastChoice = useSelector(selectTags).map(tag => tag.label);
   const {contactPhone} = useSelector(selectProfile);
+  // The phone number may have been added since these were checked.
+  const lastChoice = useSelector(selectTags)
+    .map(tag => tag.label)
+    .filter(label => !readTypedTag(label, contactPhone).error);
   const [chosen, setChosen] = useState(lastChoice);
   const [options, setOptions] = useState(union(PRESET_TAGS, lastChoice));
   const [typed, setTyped] = useState('');

@@ -1,0 +1,36 @@
+import Fact from '../parts/Fact';
+import Panel from '../parts/Panel';
+import {clockTime, dayName} from '../wording';
+
+const WhereAndWhen = ({
+  match: {currentEvent, event, createdAt},
+  isInRange,
+  now,
+}) => {
+  const here = isInRange ? currentEvent : null;
+  return (
+    <Panel>
+      {here && (
+        <Fact
+          icon="event"
+          title={here.name}
+          detail={
+            here.isShared
+              ? 'You are both at this event'
+              : 'You are at this event'
+          }
+        />
+      )}
+      {event && event.name !== here?.name && (
+        <Fact icon="event" title={event.name} detail="Where you met" />
+      )}
+      <Fact
+        icon="schedule"
+        title={`${dayName(createdAt, now)}, ${clockTime(createdAt)}`}
+        detail="When you met"
+      />
+    </Panel>
+  );
+};
+
+export default WhereAndWhen;

@@ -45,6 +45,7 @@ module.exports = {
     }),
     project('app', ['views', 'acceptance'], {
       ...withDatabase,
+      setupFilesAfterEnv: ['<rootDir>/test/support/strictConsole.js'],
       preset: '@react-native/jest-preset',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
     }),

@@ -59,13 +59,11 @@ const openAppRoom = async serverOptions => {
     await reactAct(settle);
   };
 
-  const wait = duration =>
-    reactAct(async () => {
-      for (let left = duration; left > 0; left -= SECOND) {
-        await clock.advance(Math.min(left, SECOND));
-        await settle();
-      }
-    });
+  const wait = async duration => {
+    for (let left = duration; left > 0; left -= SECOND) {
+      await reactAct(() => clock.advance(Math.min(left, SECOND)).then(settle));
+    }
+  };
 
   const addPhone = async (name, {passkeys, ...hardware} = {}) => {
     const phone = createSimulatedPhone({air, clock, ...hardware});

@@ -49,6 +49,13 @@ module.exports = {
     'import/named': 'error',
     'import/no-cycle': ['error', {ignoreExternal: true}],
     'import/no-duplicates': 'error',
+    'import/order': [
+      'error',
+      {
+        groups: [['builtin', 'external', 'internal'], 'parent', 'sibling'],
+        alphabetize: {order: 'asc', caseInsensitive: true},
+      },
+    ],
     'import/no-restricted-paths': ['error', {zones: importZones}],
   },
   overrides: [

@@ -1,5 +1,5 @@
-import {readFile} from 'node:fs/promises';
 import {build} from 'esbuild';
+import {readFile} from 'node:fs/promises';
 
 const ICON_FONT =
   'node_modules/@react-native-vector-icons/material-icons/fonts/MaterialIcons.ttf';

@@ -1,6 +1,6 @@
+import {build} from 'esbuild';
 import {spawnSync} from 'node:child_process';
 import {rmSync} from 'node:fs';
-import {build} from 'esbuild';
 
 // Usage: node dev/runFromSource.js <file> [arguments]
 // Runs a file that imports the app's code, whose imports Node cannot resolve by itself.

@@ -1,6 +1,6 @@
+import ipaddr from 'ipaddr.js';
 import {readFileSync} from 'node:fs';
 import {createSecureContext} from 'node:tls';
-import ipaddr from 'ipaddr.js';
 import {z} from 'zod';
 
 const SECRET_LENGTH = 32;

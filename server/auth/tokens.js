@@ -1,6 +1,6 @@
-import {randomUUID} from 'node:crypto';
 import {MINUTE} from '@earshot/contract/time';
 import {SignJWT, jwtVerify} from 'jose';
+import {randomUUID} from 'node:crypto';
 import {unauthorized} from '../http/refusals.js';
 
 const ACCESS_TOKEN_LIFETIME = 15 * MINUTE;

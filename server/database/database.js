@@ -1,5 +1,5 @@
-import os from 'node:os';
 import {SECOND} from '@earshot/contract/time';
+import os from 'node:os';
 import pg from 'pg';
 import {unavailable} from '../http/refusals.js';
 

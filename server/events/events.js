@@ -1,6 +1,6 @@
-import {randomBytes} from 'node:crypto';
 import {anchorNamespace} from '@earshot/contract/anchor';
 import {limits} from '@earshot/contract/limits';
+import {randomBytes} from 'node:crypto';
 import {Refusal, limitReached, notFound} from '../http/refusals.js';
 import {keyedHash} from '../keys.js';
 import {unusedCode} from './codes.js';

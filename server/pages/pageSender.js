@@ -1,6 +1,6 @@
-import {readFileSync} from 'node:fs';
 import {limits} from '@earshot/contract/limits';
 import Mustache from 'mustache';
+import {readFileSync} from 'node:fs';
 import {serverPath} from '../serverPath.cjs';
 
 const readTemplate = name =>

@@ -1,6 +1,6 @@
+import {Refusal} from '../basics/refusal';
 import {canChat, countWaitingMessages} from './matchState';
 import {enqueue} from './outbox';
-import {Refusal} from '../basics/refusal';
 
 const MAX_WAITING_MESSAGES = 200;
 

@@ -1,6 +1,6 @@
+import {Refusal} from '../basics/refusal';
 import {canChat, canRequest, isDeclined, isPending} from './matchState';
 import {enqueue, giveUpAll} from './outbox';
-import {Refusal} from '../basics/refusal';
 
 const sendRequest = (match, now) => {
   if (!canRequest(match, now)) {

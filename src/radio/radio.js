@@ -38,9 +38,8 @@ const openRadio = async ({services, records, listener, chooseDial}) => {
     sightings.dropLapsed();
     presence.dropLost();
     switchboard.sweep();
-    for (const {peerKey} of matches
-      .all()
-      .filter(match => overdueItems(match, now).length > 0)) {
+    const hasOverdue = match => overdueItems(match, now).length > 0;
+    for (const {peerKey} of matches.all().filter(hasOverdue)) {
       matches
         .change(peerKey, match => giveUpOverdue(match, now))
         // Nothing is lost if this write fails, and the next tick tries again.

@@ -1,20 +1,14 @@
-import {DAY} from '@earshot/contract/time';
 import {produce} from 'immer';
 import {Refusal} from '../basics/refusal';
-import {messageRecords, removeChat} from './messageStorage';
-import {singleRecord} from './records';
 import {createTurns} from '../basics/turns';
+import {openBlockStorage} from './blockStorage';
+import {messageRecords, removeChat} from './messageStorage';
 
 const MAX_MATCHES = 5000;
-// Without this, someone who was removed would match again within seconds.
-const REMOVAL_BLOCK_TIME = DAY;
 
 const MATCH_PREFIX = 'match/';
 // Lists the match records, so that start-up need not list every message too.
 const INDEX_NAME = 'matchIndex';
-// Kept apart from the matches too, so that a damaged one lifts no block.
-const BLOCKS_NAME = 'blocks';
-const storedRemovals = singleRecord('removals', []);
 
 const matchName = peerKey => MATCH_PREFIX + peerKey;
 
@@ -31,12 +25,10 @@ const openMatchStorage = async ({records, clock, onChange, onRemove}) => {
   const matches = new Map(
     (await readMatches(records)).map(match => [match.peerKey, match]),
   );
-  let removals = await storedRemovals.read(records);
-  let blocks = (await records.read(BLOCKS_NAME)) ?? [];
+  const blocks = await openBlockStorage(records, clock);
   const inTurn = createTurns();
 
-  const currentRemovals = () =>
-    removals.filter(({until}) => clock.now() < until);
+  const all = () => [...matches.values()];
 
   const indexWith = peerKey => {
     if (matches.size >= MAX_MATCHES) {
@@ -45,15 +37,6 @@ const openMatchStorage = async ({records, clock, onChange, onRemove}) => {
       );
     }
     return {[INDEX_NAME]: [...matches.keys(), peerKey].map(matchName)};
-  };
-
-  const blocksAfter = ({peerKey, isBlocked}) => {
-    if (isBlocked === blocks.includes(peerKey)) {
-      return blocks;
-    }
-    return isBlocked
-      ? [...blocks, peerKey]
-      : blocks.filter(key => key !== peerKey);
   };
 
   // `edit` changes a draft of the match. If it returns `{message}`, that is
@@ -71,14 +54,13 @@ const openMatchStorage = async ({records, clock, onChange, onRemove}) => {
       if (match === before) {
         return;
       }
-      const nextBlocks = blocksAfter(match);
       await records.write({
         [matchName(peerKey)]: match,
         ...(message && messageRecords(peerKey, message)),
         ...(!before && indexWith(peerKey)),
-        ...(nextBlocks !== blocks && {[BLOCKS_NAME]: nextBlocks}),
+        ...blocks.recordsFor(match),
       });
-      blocks = nextBlocks;
+      blocks.noteStored(match);
       matches.set(peerKey, match);
       onChange({before, match, message});
     });
@@ -91,26 +73,17 @@ const openMatchStorage = async ({records, clock, onChange, onRemove}) => {
 
   const remove = peerKey =>
     inTurn(async () => {
-      const until = clock.now() + REMOVAL_BLOCK_TIME;
-      const matchCreatedAt = matches.get(peerKey)?.createdAt;
-      const withThisOne = [
-        ...currentRemovals(),
-        {peerKey, until, matchCreatedAt},
-      ];
-      await storedRemovals.write(records, withThisOne);
-      removals = withThisOne;
+      if (!matches.has(peerKey)) {
+        return;
+      }
+      await blocks.addRemoval(matches.get(peerKey));
       await erase(peerKey);
       onRemove(peerKey);
     });
 
   // Finishes a removal that a kill cut short.
-  for (const {peerKey, matchCreatedAt} of removals) {
-    if (
-      matches.has(peerKey) &&
-      matches.get(peerKey).createdAt === matchCreatedAt
-    ) {
-      await erase(peerKey);
-    }
+  for (const {peerKey} of all().filter(blocks.wasRemoved)) {
+    await erase(peerKey);
   }
 
   return {
@@ -118,11 +91,9 @@ const openMatchStorage = async ({records, clock, onChange, onRemove}) => {
     remove,
     settle: () => inTurn(() => {}),
     get: peerKey => matches.get(peerKey),
-    all: () => [...matches.values()],
+    all,
     isBlocked: peerKey =>
-      matches.get(peerKey)?.isBlocked ||
-      blocks.includes(peerKey) ||
-      currentRemovals().some(removal => removal.peerKey === peerKey),
+      matches.get(peerKey)?.isBlocked || blocks.refuses(peerKey),
   };
 };
 

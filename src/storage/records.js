@@ -1,8 +1,8 @@
 import {Buffer} from 'buffer';
-import {KEY_BYTES} from '../crypto/primitives';
-import {seal, unseal} from '../crypto/sealing';
 import {Refusal} from '../basics/refusal';
 import {createTurns} from '../basics/turns';
+import {KEY_BYTES} from '../crypto/primitives';
+import {seal, unseal} from '../crypto/sealing';
 
 // A stored value is this prefix, which is the format's version, and then the
 // sealed record in base64.

@@ -1,6 +1,6 @@
-import {moveAppTo} from './fakes/nativeModules';
 import {Platform} from 'react-native';
 import {appState, duringSystemPrompt} from '../../src/native/appState';
+import {moveAppTo} from './fakes/nativeModules';
 
 let reports;
 let stopWatching;

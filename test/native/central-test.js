@@ -1,5 +1,4 @@
 import './fakes/onAndroid';
-import {emit, holdNextCall, native, settle} from './fakes/nativeModules';
 import {Buffer} from 'buffer';
 import {BleManager} from 'react-native-ble-plx';
 import {createCentral} from '../../src/native/central';
@@ -9,6 +8,7 @@ import {
   SERVICE_UUID,
   WRITE_UUID,
 } from '../../src/radio/uuids';
+import {emit, holdNextCall, native, settle} from './fakes/nativeModules';
 
 const {BlePlx} = native;
 const discover = BlePlx.discoverAllServicesAndCharacteristicsForDevice;

@@ -1,9 +1,9 @@
 import './fakes/onAndroid';
-import {moveAppTo, native, settle} from './fakes/nativeModules';
 import {Platform} from 'react-native';
 import notifee, {EventType} from 'react-native-notify-kit';
 import {createForegroundService} from '../../src/native/foregroundService';
 import {createNotificationEvents} from '../../src/native/notificationEvents';
+import {moveAppTo, native, settle} from './fakes/nativeModules';
 
 const {displayNotification, stopForegroundService} = native.NotifeeApiModule;
 const registerTask = jest.spyOn(notifee, 'registerForegroundService');

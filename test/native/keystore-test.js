@@ -1,5 +1,5 @@
-import {native} from './fakes/nativeModules';
 import {keystore} from '../../src/native/keystore';
+import {native} from './fakes/nativeModules';
 
 const {
   getGenericPasswordForOptions: read,

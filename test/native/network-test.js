@@ -1,5 +1,5 @@
-import {emit, settle} from './fakes/nativeModules';
 import {createNetwork} from '../../src/native/network';
+import {emit, settle} from './fakes/nativeModules';
 
 const changeTo = state => emit('netInfo.networkStatusDidChange', state);
 

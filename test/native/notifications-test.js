@@ -1,9 +1,9 @@
 import './fakes/onAndroid';
-import {emit, holdNextCall, native, settle} from './fakes/nativeModules';
 import {Platform} from 'react-native';
 import {AlarmType, AndroidImportance, EventType} from 'react-native-notify-kit';
 import {createNotificationEvents} from '../../src/native/notificationEvents';
 import {createNotifications} from '../../src/native/notifications';
+import {emit, holdNextCall, native, settle} from './fakes/nativeModules';
 
 const notifee = native.NotifeeApiModule;
 const target = {screen: 'chat', matchId: 'one'};

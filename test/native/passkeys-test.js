@@ -1,6 +1,6 @@
-import {native} from './fakes/nativeModules';
 import {Platform} from 'react-native';
 import {passkeys} from '../../src/native/passkeys';
+import {native} from './fakes/nativeModules';
 
 const options = {challenge: 'Y2hhbGxlbmdl'};
 

@@ -1,7 +1,7 @@
-import {emit, holdNextCall, native} from './fakes/nativeModules';
 import {Buffer} from 'buffer';
 import {createPeripheral} from '../../src/native/peripheral';
 import {NOTIFY_UUID, SERVICE_UUID, WRITE_UUID} from '../../src/radio/uuids';
+import {emit, holdNextCall, native} from './fakes/nativeModules';
 
 const {EarshotPeripheral} = native;
 

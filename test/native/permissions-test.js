@@ -1,6 +1,6 @@
-import {native} from './fakes/nativeModules';
 import {Linking, Platform} from 'react-native';
 import {permissions} from '../../src/native/permissions';
+import {native} from './fakes/nativeModules';
 
 const {RNPermissions} = native;
 

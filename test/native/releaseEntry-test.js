@@ -1,6 +1,6 @@
-import {native} from './fakes/nativeModules';
 import {render, screen} from '@testing-library/react-native';
 import {AppRegistry} from 'react-native';
+import {native} from './fakes/nativeModules';
 
 jest.useFakeTimers();
 

@@ -1,6 +1,6 @@
-import {moveAppTo, native, settle} from './fakes/nativeModules';
 import {Platform} from 'react-native';
 import {screenLock} from '../../src/native/screenLock';
+import {moveAppTo, native, settle} from './fakes/nativeModules';
 
 const {
   getGenericPasswordForOptions: read,

@@ -1,6 +1,6 @@
-import {native} from './fakes/nativeModules';
 import {Linking, Platform} from 'react-native';
 import {sharing} from '../../src/native/sharing';
+import {native} from './fakes/nativeModules';
 
 const shared = () => native.RNShare.open.mock.lastCall[0];
 

@@ -1,7 +1,7 @@
 import {DAY, HOUR, MINUTE, SECOND} from '@earshot/contract/time';
 import fc from 'fast-check';
-import {canRequest, isPending} from '../../src/matching/matchState';
 import {Refusal} from '../../src/basics/refusal';
+import {canRequest, isPending} from '../../src/matching/matchState';
 import {twoPhonesChatting} from '../support/radioRoom';
 
 // A story is a list of things that two people in a chat do and suffer.

@@ -1,6 +1,6 @@
+import {DAY} from '@earshot/contract/time';
 import net from 'node:net';
 import {pipeline} from 'node:stream';
-import {DAY} from '@earshot/contract/time';
 import pg from 'pg';
 import {openDatabase} from '../../server/database/database.js';
 import {deleteExpiredRows} from '../../server/database/deleteExpiredRows.js';

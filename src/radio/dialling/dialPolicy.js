@@ -53,9 +53,8 @@ const sooner = (one, other) => {
 
 // Who to dial next: one of the candidates, or null for no one.
 const chooseDial = ({candidates, calls, ...situation}) => {
-  for (const {standing} of ORDER.filter(
-    ({maxLinks}) => calls.length < maxLinks,
-  )) {
+  const withRoom = ORDER.filter(({maxLinks}) => calls.length < maxLinks);
+  for (const {standing} of withRoom) {
     const equals = candidates.filter(
       each => standingOf(each, situation) === standing,
     );

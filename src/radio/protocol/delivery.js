@@ -1,6 +1,6 @@
+import {createTurns} from '../../basics/turns';
 import {acknowledge, giveUp, startSending} from '../../matching/outbox';
 import {hasReceived, readMessage} from '../../storage/messageStorage';
-import {createTurns} from '../../basics/turns';
 import {DIAL, PATIENCE} from '../constants';
 import {LinkError, endAfterError} from '../link/linkErrors';
 import {applyIncomingItem, outgoingItem, packetTypeOf} from './items';
@@ -25,6 +25,7 @@ const changerOf = ({matches}, {peerKey, id}) => {
 // Resolves to whether either wants the link to stay open.
 const resume = async (radio, channel, match) => {
   const {clock, ownIds, presence} = radio;
+  const change = changerOf(radio, match);
   const isMidChat =
     clock.now() - match.lastMessage?.passedAt < PATIENCE.chat.silence;
   const isKeptPoll =
@@ -37,10 +38,7 @@ const resume = async (radio, channel, match) => {
     received: match.receivedCount,
     staysOpen,
   });
-  await changerOf(
-    radio,
-    match,
-  )(draft => {
+  await change(draft => {
     draft.peerIds = theirs.ids;
     draft.lastInRange = clock.now();
     acknowledge(draft, theirs.received, clock.now());

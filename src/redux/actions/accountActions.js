@@ -1,5 +1,5 @@
-import {MissingKeyError, openRecords, wipeRecords} from '../../storage/records';
 import {createTurns} from '../../basics/turns';
+import {MissingKeyError, openRecords, wipeRecords} from '../../storage/records';
 import {SIGNED_OUT} from '../news';
 import {toastShown} from '../reducers/deviceReducer';
 import {selectPreferences} from '../reducers/preferenceReducer';

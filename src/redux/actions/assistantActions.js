@@ -1,7 +1,7 @@
 import {limits} from '@earshot/contract/limits';
 import {DailyLimitReached} from '../../api/assistantSocket';
-import {newUuid} from '../../crypto/keys';
 import {Refusal} from '../../basics/refusal';
+import {newUuid} from '../../crypto/keys';
 import {
   assistantSlice,
   selectQuestionsLeft,

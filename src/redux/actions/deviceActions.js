@@ -1,5 +1,5 @@
-import {deviceChanged, toastShown} from '../reducers/deviceReducer';
 import {Refusal} from '../../basics/refusal';
+import {deviceChanged, toastShown} from '../reducers/deviceReducer';
 import {attempt} from './troubleActions';
 
 // These can be changed in the phone's settings while the app is away.

@@ -1,7 +1,7 @@
 import {contactLeakIn, syncedProfileSchema} from '@earshot/contract/profile';
+import {Refusal} from '../../basics/refusal';
 import {hasContactDetails, isOwedOurDetails} from '../../matching/contacts';
 import {activeTags} from '../../matching/tags';
-import {Refusal} from '../../basics/refusal';
 import {selectTags} from '../reducers/intentReducer';
 import {selectConnections} from '../reducers/matchReducer';
 import {

@@ -1,6 +1,6 @@
 import {nullOn} from '../../api/apiErrors';
-import {newUuid} from '../../crypto/keys';
 import {Refusal} from '../../basics/refusal';
+import {newUuid} from '../../crypto/keys';
 import {selectUploads, uploadSlice} from '../reducers/uploadReducer';
 import {save} from './storageActions';
 import {keepSynced} from './watchActions';

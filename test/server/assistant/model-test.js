@@ -1,8 +1,8 @@
+import {HOUR} from '@earshot/contract/time';
 import {once} from 'node:events';
 import http from 'node:http';
 import {json} from 'node:stream/consumers';
 import {setImmediate} from 'node:timers/promises';
-import {HOUR} from '@earshot/contract/time';
 import {REFUSAL} from '../../../server/assistant/answerQuestion.js';
 import {ask, startAsking} from '../support/assistantSocket.js';
 import {signUp} from '../support/client.js';

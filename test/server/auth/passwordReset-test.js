@@ -1,5 +1,5 @@
-import {text} from 'node:stream/consumers';
 import {MINUTE} from '@earshot/contract/time';
+import {text} from 'node:stream/consumers';
 import {SMTPServer} from 'smtp-server';
 import {smtpMailer} from '../../../server/auth/smtpMailer.js';
 import {refusal, tallyStatuses} from '../support/answers.js';

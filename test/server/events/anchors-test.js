@@ -1,5 +1,5 @@
-import {createHmac} from 'node:crypto';
 import {limits} from '@earshot/contract/limits';
+import {createHmac} from 'node:crypto';
 import {refusal, tallyStatuses} from '../support/answers.js';
 import {atOnce} from '../support/client.js';
 import {organiseEvent} from '../support/events.js';

@@ -1,5 +1,5 @@
-import {createHash, generateKeyPairSync, randomBytes, sign} from 'node:crypto';
 import {isoCBOR} from '@simplewebauthn/server/helpers';
+import {createHash, generateKeyPairSync, randomBytes, sign} from 'node:crypto';
 
 const USER_PRESENT = 0x01;
 const USER_VERIFIED = 0x04;

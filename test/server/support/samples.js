@@ -1,5 +1,5 @@
-import {randomUUID} from 'node:crypto';
 import {DAY} from '@earshot/contract/time';
+import {randomUUID} from 'node:crypto';
 
 const BEACON_ID = '0a1b2c3d4e5f';
 

@@ -40,6 +40,7 @@ module.exports = {
     ]),
     project('server', ['server', 'api', 'redux'], withDatabase),
     project('native', ['native'], {
+      setupFilesAfterEnv: ['<rootDir>/test/native/fakes/nativeModules.js'],
       preset: '@react-native/jest-preset',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
     }),

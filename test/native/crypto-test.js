@@ -1,4 +1,3 @@
-import './fakes/nativeModules';
 import {Buffer} from 'buffer';
 import nodeCrypto from 'node:crypto';
 import QuickCrypto from 'react-native-quick-crypto';

@@ -1,4 +1,3 @@
-import './fakes/nativeModules';
 import {render, screen} from '@testing-library/react-native';
 import {AppRegistry, NativeModules} from 'react-native';
 

@@ -1,4 +1,3 @@
-import './fakes/nativeModules';
 import config from '../../app.json';
 
 it.each(['http://earshot.example', 'ws://earshot.example', 'earshot.example'])(

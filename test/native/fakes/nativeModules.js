@@ -1,4 +1,4 @@
-// The libraries' native sides. Import this before the code under test, whose
+// The libraries' native sides. Jest loads this before the code under test, whose
 // libraries then run their real JavaScript.
 import {AppState, DeviceEventEmitter, NativeModules} from 'react-native';
 

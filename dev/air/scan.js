@@ -14,13 +14,20 @@ const isThrottled = ({clock}, device) => {
   return device.platform === 'android' && device.scanStarts.length > max;
 };
 
+const withoutId = advert => ({...advert, serviceData: {}, localName: null});
+
 // A backgrounded iPhone's advert has no id, and only an iPhone on screen sees it.
+// Nor does it hear ids, which are in the scan responses that it does not ask for.
 const advertAsSeen = (scanner, sender) => {
-  if (!sender.advert || !isDozing(sender)) {
-    return sender.advert;
+  const {advert} = sender;
+  if (!advert?.id) {
+    return advert;
   }
-  const canSee = scanner.platform === 'ios' && scanner.isOnScreen;
-  return canSee ? {...sender.advert, localName: null} : null;
+  if (isDozing(sender)) {
+    const canSee = scanner.platform === 'ios' && scanner.isOnScreen;
+    return canSee ? withoutId(advert) : null;
+  }
+  return isDozing(scanner) ? withoutId(advert) : advert;
 };
 
 // Reports what the device hears until the returned function is called.

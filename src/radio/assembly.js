@@ -13,7 +13,7 @@ import {createSwitchboard} from './link/switchboard';
 import {runCall} from './protocol/call';
 import {createReferrer} from './protocol/referrals';
 import {createSteadyClock} from './steadyClock';
-import {EDDYSTONE_UUID} from './uuids';
+import {EDDYSTONE_UUID, SERVICE_UUID} from './uuids';
 
 // These three fill in `radio`, the object that the protocol's functions take.
 
@@ -68,8 +68,14 @@ const addListening = radio => {
     onHeard: listener.beaconHeard,
   });
 
+  // A dozing iPhone may get an advert without the scan response that holds the id.
+  const standInId = ({deviceId, serviceUuids}) =>
+    radio.isDozing() && serviceUuids.includes(SERVICE_UUID)
+      ? sightings.idAt(deviceId)
+      : null;
+
   const hearPhone = advert => {
-    const id = idInAdvert(advert);
+    const id = idInAdvert(advert) ?? standInId(advert);
     if (id && radio.isOnAir()) {
       sightings.hear(id, advert);
       presence.hearId(id);

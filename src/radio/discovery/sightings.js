@@ -46,6 +46,15 @@ const createSightings = ({clock, crypto}) => {
     unkept,
     find: id => sightings.get(id),
 
+    // The id last known at this address. Until a call tells one, the address is the id.
+    idAt: deviceId =>
+      [...sightings.values()]
+        .filter(
+          sighting =>
+            sighting.deviceId === deviceId && sighting.id !== deviceId,
+        )
+        .at(-1)?.id ?? deviceId,
+
     hear: (id, {deviceId, rssi}) => {
       const sighting = of(id);
       sighting.deviceId = deviceId;

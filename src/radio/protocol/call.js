@@ -21,6 +21,11 @@ const noteClaimedId = ({presence, sightings}, call, id) => {
   // Two keys claim this id. What one of them does must not count against the other.
   const isDisputed = (presence.ownerOf(id) ?? call.peerKey) !== call.peerKey;
   const claimed = isDisputed ? sightings.unkept(id) : sightings.of(id);
+  // We dialled an address whose id we had not heard.
+  if (call.isDialler && call.sighting.id === call.deviceId) {
+    claimed.deviceId = call.deviceId;
+    claimed.lastSeen = call.sighting.lastSeen;
+  }
   // The id that we dialled has gone out of use, or led to the wrong phone.
   if (call.sighting && call.sighting !== claimed) {
     call.sighting.isGivenUp = true;

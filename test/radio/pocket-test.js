@@ -1,6 +1,7 @@
 import {DAY, HOUR, MINUTE} from '@earshot/contract/time';
 import {
   openChat,
+  rangeOver,
   twoPhones,
   twoPhonesChatting,
   twoPhonesMatched,
@@ -52,6 +53,13 @@ describe.each([
     await room.wait(MINUTE);
 
     expect(ana.hasInRange(ben)).toBe(true);
+  });
+
+  it('stay in range for an hour, though only one can hear the other', async () => {
+    const {room, ana, ben} = await meet();
+    await room.settle();
+
+    expect(await rangeOver(HOUR, room, ben, ana)).toEqual([true]);
   });
 
   it('chat both ways, long after their last word', async () => {

@@ -1,16 +1,6 @@
 import {DAY, HOUR, MINUTE, SECOND} from '@earshot/contract/time';
 import {matchState} from '../../src/matching/matchState';
-import {twoPhones, twoPhonesMatched} from '../support/radioRoom';
-
-// Whether Ana had Ben in range: each value that was seen, second by second.
-const rangeOver = async (duration, {room, ana, ben}) => {
-  const seen = new Set();
-  for (let elapsed = 0; elapsed < duration; elapsed += SECOND) {
-    await room.wait(SECOND);
-    seen.add(ana.hasInRange(ben));
-  }
-  return [...seen];
-};
+import {rangeOver, twoPhones, twoPhonesMatched} from '../support/radioRoom';
 
 describe('a match', () => {
   it('stays in range for almost two minutes of silence', async () => {
@@ -63,7 +53,7 @@ describe('a match', () => {
       const {room, ana, ben} = await twoPhonesMatched();
       ana.setTags(tags);
       ben.setTags(tags);
-      expect(await rangeOver(2 * HOUR, {room, ana, ben})).toEqual([true]);
+      expect(await rangeOver(2 * HOUR, room, ana, ben)).toEqual([true]);
     },
   );
 
@@ -74,7 +64,7 @@ describe('a match', () => {
     }
     ana.phone.device.connections.forEach(connection => connection.cut());
 
-    expect(await rangeOver(3 * MINUTE, {room, ana, ben})).toEqual([true]);
+    expect(await rangeOver(3 * MINUTE, room, ana, ben)).toEqual([true]);
   });
 
   it('is known at once after both phones restart', async () => {

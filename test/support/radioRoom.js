@@ -159,7 +159,18 @@ const twoPhonesChatting = async options => {
   return pair;
 };
 
+// Whether one had the other in range: each value that was seen, second by second.
+const rangeOver = async (duration, room, person, other) => {
+  const seen = new Set();
+  for (let elapsed = 0; elapsed < duration; elapsed += SECOND) {
+    await room.wait(SECOND);
+    seen.add(person.hasInRange(other));
+  }
+  return [...seen];
+};
+
 export {
+  rangeOver,
   LIKE_MINDED,
   MORNING,
   TIME_TO_MEET,

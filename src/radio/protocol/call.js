@@ -80,18 +80,31 @@ const talk = async (radio, call) => {
   }
 };
 
+const noteEnding = (radio, sighting, {error, duration}) => {
+  if (error instanceof Goodbye) {
+    sighting.isGivenUp = true;
+    return;
+  }
+  // A link that lasted until it fell idle did its job. Counting those up would soon
+  // make the pause longer than a dozing iPhone stays awake.
+  if (duration >= PATIENCE.chat.silence) {
+    sighting.failures = 0;
+  }
+  backOff(radio, sighting);
+};
+
 // Speaks the whole protocol on one link, from either end.
 const runCall = async (radio, call) => {
+  const startedAt = radio.steadyClock.now();
   try {
     await talk(radio, call);
     call.sighting.failures = 0;
     call.link.sayGoodbye();
   } catch (error) {
     endAfterError(radio, call, error);
-    if (call.sighting && error instanceof Goodbye) {
-      call.sighting.isGivenUp = true;
-    } else if (call.sighting) {
-      backOff(radio, call.sighting);
+    if (call.sighting) {
+      const duration = radio.steadyClock.now() - startedAt;
+      noteEnding(radio, call.sighting, {error, duration});
     }
   }
 };

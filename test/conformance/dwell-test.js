@@ -18,14 +18,14 @@ const readNearTraces = () => {
   return Object.values(traces);
 };
 
-const passesWithin15Seconds = (readings, loss) => {
+const passes = (readings, {within = Infinity, loss = 0}) => {
   const trace = createTrace();
   let now = 0;
   return readings.some(({time, rssi}, index) => {
     // A gap of over a second is the logger pausing.
     now += Math.min(time - (readings[index - 1]?.time ?? time), SECOND);
     addReading(trace, rssi - loss, now);
-    return now <= 15 * SECOND && hasDwelt(trace, now);
+    return now <= within && hasDwelt(trace, now);
   });
 };
 
@@ -37,12 +37,12 @@ it('has 78 traces at 10 ft or less', () => {
 
 it('passes at least 74 of them within 15 s', () => {
   expect(
-    traces.filter(readings => passesWithin15Seconds(readings, 0)).length,
+    traces.filter(readings => passes(readings, {within: 15 * SECOND})).length,
   ).toBeGreaterThanOrEqual(74);
 });
 
-it('passes none of them within 15 s when made 40 dB weaker', () => {
-  expect(
-    traces.filter(readings => passesWithin15Seconds(readings, 40)).length,
-  ).toBe(0);
+it('passes none of them at any time when made 40 dB weaker', () => {
+  expect(traces.filter(readings => passes(readings, {loss: 40})).length).toBe(
+    0,
+  );
 });

@@ -18,6 +18,17 @@ it('does not let a peer accept their own request', () => {
   expect(canChat(match)).toBe(false);
 });
 
+it('accepts again when a peer asks in a chat that is already open', () => {
+  const match = {
+    ...freshMatch(),
+    request: {direction: 'in', state: 'accepted'},
+  };
+
+  receiveRequest(match, {age: 0}, 0);
+
+  expect(match.outbox).toMatchObject([{kind: 'accept'}]);
+});
+
 it('takes no contact details before both have offered', () => {
   const match = freshMatch();
 

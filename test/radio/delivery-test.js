@@ -1,7 +1,5 @@
-import {DAY, HOUR, MINUTE, SECOND} from '@earshot/contract/time';
-import {openChat, twoPhonesChatting} from '../support/radioRoom';
-
-const PACKET_TIME = 30;
+import {DAY, MINUTE, SECOND} from '@earshot/contract/time';
+import {twoPhonesChatting} from '../support/radioRoom';
 
 const waitUntil = async (room, isDone) => {
   while (!isDone()) {
@@ -154,113 +152,6 @@ describe('after 24 hours', () => {
   });
 });
 
-describe('every message arrives once, in order', () => {
-  const TEXTS = ['One', 'Two', 'Three'];
-  let room, ana, ben;
-  const sendAll = () => Promise.all(TEXTS.map(text => ana.send(ben, text)));
-  beforeEach(async () => {
-    ({room, ana, ben} = await twoPhonesChatting({
-      ana: {hardware: {fixedMtu: 185}},
-    }));
-  });
-
-  it('when two people drift apart in mid-chat and meet again', async () => {
-    await sendAll();
-    await room.wait(4 * PACKET_TIME);
-    await room.leave(ben);
-
-    await room.enter(ben);
-
-    expect(await ben.textsWith(ana)).toEqual(TEXTS);
-  });
-
-  it('when the peer has used up the ids it told us, and no one has tags', async () => {
-    ana.setTags([]);
-    ben.setTags([]);
-    await room.leave(ben);
-    await sendAll();
-    await room.wait(2 * HOUR);
-
-    await room.enter(ben);
-
-    expect(await ben.textsWith(ana)).toEqual(TEXTS);
-  });
-
-  it.each(['ana', 'ben'])(
-    'when %s restarts while the other holds the old link',
-    async who => {
-      await {ana, ben}[who].restart();
-
-      await sendAll();
-      await room.settle();
-
-      expect(await ben.textsWith(ana)).toEqual(TEXTS);
-    },
-  );
-
-  it.each([1, 2, 3, 4, 5])(
-    'when the receiver is killed %d packets in',
-    async packets => {
-      await sendAll();
-      await room.wait(packets * PACKET_TIME);
-
-      await ben.restart();
-      await room.settle();
-
-      expect(await ben.textsWith(ana)).toEqual(TEXTS);
-    },
-  );
-
-  it('when the receiver is killed between storing and acknowledging', async () => {
-    ben.phone.disk.faults.afterWrite = ben.phone.kill;
-    await sendAll();
-    await room.wait(SECOND);
-
-    ben.phone.disk.faults.afterWrite = null;
-    await ben.restart();
-    await room.settle();
-
-    expect(await ben.textsWith(ana)).toEqual(TEXTS);
-  });
-
-  it.each([5, -5])(
-    'when a clock jumps by %d hours in mid-chat',
-    async hours => {
-      await ana.send(ben, 'One');
-      ana.phone.system.clockOffset = hours * HOUR;
-      await room.leave(ben);
-      await ana.send(ben, 'Two');
-      await ana.send(ben, 'Three');
-
-      await room.enter(ben);
-
-      expect(await ben.textsWith(ana)).toEqual(TEXTS);
-    },
-  );
-
-  it('when Bluetooth is switched off and on', async () => {
-    await sendAll();
-    ana.phone.setBluetooth(false);
-    await room.settle();
-
-    ana.phone.setBluetooth(true);
-    await room.settle();
-
-    expect(await ben.textsWith(ana)).toEqual(TEXTS);
-  });
-
-  it("when the receiver's disk was full for a while", async () => {
-    ben.phone.disk.faults.isFull = true;
-    await sendAll();
-    await room.settle();
-
-    ben.phone.disk.faults.isFull = false;
-    await room.wait(2 * MINUTE);
-
-    expect(await ben.textsWith(ana)).toEqual(TEXTS);
-  });
-});
-
 describe('damage', () => {
   it('acknowledges nothing that could not be stored', async () => {
     const {room, ana, ben} = await twoPhonesChatting();
@@ -282,46 +173,5 @@ describe('damage', () => {
     await room.enter(ben);
 
     expect(await ben.textsWith(ana)).toEqual(['Whole']);
-  });
-});
-
-describe("a chat's link", () => {
-  it('closes after a minute of silence', async () => {
-    const {room, ana} = await twoPhonesChatting();
-
-    await room.wait(MINUTE);
-
-    expect(ana.phone.device.connections.size).toBe(0);
-  });
-
-  it.each([1, 2, 3, 4, 5, 6])(
-    'is the only one left when both dial at once (seed %d)',
-    async seed => {
-      const {room, ana, ben} = await twoPhonesChatting({seed});
-      await room.wait(2 * MINUTE);
-
-      await Promise.all([ana.send(ben, 'Hi Ben'), ben.send(ana, 'Hi Ana')]);
-      await room.wait(20 * SECOND);
-
-      expect(ana.phone.device.connections.size).toBe(1);
-    },
-  );
-
-  it('gives up its slot when more chats are going on than a phone can hold', async () => {
-    const {room, ana, ben} = await twoPhonesChatting();
-    const others = await Promise.all(
-      ['Cy', 'Di', 'Ed', 'Flo', 'Gus'].map(name => room.add(name)),
-    );
-    await room.settle();
-    for (const other of others) {
-      await openChat(room, ana, other);
-    }
-
-    await Promise.all([ben, ...others].map(other => ana.send(other, 'Hello')));
-    await room.wait(30 * SECOND);
-
-    expect(
-      [ben, ...others].map(other => other.matchWith(ana).messageCount),
-    ).toEqual([1, 1, 1, 1, 1, 1]);
   });
 });

@@ -1,6 +1,10 @@
 import {DAY, HOUR, MINUTE, SECOND} from '@earshot/contract/time';
 import {matchState} from '../../src/matching/matchState';
+import {encodePacket} from '../../src/radio/protocol/packets';
 import {rangeOver, twoPhones, twoPhonesMatched} from '../support/radioRoom';
+
+// The last packet of a card exchange between two phones alone.
+const NO_REFERRALS = encodePacket('referrals', []);
 
 describe('a match', () => {
   it('stays in range for almost two minutes of silence', async () => {
@@ -57,10 +61,10 @@ describe('a match', () => {
     },
   );
 
-  it('stays on Radar when the link breaks just after the cards', async () => {
+  it('stays on Radar when its first link breaks before the next ids are told', async () => {
     const {room, ana, ben} = await twoPhones();
-    while (!ana.hasInRange(ben)) {
-      await room.wait(10);
+    while (![ana, ben].every(person => person.hasDecrypted(NO_REFERRALS))) {
+      await room.wait(1);
     }
     ana.phone.device.connections.forEach(connection => connection.cut());
 

@@ -30,6 +30,9 @@ const tourOrganising = async ({phone, iphone, shoot}) => {
   await phone.press('Save');
   await phone.see('0 matches');
   await shoot('own-event');
+  await phone.press('New code');
+  await shoot('new-code-question');
+  await phone.press('Cancel');
   await phone.press('Add an anchor');
   await phone.fill({
     Label: 'Main hall',

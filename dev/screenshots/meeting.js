@@ -74,7 +74,12 @@ const tourRequests = async ({phone, advance, addPerson, shoot}) => {
   await say(phone, 'Where are you sitting?');
   await advance(10 * SECOND);
   await shoot('chat-contact-offered');
-  await phone.press('Accept and share mine', 'Back', 'Back', /^Connections/);
+  await phone.set('In the room', false);
+  await phone.press('Accept and share mine');
+  await shoot('chat-contact-agreed');
+  await phone.set('In the room', true);
+  await advance(20 * SECOND);
+  await phone.press('Back', 'Back', /^Connections/);
   await towardsUs(people[0], 'sendMessage', 'Third row, on the left.');
   await advance(10 * SECOND);
   await shoot('connections');
@@ -84,10 +89,14 @@ const tourRequests = async ({phone, advance, addPerson, shoot}) => {
 };
 
 const tourSafety = async ({phone, advance, shoot}) => {
-  await phone.press(new RegExp(`^${RIGHT_TO_LEFT.name}`), 'More');
+  await phone.press(new RegExp(`^${RIGHT_TO_LEFT.name}`), 'Decline');
+  await shoot('match-declined');
+  await phone.press('More');
   await shoot('match-menu');
   await phone.press('Block');
   await shoot('block-question');
+  await phone.press('Cancel', 'More', 'Remove');
+  await shoot('remove-question');
   await phone.press('Cancel', 'More', 'Report', 'Spam or scam');
   await shoot('report');
   await phone.text("Their phone's key").scrollIntoViewIfNeeded();

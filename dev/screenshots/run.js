@@ -3,6 +3,7 @@ import {launchChromium} from '../chromium.js';
 import {dropDatabase, localDatabaseUrl} from '../database.js';
 import {startDevServer} from '../devServer.js';
 import {openPreview} from '../previewDriver.js';
+import {tourEndings} from './endings.js';
 import {tourEvents} from './events.js';
 import {tourMeeting} from './meeting.js';
 import {tourOnboarding} from './onboarding.js';
@@ -20,6 +21,7 @@ const TOURS = [
   tourMeeting,
   tourEvents,
   tourSettings,
+  tourEndings,
 ];
 const FADE_TIME = 350;
 

@@ -13,6 +13,12 @@ const tourAssistant = async ({page, phone, shoot}) => {
   await phone.see('Assistant unavailable');
   await shoot('assistant-unavailable');
   await page.context().setOffline(false);
+  for (let left = 19; left >= 0; left -= 1) {
+    await phone.fill({Question: 'How do I swap contacts?'});
+    await phone.press('Send');
+  }
+  await phone.see('reached the limit');
+  await shoot('assistant-limit');
   await phone.press('Back');
 };
 
@@ -21,6 +27,14 @@ const tourSettings = async tour => {
   await phone.press('Unlock with face or fingerprint');
   await phone.text('Sam Rivera').scrollIntoViewIfNeeded();
   await shoot('settings');
+  await phone.press('Edit profile');
+  await shoot('edit-profile');
+  await phone.change(
+    ({system}) => (system.permissions.notifications = 'blocked'),
+  );
+  await phone.press('Back', 'Notifications', 'Notifications');
+  await shoot('notifications-refused');
+  await phone.press('Cancel');
   await tourAssistant(tour);
   await phone.press('Blocked people');
   await shoot('blocked');
@@ -28,19 +42,12 @@ const tourSettings = async tour => {
   await shoot('blocked-empty');
   await phone.press('Back', /^Connections/, /^Maximiliana/);
   await shoot('chat-closed');
-  await phone.press('Back', 'Settings', 'Sign out');
+  await phone.press('Go to the match');
+  await shoot('match-to-be-made-again');
+  await phone.press('Back', 'Back', 'Settings', 'Sign out');
   await shoot('sign-out-question');
   await phone.press('Cancel', 'Delete account', 'Delete my account');
   await shoot('delete-account');
-
-  await phone.change(({system}) => (system.answers.isOwner = false));
-  await phone.restart();
-  await phone.see('Earshot is locked.');
-  await shoot('locked');
-  await phone.change(({disk}) => (disk.faults.isKeystoreBroken = true));
-  await phone.restart();
-  await phone.see('could not open');
-  await shoot('open-failed');
 };
 
 export {tourSettings};

@@ -41,6 +41,7 @@ const DeleteAccountScreen = () => {
           form={form}
           name="word"
           label="Type DELETE to confirm"
+          // Only the red button deletes, never the keyboard's Go key.
           onSubmitEditing={undefined}
         />
       </Panel>

@@ -2,7 +2,7 @@ const forbid = (target, from) => ({target, from});
 const inSrc = (...folders) => folders.map(folder => `./src/${folder}`);
 
 // Imports run one way: views, redux, then radio, storage and api, then
-// matching, crypto and basics, then contract.
+// matching, chat, crypto and utils, then contract.
 const importZones = [
   forbid(
     ['./index.js', './App.js', './src', './server', './contract'],
@@ -20,8 +20,9 @@ const importZones = [
         'storage',
         'api',
         'matching',
+        'chat',
         'crypto',
-        'basics',
+        'utils',
       ),
     ],
     './src/native',
@@ -30,7 +31,7 @@ const importZones = [
   forbid('./src/redux', './src/views'),
   forbid(inSrc('radio', 'storage', 'api'), inSrc('views', 'redux')),
   forbid(
-    inSrc('matching', 'crypto', 'basics'),
+    inSrc('matching', 'chat', 'crypto', 'utils'),
     inSrc('views', 'redux', 'radio', 'storage', 'api'),
   ),
 ];

@@ -11,6 +11,8 @@ const esModules = [
   'jose',
   'cookie',
   'stemmer',
+  'p-limit',
+  'yocto-queue',
 ];
 
 const project = (displayName, folders, settings) => ({
@@ -31,7 +33,8 @@ module.exports = {
   projects: [
     project('core', [
       'contract',
-
+      'utils',
+      'chat',
       'matching',
       'storage',
       'radio',

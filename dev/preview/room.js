@@ -1,6 +1,6 @@
 import {HOUR, MINUTE} from '@earshot/contract/time';
 import dayjs from 'dayjs';
-import {createTurns} from '../../src/basics/turns';
+import pLimit from 'p-limit';
 import {createAir} from '../air/air';
 import {createVirtualClock} from '../standIns/virtualClock';
 import {button, spaced, toggle} from './controls';
@@ -12,15 +12,15 @@ const JUMPS = {'+3 min': 3 * MINUTE, '+1 h': HOUR, '+24 h': 24 * HOUR};
 
 const clock = createVirtualClock(Date.now());
 const air = createAir({clock, seed: 'preview'});
-const inTurn = createTurns();
+const serially = pLimit(1);
 const fill = (id, ...nodes) =>
   document.getElementById(id).replaceChildren(...spaced(nodes));
 
 // The phones' frames, the Chromium tests and the screenshots reach the room here.
 window.room = {
   phones: {},
-  advance: duration => inTurn(() => clock.advance(duration)),
-  jump: duration => inTurn(() => clock.jump(duration)),
+  advance: duration => serially(() => clock.advance(duration)),
+  jump: duration => serially(() => clock.jump(duration)),
   addPerson: person => addSimulatedPerson({air, clock}, person),
 };
 

@@ -1,5 +1,5 @@
 import {SECOND} from '@earshot/contract/time';
-import {swapStage} from '../../src/matching/contacts';
+import {swapStage} from '../../src/chat/contacts';
 import {isPending} from '../../src/matching/matchState';
 import {openBareRadio, radioSettings} from '../standIns/bareRadio';
 import {createSimulatedPhone} from '../standIns/simulatedPhone';

@@ -1,18 +1,18 @@
 import {StyleSheet} from 'react-native';
 import {palette} from '../../src/assets/palette';
-import Line from '../../src/views/parts/Line';
-import Words from '../../src/views/parts/Words';
+import AppText from '../../src/views/parts/AppText';
+import Row from '../../src/views/parts/Row';
 
 // Shows where a network's banner would stand.
 const SampleAdBanner = () => (
-  <Line gap="small" style={styles.banner}>
-    <Words kind="tag" tone="muted" style={styles.mark}>
+  <Row gap="small" style={styles.banner}>
+    <AppText kind="tag" tone="muted" style={styles.mark}>
       Ad
-    </Words>
-    <Words kind="detail" tone="muted">
+    </AppText>
+    <AppText kind="detail" tone="muted">
       Banner space
-    </Words>
-  </Line>
+    </AppText>
+  </Row>
 );
 
 const styles = StyleSheet.create({

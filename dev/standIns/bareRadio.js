@@ -11,7 +11,7 @@ const QUIET_LISTENER = {
   matchRemoved: ignore,
   beaconHeard: ignore,
   pairCounted: ignore,
-  trouble: error => {
+  failed: error => {
     throw error;
   },
 };

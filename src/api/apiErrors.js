@@ -1,12 +1,12 @@
-import {Refusal} from '../basics/refusal';
+import {UserFacingError} from '../utils/userFacingError';
 
 // The server could not be asked just now. The same call may work later.
-class Unreachable extends Refusal {}
+class Unreachable extends UserFacingError {}
 
 // Our own server said no, in words for the user.
-class ServerRefusal extends Refusal {
+class ApiError extends UserFacingError {
   constructor(status, {error, message, field}) {
-    super(message, field);
+    super(message, {field});
     this.status = status;
     this.code = error;
   }
@@ -15,7 +15,7 @@ class ServerRefusal extends Refusal {
 const NEEDS_CONNECTION = 'Needs connection. Check the internet and try again.';
 
 const hasStatus = (error, ...statuses) =>
-  error instanceof ServerRefusal && statuses.includes(error.status);
+  error instanceof ApiError && statuses.includes(error.status);
 
 // For `.catch()`: turns the given refusals into null.
 const nullOn =
@@ -27,4 +27,4 @@ const nullOn =
     throw error;
   };
 
-export {NEEDS_CONNECTION, ServerRefusal, Unreachable, hasStatus, nullOn};
+export {NEEDS_CONNECTION, ApiError, Unreachable, hasStatus, nullOn};

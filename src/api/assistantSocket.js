@@ -1,7 +1,7 @@
 import {assistantErrors} from '@earshot/contract/assistant';
 import {SECOND} from '@earshot/contract/time';
 import {z} from 'zod';
-import {ServerRefusal} from './apiErrors';
+import {ApiError} from './apiErrors';
 import {TIMEOUT} from './http';
 
 // Longer than the server waits for a model, so that it is the one to give up.
@@ -17,7 +17,7 @@ class DailyLimitReached extends Error {}
 
 const failureOf = error => {
   if (error === assistantErrors.unauthorized) {
-    return new ServerRefusal(401, {error});
+    return new ApiError(401, {error});
   }
   return error === assistantErrors.dailyLimit
     ? new DailyLimitReached()

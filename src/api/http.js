@@ -1,6 +1,6 @@
 import {SECOND} from '@earshot/contract/time';
 import {z} from 'zod';
-import {NEEDS_CONNECTION, ServerRefusal, Unreachable} from './apiErrors';
+import {NEEDS_CONNECTION, ApiError, Unreachable} from './apiErrors';
 
 const TIMEOUT = 10 * SECOND;
 const NOT_MODIFIED = 304;
@@ -18,7 +18,7 @@ const failureOf = (status, body) => {
   }
   return status === TOO_MANY_REQUESTS
     ? new Unreachable(body.message)
-    : new ServerRefusal(status, body);
+    : new ApiError(status, body);
 };
 
 // Gives a function that makes one request and resolves to `{body, etag}`. The

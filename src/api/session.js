@@ -1,6 +1,6 @@
 import {REFRESH_TOKEN_LIFETIME} from '@earshot/contract/account';
 import {z} from 'zod';
-import {Refusal} from '../basics/refusal';
+import {UserFacingError} from '../utils/userFacingError';
 import {NEEDS_CONNECTION, Unreachable, hasStatus} from './apiErrors';
 
 const KEYSTORE_ITEM = 'session';
@@ -12,7 +12,7 @@ const tokensSchema = z.object({
 });
 
 // A call outlived its session, so its answer is for no one.
-class SessionEnded extends Refusal {
+class SessionEnded extends UserFacingError {
   constructor() {
     super('You are signed out.');
   }

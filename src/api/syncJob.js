@@ -1,5 +1,5 @@
 import {MINUTE, SECOND} from '@earshot/contract/time';
-import {retryPause} from '../basics/retryPause';
+import {backoffDelay} from '../utils/backoff';
 
 const REPEAT_EVERY = 15 * MINUTE;
 const RETRY = {first: 2 * SECOND, longest: REPEAT_EVERY};
@@ -14,7 +14,7 @@ const createSyncJob = ({clock, crypto}, task, onFailure) => {
   let isStopped = false;
 
   const pause = () =>
-    failures === 0 ? REPEAT_EVERY : retryPause(crypto, failures, RETRY);
+    failures === 0 ? REPEAT_EVERY : backoffDelay(crypto, failures, RETRY);
 
   const run = async () => {
     isWantedAgain = isRunning;

@@ -1,5 +1,5 @@
+import {giveUpAll} from '../chat/outbox';
 import {LIFETIME} from './matchState';
-import {giveUpAll} from './outbox';
 
 // What holds only while both phones keep the same match id.
 const unpaired = () => ({

@@ -1,6 +1,6 @@
+import pLimit from 'p-limit';
 import {AppState, Platform} from 'react-native';
 import notifee, {EventType} from 'react-native-notify-kit';
-import {createTurns} from '../basics/turns';
 import {androidOptionsFor} from './notificationChannels';
 import {permissions} from './permissions';
 
@@ -27,7 +27,7 @@ const mayStart = async () =>
   AppState.currentState === 'active';
 
 const createForegroundService = notificationEvents => {
-  const inTurn = createTurns();
+  const serially = pLimit(1);
   let isWanted = false;
   let isRunning = false;
   let isShowing = false;
@@ -67,17 +67,17 @@ const createForegroundService = notificationEvents => {
   );
 
   // A start that had to wait goes ahead when the app is next on screen.
-  AppState.addEventListener('change', () => inTurn(update));
+  AppState.addEventListener('change', () => serially(update));
 
   return {
     start: () => {
       isWanted = true;
-      return inTurn(update);
+      return serially(update);
     },
 
     stop: () => {
       isWanted = false;
-      return inTurn(update);
+      return serially(update);
     },
 
     watchStealthPresses: listener =>

@@ -1,10 +1,10 @@
+import pLimit from 'p-limit';
 import {Platform} from 'react-native';
 import notifee, {
   AlarmType,
   EventType,
   TriggerType,
 } from 'react-native-notify-kit';
-import {createTurns} from '../basics/turns';
 import {androidOptionsFor} from './notificationChannels';
 
 // On Android, notify-kit reads a title and a body as HTML.
@@ -68,16 +68,16 @@ const createPressWatcher = notificationEvents => {
 const createNotifications = notificationEvents => {
   // notify-kit runs calls on a pool of threads, so a cancel could overtake the
   // call that it undoes.
-  const inTurn = createTurns();
+  const serially = pLimit(1);
 
   return {
     show: content =>
-      inTurn(async () =>
+      serially(async () =>
         notifee.displayNotification(await toNotification(content)),
       ),
 
     schedule: ({at, ...content}) =>
-      inTurn(async () =>
+      serially(async () =>
         notifee.createTriggerNotification(await toNotification(content), {
           type: TriggerType.TIMESTAMP,
           timestamp: at,
@@ -85,9 +85,9 @@ const createNotifications = notificationEvents => {
         }),
       ),
 
-    cancel: id => inTurn(() => notifee.cancelNotification(id)),
+    cancel: id => serially(() => notifee.cancelNotification(id)),
 
-    cancelAll: () => inTurn(() => notifee.cancelAllNotifications()),
+    cancelAll: () => serially(() => notifee.cancelAllNotifications()),
 
     watchPresses: createPressWatcher(notificationEvents),
   };

@@ -28,7 +28,7 @@ const addMemory = async radio => {
         .change(peerKey, match => {
           match.lastInRange = clock.now() - silence;
         })
-        .catch(listener.trouble),
+        .catch(listener.failed),
   });
 
   const follow = ({peerKey, peerIds, isBlocked}) =>
@@ -55,7 +55,7 @@ const addMemory = async radio => {
     records,
     crypto,
     clock,
-    onTrouble: listener.trouble,
+    onError: listener.failed,
   });
 };
 

@@ -1,9 +1,9 @@
+import {offerContact} from '../chat/contacts';
+import {sendAgain, sendMessage} from '../chat/messages';
+import {answerRequest, sendRequest} from '../chat/requests';
 import {newUuid} from '../crypto/keys';
-import {offerContact} from '../matching/contacts';
-import {sendAgain, sendMessage} from '../matching/messages';
+import {meetingSign} from '../crypto/pairKeys';
 import {unpair} from '../matching/pairing';
-import {answerRequest, sendRequest} from '../matching/requests';
-import {meetingSign} from './protocol/pairKeys';
 
 // What the user can do with a match. Each works with the radio off, resolves
 // once it is stored, and rejects if it was not.

@@ -1,5 +1,5 @@
+import {giveUpOverdue, overdueItems} from '../chat/outbox';
 import {needsRadioUntil} from '../matching/matchState';
-import {giveUpOverdue, overdueItems} from '../matching/outbox';
 import {assembleRadio} from './assembly';
 import {createCommands} from './commands';
 import {TICK} from './constants';

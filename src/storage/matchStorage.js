@@ -1,6 +1,6 @@
 import {produce} from 'immer';
-import {Refusal} from '../basics/refusal';
-import {createTurns} from '../basics/turns';
+import pLimit from 'p-limit';
+import {UserFacingError} from '../utils/userFacingError';
 import {openBlockStorage} from './blockStorage';
 import {messageRecords, removeChat} from './messageStorage';
 
@@ -26,13 +26,13 @@ const openMatchStorage = async ({records, clock, onChange, onRemove}) => {
     (await readMatches(records)).map(match => [match.peerKey, match]),
   );
   const blocks = await openBlockStorage(records, clock);
-  const inTurn = createTurns();
+  const serially = pLimit(1);
 
   const all = () => [...matches.values()];
 
   const indexWith = peerKey => {
     if (matches.size >= MAX_MATCHES) {
-      throw new Refusal(
+      throw new UserFacingError(
         `Connections holds ${MAX_MATCHES} people. Remove some to get new matches.`,
       );
     }
@@ -42,7 +42,7 @@ const openMatchStorage = async ({records, clock, onChange, onRemove}) => {
   // `edit` changes a draft of the match. If it returns `{message}`, that is
   // stored in the same write. `blank` stands in when there is no match yet.
   const change = (peerKey, edit, blank) =>
-    inTurn(async () => {
+    serially(async () => {
       const before = matches.get(peerKey);
       if (!before && !blank) {
         return;
@@ -72,7 +72,7 @@ const openMatchStorage = async ({records, clock, onChange, onRemove}) => {
   };
 
   const remove = peerKey =>
-    inTurn(async () => {
+    serially(async () => {
       if (!matches.has(peerKey)) {
         return;
       }
@@ -89,7 +89,7 @@ const openMatchStorage = async ({records, clock, onChange, onRemove}) => {
   return {
     change,
     remove,
-    settle: () => inTurn(() => {}),
+    settle: () => serially(() => {}),
     get: peerKey => matches.get(peerKey),
     all,
     isBlocked: peerKey =>

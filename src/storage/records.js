@@ -1,8 +1,8 @@
 import {Buffer} from 'buffer';
-import {Refusal} from '../basics/refusal';
-import {createTurns} from '../basics/turns';
+import pLimit from 'p-limit';
 import {KEY_BYTES} from '../crypto/primitives';
 import {seal, unseal} from '../crypto/sealing';
+import {UserFacingError} from '../utils/userFacingError';
 
 // A stored value is this prefix, which is the format's version, and then the
 // sealed record in base64.
@@ -39,7 +39,7 @@ const openRecords = async (services, userId, onUnreadable) => {
   const {crypto, openKeyValue} = services;
   const keyValue = openKeyValue(storeName(userId));
   const key = await loadKey(services, storeName(userId), keyValue);
-  const inTurn = createTurns();
+  const serially = pLimit(1);
   let isClosed = false;
 
   const encode = (name, value) =>
@@ -64,7 +64,7 @@ const openRecords = async (services, userId, onUnreadable) => {
   };
 
   const readMany = names =>
-    inTurn(async () => {
+    serially(async () => {
       const batches = await Promise.all(
         inBatches(names).map(batch => keyValue.getMany(batch)),
       );
@@ -74,12 +74,12 @@ const openRecords = async (services, userId, onUnreadable) => {
 
   const save = async task => {
     if (isClosed) {
-      throw new Refusal('You are signed out, so that was not saved.');
+      throw new UserFacingError('You are signed out, so that was not saved.');
     }
     try {
-      await inTurn(task);
+      await serially(task);
     } catch {
-      throw new Refusal(
+      throw new UserFacingError(
         'Earshot could not save. Free some space on this phone and try again.',
       );
     }
@@ -113,7 +113,7 @@ const openRecords = async (services, userId, onUnreadable) => {
     // Resolves once the writes under way have ended.
     close: () => {
       isClosed = true;
-      return inTurn(() => {});
+      return serially(() => {});
     },
   };
 };

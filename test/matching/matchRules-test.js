@@ -1,8 +1,8 @@
 import {DAY} from '@earshot/contract/time';
-import {receiveDetails} from '../../src/matching/contacts';
+import {receiveDetails} from '../../src/chat/contacts';
+import {receiveAccept, receiveRequest} from '../../src/chat/requests';
 import {canChat, matchState} from '../../src/matching/matchState';
 import {newMatch} from '../../src/matching/pairing';
-import {receiveAccept, receiveRequest} from '../../src/matching/requests';
 
 const freshMatch = () => ({
   ...newMatch({peerKey: 'key', publicKey: ''}, 0),

@@ -1,7 +1,7 @@
 import {DAY, HOUR, MINUTE, SECOND} from '@earshot/contract/time';
 import fc from 'fast-check';
-import {Refusal} from '../../src/basics/refusal';
 import {canRequest, isPending} from '../../src/matching/matchState';
+import {UserFacingError} from '../../src/utils/userFacingError';
 import {twoPhonesChatting} from '../support/radioRoom';
 
 // A story is a list of things that two people in a chat do and suffer.
@@ -94,7 +94,7 @@ const playStory = async (steps, seed) => {
     try {
       await DEEDS[deed]({me, other, now, text: `Step ${index}`, ...choices});
     } catch (error) {
-      me.troubles.push(error);
+      me.errors.push(error);
     }
     await waitAndObserve(pause);
   }
@@ -112,7 +112,7 @@ const playStory = async (steps, seed) => {
   ].map(([sender, receiver]) => ({
     sender,
     receiver,
-    crashes: sender.troubles.filter(error => !(error instanceof Refusal)),
+    crashes: sender.errors.filter(error => !(error instanceof UserFacingError)),
   }));
 };
 

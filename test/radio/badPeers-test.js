@@ -75,9 +75,9 @@ describe.each([
     await ben.send(ana, 'Still here');
     await room.wait(2 * SECOND);
 
-    expect({texts: await ana.textsWith(ben), troubles: ana.troubles}).toEqual({
+    expect({texts: await ana.textsWith(ben), errors: ana.errors}).toEqual({
       texts: ['Still here'],
-      troubles: [],
+      errors: [],
     });
   });
 });

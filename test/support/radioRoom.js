@@ -25,7 +25,7 @@ const addPerson = async (
     name,
     phone,
     decrypted: [],
-    troubles: [],
+    errors: [],
     receipts: [],
     beacons: [],
   };
@@ -45,7 +45,7 @@ const addPerson = async (
     rangeChanged: keys => (keysInRange = keys),
     beaconHeard: beacon => person.beacons.push(beacon),
     pairCounted: receipt => person.receipts.push(receipt),
-    trouble: error => person.troubles.push(error),
+    failed: error => person.errors.push(error),
   };
 
   const restart = async () => {

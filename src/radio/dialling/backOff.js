@@ -1,10 +1,10 @@
-import {retryPause} from '../../basics/retryPause';
+import {backoffDelay} from '../../utils/backoff';
 import {DIAL} from '../constants';
 
 const backOff = ({crypto, steadyClock}, sighting) => {
   sighting.failures += 1;
   sighting.retryAt =
-    steadyClock.now() + retryPause(crypto, sighting.failures, DIAL.retry);
+    steadyClock.now() + backoffDelay(crypto, sighting.failures, DIAL.retry);
 };
 
 export {backOff};

@@ -1,10 +1,10 @@
-import {createTurns} from '../../basics/turns';
+import pLimit from 'p-limit';
 import {ADVERT_RETRY} from '../constants';
 
 // Keeps our service open and our id on air. `update` is called on every tick
 // with the id to show, or null for none.
 const createAdvertiser = ({peripheral, clock, listeners}) => {
-  const inTurn = createTurns();
+  const serially = pLimit(1);
   let wantedId = null;
   let isOpen = false;
   let hasFailed = false;
@@ -36,7 +36,7 @@ const createAdvertiser = ({peripheral, clock, listeners}) => {
     wantedId = id;
     retryAt = Infinity;
     try {
-      await inTurn(showWantedId);
+      await serially(showWantedId);
       hasFailed = false;
     } catch {
       hasFailed = true;

@@ -21,7 +21,7 @@ const idInAdvert = ({serviceData, localName}) => {
 
 // Our own current id and the next few. They are stored, so that matches still
 // know this phone after a restart.
-const openOwnIds = async ({records, crypto, clock, onTrouble}) => {
+const openOwnIds = async ({records, crypto, clock, onError}) => {
   let ids = await storedEphemeralIds.read(records);
   let currentPeriod = null;
   let wasCalled = false;
@@ -36,7 +36,7 @@ const openOwnIds = async ({records, crypto, clock, onTrouble}) => {
     );
     currentPeriod = periodNow();
     wasCalled = false;
-    storedEphemeralIds.write(records, ids).catch(onTrouble);
+    storedEphemeralIds.write(records, ids).catch(onError);
   };
 
   return {

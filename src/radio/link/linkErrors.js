@@ -21,7 +21,7 @@ const endAfterError = ({listener}, {link}, error) => {
     link.hangUp();
   }
   if (!(error instanceof LinkError)) {
-    listener.trouble(error);
+    listener.failed(error);
   }
 };
 

@@ -1,11 +1,11 @@
 import {Buffer} from 'buffer';
 import {uuidFrom} from '../../crypto/keys';
+import {matchReceipt} from '../../crypto/pairKeys';
 import {isPaired} from '../../matching/matchState';
 import {applyExchange, newMatch} from '../../matching/pairing';
 import {scoreCards} from '../../matching/score';
 import {Goodbye} from '../link/linkErrors';
 import {eventsInSlots, fillEventSlots} from './eventSlots';
-import {matchReceipt} from './pairKeys';
 
 const swapAndScore = async ({crypto, identity}, channel, own) => {
   const {handshakeHash, peerKey} = channel;

@@ -1,10 +1,10 @@
-import {createTurns} from '../../basics/turns';
-import {acknowledge, giveUp, startSending} from '../../matching/outbox';
+import pLimit from 'p-limit';
+import {acknowledge, giveUp, startSending} from '../../chat/outbox';
+import {createChatSeal} from '../../crypto/pairKeys';
 import {hasReceived, readMessage} from '../../storage/messageStorage';
 import {DIAL, PATIENCE} from '../constants';
 import {LinkError, endAfterError} from '../link/linkErrors';
 import {applyIncomingItem, outgoingItem, packetTypeOf} from './items';
-import {createChatSeal} from './pairKeys';
 
 // Gives a function that changes the match and resolves to the result. It ends
 // the link if the user has blocked or removed the peer since it opened.
@@ -54,7 +54,7 @@ const deliver = async (radio, call, channel, match) => {
   const {peerKey} = match;
   const change = changerOf(radio, match);
   const chatSeal = createChatSeal(radio, match);
-  const inTurn = createTurns();
+  const serially = pLimit(1);
   let numberOnAir = null;
 
   const sendNext = async () => {
@@ -106,14 +106,14 @@ const deliver = async (radio, call, channel, match) => {
   };
 
   call.sendQueued = () =>
-    inTurn(sendNext).catch(error => endAfterError(radio, call, error));
+    serially(sendNext).catch(error => endAfterError(radio, call, error));
   for (;;) {
-    await inTurn(sendNext);
+    await serially(sendNext);
     const packet = await channel.receiveAny(
       ['item', 'chatItem', 'acknowledgement'],
       chatSeal,
     );
-    await inTurn(() => handle(packet));
+    await serially(() => handle(packet));
   }
 };
 

@@ -1,11 +1,11 @@
-import {receiveDetails, receiveOffer} from '../../matching/contacts';
-import {LIFETIME, canChat} from '../../matching/matchState';
-import {receiveMessage} from '../../matching/messages';
+import {receiveDetails, receiveOffer} from '../../chat/contacts';
+import {receiveMessage} from '../../chat/messages';
 import {
   receiveAccept,
   receiveDecline,
   receiveRequest,
-} from '../../matching/requests';
+} from '../../chat/requests';
+import {LIFETIME, canChat} from '../../matching/matchState';
 import {LinkError} from '../link/linkErrors';
 
 const KINDS = {

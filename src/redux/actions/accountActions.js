@@ -1,6 +1,6 @@
-import {createTurns} from '../../basics/turns';
+import pLimit from 'p-limit';
 import {MissingKeyError, openRecords, wipeRecords} from '../../storage/records';
-import {SIGNED_OUT} from '../news';
+import {SIGNED_OUT} from '../notificationContent';
 import {toastShown} from '../reducers/deviceReducer';
 import {selectPreferences} from '../reducers/preferenceReducer';
 import {selectProfile, selectUnsyncedProfile} from '../reducers/profileReducer';
@@ -9,13 +9,13 @@ import {
   accountOpened,
   openingFailed,
 } from '../reducers/sessionReducer';
+import {showError} from './errorActions';
 import {syncPublicEvents, syncUnlockedEvents} from './eventActions';
 import {lockAfterAbsence} from './lockActions';
 import {selectShouldNotify, startNotifications} from './notificationActions';
 import {adoptServerProfile, syncProfile} from './profileActions';
 import {startRadio} from './radioActions';
 import {loadStoredSlices} from './storageActions';
-import {showTrouble} from './troubleActions';
 import {startUploads} from './uploadActions';
 import {keepSynced} from './watchActions';
 
@@ -58,7 +58,7 @@ const startAccount =
 const openAccount =
   ({userId, ...arrival}) =>
   async (dispatch, getState, services) => {
-    services.account = {userId, inTurn: createTurns(), onClose: []};
+    services.account = {userId, serially: pLimit(1), onClose: []};
     try {
       await dispatch(startAccount(arrival));
     } catch (error) {
@@ -97,7 +97,7 @@ const leaveRefusedSession =
         await notifications.show(SIGNED_OUT);
       }
     } catch (error) {
-      dispatch(showTrouble(error));
+      dispatch(showError(error));
     }
   };
 

@@ -1,7 +1,7 @@
 import {limits} from '@earshot/contract/limits';
 import {DailyLimitReached} from '../../api/assistantSocket';
-import {Refusal} from '../../basics/refusal';
 import {newUuid} from '../../crypto/keys';
+import {UserFacingError} from '../../utils/userFacingError';
 import {
   assistantSlice,
   selectQuestionsLeft,
@@ -17,7 +17,7 @@ const askAssistant =
   async (dispatch, getState, {api, clock, crypto}) => {
     const now = clock.now();
     if (selectQuestionsLeft(getState(), now) === 0) {
-      throw new Refusal(LIMIT_MESSAGE);
+      throw new UserFacingError(LIMIT_MESSAGE);
     }
     const said = (role, words) => ({
       id: newUuid(crypto),
@@ -38,7 +38,7 @@ const askAssistant =
       // The questions were used up on another phone.
       if (error instanceof DailyLimitReached) {
         await dispatch(save(assistantSlice, ranOut(now)));
-        throw new Refusal(LIMIT_MESSAGE);
+        throw new UserFacingError(LIMIT_MESSAGE);
       }
       throw error;
     }

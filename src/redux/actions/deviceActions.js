@@ -1,6 +1,6 @@
-import {Refusal} from '../../basics/refusal';
+import {UserFacingError} from '../../utils/userFacingError';
 import {deviceChanged, toastShown} from '../reducers/deviceReducer';
-import {attempt} from './troubleActions';
+import {attempt} from './errorActions';
 
 // These can be changed in the phone's settings while the app is away.
 const checkPhoneSettings =
@@ -62,7 +62,7 @@ const openUrl =
   url =>
   (dispatch, getState, {sharing}) =>
     sharing.openUrl(url).catch(() => {
-      throw new Refusal('No app on this phone can open that.');
+      throw new UserFacingError('No app on this phone can open that.');
     });
 
 const openServerPage =

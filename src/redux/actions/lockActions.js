@@ -1,5 +1,5 @@
 import {MINUTE} from '@earshot/contract/time';
-import {Refusal} from '../../basics/refusal';
+import {UserFacingError} from '../../utils/userFacingError';
 import {selectHasPasscode, selectIsOnScreen} from '../reducers/deviceReducer';
 import {selectPreferences} from '../reducers/preferenceReducer';
 import {lockChanged} from '../reducers/sessionReducer';
@@ -37,7 +37,7 @@ const turnOnLock =
   () =>
   async (dispatch, getState, {screenLock}) => {
     if (!selectHasPasscode(getState())) {
-      throw new Refusal(
+      throw new UserFacingError(
         'This needs a passcode on the phone, and on Android version 11 or later.',
       );
     }

@@ -1,4 +1,4 @@
-import {toVCards} from '../../matching/vCards';
+import {toVCards} from '../../chat/vCards';
 import {openUrl} from './deviceActions';
 
 const withRadio =

@@ -1,40 +1,52 @@
 import {MINUTE} from '@earshot/contract/time';
 import {lastExpiry} from '../../matching/tags';
-import {INTENT_ENDED, RADIO_STOPPED, matchNews, peerNews} from '../news';
+import {
+  INTENT_ENDED,
+  RADIO_STOPPED,
+  newMatchNotification,
+  peerNotification,
+} from '../notificationContent';
 import {selectIsOnScreen} from '../reducers/deviceReducer';
 import {selectTags} from '../reducers/intentReducer';
+import {
+  selectShownNotifications,
+  notificationSlice,
+} from '../reducers/notificationReducer';
 import {selectPreferences} from '../reducers/preferenceReducer';
 import {selectNeedsBackground} from '../reducers/radioReducer';
 import {targetChanged} from '../reducers/sessionReducer';
-import {selectTray, traySlice} from '../reducers/trayReducer';
 import {selectNotifies, selectObstacle} from '../selectors';
 import {watch} from './watchActions';
 
 // A crowd brings dozens of matches in a minute, and one buzz is enough.
 const MATCH_ALERT_GAP = 5 * MINUTE;
 
-const {shown, matchCounted, emptied} = traySlice.actions;
+const {shown, matchCounted, emptied} = notificationSlice.actions;
 
 const selectShouldNotify = state =>
   selectNotifies(state) && !selectIsOnScreen(state);
 
 const notify =
-  ({plain, ...news}) =>
+  ({plain, ...notification}) =>
   async (dispatch, getState, {notifications}) => {
     const isDiscreet = plain && selectPreferences(getState()).locksApp;
-    dispatch(shown(news.id));
+    dispatch(shown(notification.id));
     await notifications.show(
-      isDiscreet ? {...news, title: 'Earshot', body: plain} : news,
+      isDiscreet
+        ? {...notification, title: 'Earshot', body: plain}
+        : notification,
     );
   };
 
 const notifyOfNewMatch =
   match =>
   (dispatch, getState, {clock}) => {
-    const {newMatches, alertedAt} = selectTray(getState());
+    const {newMatches, alertedAt} = selectShownNotifications(getState());
     const isQuiet = clock.now() - alertedAt < MATCH_ALERT_GAP;
     dispatch(matchCounted(isQuiet ? alertedAt : clock.now()));
-    return dispatch(notify({...matchNews(match, newMatches + 1), isQuiet}));
+    return dispatch(
+      notify({...newMatchNotification(match, newMatches + 1), isQuiet}),
+    );
   };
 
 const notifyOfChange = change => async (dispatch, getState) => {
@@ -43,8 +55,8 @@ const notifyOfChange = change => async (dispatch, getState) => {
   }
   if (!change.before) {
     await dispatch(notifyOfNewMatch(change.match));
-  } else if (peerNews(change)) {
-    await dispatch(notify(peerNews(change)));
+  } else if (peerNotification(change)) {
+    await dispatch(notify(peerNotification(change)));
   }
 };
 
@@ -72,14 +84,16 @@ const startNotifications =
     };
 
     // On screen, the tabs' badges take over.
-    const emptyTray = () => {
-      const {ids} = selectTray(getState());
+    const dismissShown = () => {
+      const {ids} = selectShownNotifications(getState());
       dispatch(emptied());
       return Promise.all(ids.map(id => notifications.cancel(id)));
     };
 
     dispatch(watch(selectIntentEnd, scheduleIntentEnd));
-    dispatch(watch(selectIsOnScreen, isOnScreen => isOnScreen && emptyTray()));
+    dispatch(
+      watch(selectIsOnScreen, isOnScreen => isOnScreen && dismissShown()),
+    );
     dispatch(
       watch(
         selectHasStoppedUnseen,

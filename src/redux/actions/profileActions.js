@@ -1,7 +1,7 @@
 import {contactLeakIn, syncedProfileSchema} from '@earshot/contract/profile';
-import {Refusal} from '../../basics/refusal';
-import {hasContactDetails, isOwedOurDetails} from '../../matching/contacts';
+import {hasContactDetails, isOwedOurDetails} from '../../chat/contacts';
 import {activeTags} from '../../matching/tags';
+import {UserFacingError} from '../../utils/userFacingError';
 import {selectTags} from '../reducers/intentReducer';
 import {selectConnections} from '../reducers/matchReducer';
 import {
@@ -16,9 +16,9 @@ const {edited, synced, becameOrganiser} = profileSlice.actions;
 
 const checkAgainstTags = ({contactPhone}, tags) => {
   if (tags.some(({label}) => contactLeakIn(label, contactPhone))) {
-    throw new Refusal(
+    throw new UserFacingError(
       'One of your tags holds this number. Take that tag off first.',
-      'contactPhone',
+      {field: 'contactPhone'},
     );
   }
 };
@@ -27,9 +27,9 @@ const checkAgainstTags = ({contactPhone}, tags) => {
 const checkAgainstOffers = (fields, matches) => {
   const promised = matches.find(isOwedOurDetails);
   if (promised && !hasContactDetails(fields)) {
-    throw new Refusal(
+    throw new UserFacingError(
       `You have offered your contact to ${promised.peerName}. Keep an e-mail or a phone number, or remove them first.`,
-      'contactEmail',
+      {field: 'contactEmail'},
     );
   }
 };
@@ -55,10 +55,9 @@ const saveProfile =
 
 const saveProfileAndOfferContact = (fields, peerKey) => async dispatch => {
   if (!hasContactDetails(fields)) {
-    throw new Refusal(
-      'Enter an e-mail address or a phone number.',
-      'contactEmail',
-    );
+    throw new UserFacingError('Enter an e-mail address or a phone number.', {
+      field: 'contactEmail',
+    });
   }
   await dispatch(saveProfile(fields));
   await dispatch(offerContact(peerKey));

@@ -20,9 +20,9 @@ import {
 } from '../reducers/preferenceReducer';
 import {selectProfile} from '../reducers/profileReducer';
 import {radioSlice, selectNeedsBackground} from '../reducers/radioReducer';
+import {showError} from './errorActions';
 import {notifyOfChange} from './notificationActions';
 import {setStealth} from './preferenceActions';
-import {showTrouble} from './troubleActions';
 import {queueReceipt} from './uploadActions';
 import {watch} from './watchActions';
 
@@ -61,9 +61,9 @@ const selectRadioSettings = createSelector(
 );
 
 const createListener = (dispatch, getState, clock) => {
-  const trouble = error => dispatch(showTrouble(error));
+  const failed = error => dispatch(showError(error));
   return {
-    trouble,
+    failed,
     statusChanged: status => dispatch(radioSlice.actions.statusChanged(status)),
     rangeChanged: peerKeys =>
       dispatch(matchSlice.actions.rangeChanged(peerKeys)),
@@ -81,7 +81,7 @@ const createListener = (dispatch, getState, clock) => {
           }),
         );
       }
-      dispatch(notifyOfChange(change)).catch(trouble);
+      dispatch(notifyOfChange(change)).catch(failed);
     },
 
     beaconHeard: beacon => {
@@ -106,7 +106,7 @@ const startRadio = () => async (dispatch, getState, services) => {
     radio.close,
     foregroundService.stop,
     foregroundService.watchStealthPresses(() =>
-      dispatch(setStealth(true)).catch(listener.trouble),
+      dispatch(setStealth(true)).catch(listener.failed),
     ),
   );
 

@@ -1,5 +1,5 @@
-import {Refusal} from '../../basics/refusal';
 import {hasIdentity} from '../../storage/identityStorage';
+import {UserFacingError} from '../../utils/userFacingError';
 import {toastShown} from '../reducers/deviceReducer';
 import {accountClosed, openingFailed} from '../reducers/sessionReducer';
 import {closeAccount, openAccount} from './accountActions';
@@ -49,7 +49,7 @@ const sendResetCode =
     api.sendResetCode(form);
 
 const refuseWith = message => () => {
-  throw new Refusal(message);
+  throw new UserFacingError(message);
 };
 
 const signInWithPasskey =

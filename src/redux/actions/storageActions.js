@@ -13,7 +13,7 @@ const loadStoredSlices =
 const save =
   (slice, action) =>
   (dispatch, getState, {account}) =>
-    account.inTurn(async () => {
+    account.serially(async () => {
       const next = slice.reducer(slice.selectSlice(getState()), action);
       await slice.stored.write(account.records, next);
       dispatch(action);

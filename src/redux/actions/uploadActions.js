@@ -1,6 +1,6 @@
 import {nullOn} from '../../api/apiErrors';
-import {Refusal} from '../../basics/refusal';
 import {newUuid} from '../../crypto/keys';
+import {UserFacingError} from '../../utils/userFacingError';
 import {selectUploads, uploadSlice} from '../reducers/uploadReducer';
 import {save} from './storageActions';
 import {keepSynced} from './watchActions';
@@ -16,7 +16,7 @@ const queueReport =
   report =>
   async (dispatch, getState, {crypto}) => {
     if (selectUploads(getState(), 'reports').length >= MAX_WAITING_REPORTS) {
-      throw new Refusal(
+      throw new UserFacingError(
         `${MAX_WAITING_REPORTS} reports are already waiting. Go online to send them first.`,
       );
     }

@@ -1,7 +1,7 @@
 import {Unreachable} from '../../api/apiErrors';
 import {createSyncJob} from '../../api/syncJob';
 import {selectIsOnScreen, selectIsOnline} from '../reducers/deviceReducer';
-import {attempt, showTrouble} from './troubleActions';
+import {attempt, showError} from './errorActions';
 
 // Calls `react` with the selected value now and at each change, for as long as
 // the account is open.
@@ -29,7 +29,7 @@ const keepSynced =
     const job = createSyncJob(
       services,
       () => selectIsOnline(getState()) && dispatch(thunk),
-      error => !(error instanceof Unreachable) && dispatch(showTrouble(error)),
+      error => !(error instanceof Unreachable) && dispatch(showError(error)),
     );
     services.account.onClose.push(job.stop);
 

@@ -5,12 +5,12 @@ import {deviceSlice} from './deviceReducer';
 import {publicEventSlice, unlockedEventSlice} from './eventReducer';
 import {intentSlice} from './intentReducer';
 import {matchSlice} from './matchReducer';
+import {notificationSlice} from './notificationReducer';
 import {organiserSlice} from './organiserReducer';
 import {preferenceSlice} from './preferenceReducer';
 import {profileSlice} from './profileReducer';
 import {radioSlice} from './radioReducer';
 import {accountClosed, sessionSlice} from './sessionReducer';
-import {traySlice} from './trayReducer';
 import {uploadSlice} from './uploadReducer';
 
 const storedSlices = [
@@ -30,7 +30,7 @@ const combined = combineSlices(
   matchSlice,
   radioSlice,
   sessionSlice,
-  traySlice,
+  notificationSlice,
   ...storedSlices,
 );
 

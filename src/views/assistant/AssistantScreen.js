@@ -5,13 +5,13 @@ import {spacing} from '../../assets/spacing';
 import {selectQuestionsLeft} from '../../redux/reducers/assistantReducer';
 import {selectIsOnline} from '../../redux/reducers/deviceReducer';
 import {useNow} from '../hooks/useNow';
+import AppText from '../parts/AppText';
 import BubbleList from '../parts/BubbleList';
 import Composer from '../parts/Composer';
 import OfflineNotice from '../parts/OfflineNotice';
 import ScreenFrame from '../parts/ScreenFrame';
 import SpeechBubble from '../parts/SpeechBubble';
 import TitleBar from '../parts/TitleBar';
-import Words from '../parts/Words';
 import {clockTime, plural} from '../wording';
 import Starters from './Starters';
 import {useQuestion} from './useQuestion';
@@ -44,9 +44,9 @@ const AssistantScreen = () => {
       />
       <View style={styles.notes}>
         <OfflineNotice text="The assistant needs a connection." />
-        <Words kind="caption" tone="muted" isCentred>
+        <AppText kind="caption" tone="muted" isCentred>
           Replies are made by AI and can be wrong.
-        </Words>
+        </AppText>
       </View>
       <Composer
         label="Question"

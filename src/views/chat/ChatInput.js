@@ -2,8 +2,8 @@ import {messageSchema} from '@earshot/contract/chat';
 import {useEffect, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {loadDraft, saveDraft} from '../../redux/actions/conversationActions';
+import {attempt} from '../../redux/actions/errorActions';
 import {sendMessage} from '../../redux/actions/matchActions';
-import {attempt} from '../../redux/actions/troubleActions';
 import {useTask} from '../hooks/useTask';
 import Composer from '../parts/Composer';
 

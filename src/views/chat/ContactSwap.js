@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../assets/spacing';
 import ContactRows from '../connections/ContactRows';
-import Fact from '../parts/Fact';
+import AppText from '../parts/AppText';
+import InfoRow from '../parts/InfoRow';
 import Panel from '../parts/Panel';
-import Words from '../parts/Words';
 import ShareContactButton from './ShareContactButton';
 
 const WAITING = {
@@ -26,14 +26,14 @@ const WAITING = {
 const ContactSwap = ({match, stage}) =>
   stage === 'revealed' ? (
     <View style={styles.revealed}>
-      <Words kind="caption" tone="muted" isCentred>
+      <AppText kind="caption" tone="muted" isCentred>
         You swapped contacts
-      </Words>
+      </AppText>
       <ContactRows match={match} />
     </View>
   ) : (
     <Panel aria-live="polite">
-      <Fact icon="contact-mail" {...WAITING[stage]} />
+      <InfoRow icon="contact-mail" {...WAITING[stage]} />
       {stage === 'theyOffered' && (
         <ShareContactButton
           peerKey={match.peerKey}

@@ -8,10 +8,10 @@ import {getMeetingSign, sendMessage} from '../../redux/actions/matchActions';
 import {withMatch} from '../connections/withMatch';
 import {useTask} from '../hooks/useTask';
 import ActionButton from '../parts/ActionButton';
-import Glyph from '../parts/Glyph';
+import AppText from '../parts/AppText';
+import Icon from '../parts/Icon';
 import IconButton from '../parts/IconButton';
 import {scrolling} from '../parts/scrolling';
-import Words from '../parts/Words';
 
 // Two phones pick from these by the same bytes, so their order is protocol.
 const COLOURS = [
@@ -70,13 +70,13 @@ const FindEachOtherScreen = ({navigation, match: {peerKey}}) => {
       />
       <ScrollView {...scrolling}>
         <View style={styles.sign}>
-          <Glyph name={icon} size={Math.round(height * 0.3)} tone="onPrimary" />
-          <Words role="heading" kind="title" tone="onPrimary" isCentred>
+          <Icon name={icon} size={Math.round(height * 0.3)} tone="onPrimary" />
+          <AppText role="heading" kind="title" tone="onPrimary" isCentred>
             Look for the {colour} {symbol}
-          </Words>
-          <Words tone="onPrimary" isCentred>
+          </AppText>
+          <AppText tone="onPrimary" isCentred>
             Hold your phone up. Theirs shows the same.
-          </Words>
+          </AppText>
         </View>
         <ActionButton
           kind="outline"
@@ -86,15 +86,15 @@ const FindEachOtherScreen = ({navigation, match: {peerKey}}) => {
           onPress={askThem}
           style={styles.ask}
         />
-        <Words kind="heading" tone="onPrimary" isCentred>
+        <AppText kind="heading" tone="onPrimary" isCentred>
           {safetyNumber.slice(0, 3).join('  ')}
           {'\n'}
           {safetyNumber.slice(3).join('  ')}
-        </Words>
-        <Words kind="detail" tone="onPrimary" isCentred>
+        </AppText>
+        <AppText kind="detail" tone="onPrimary" isCentred>
           If this safety number is the same on both phones, no one is in
           between.
-        </Words>
+        </AppText>
       </ScrollView>
     </SafeAreaView>
   );

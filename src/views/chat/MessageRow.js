@@ -4,8 +4,8 @@ import {canChat, deliveryState} from '../../matching/matchState';
 import {sendAgain} from '../../redux/actions/matchActions';
 import {useTask} from '../hooks/useTask';
 import ActionButton from '../parts/ActionButton';
+import AppText from '../parts/AppText';
 import SpeechBubble from '../parts/SpeechBubble';
-import Words from '../parts/Words';
 import {clockTime} from '../wording';
 
 const STATE_LABELS = {
@@ -26,14 +26,14 @@ const MessageRow = ({match, message, dayLabel}) => {
   return (
     <>
       {dayLabel && (
-        <Words
+        <AppText
           role="heading"
           kind="caption"
           tone="muted"
           isCentred
           style={styles.day}>
           {dayLabel}
-        </Words>
+        </AppText>
       )}
       <SpeechBubble
         text={message.body}

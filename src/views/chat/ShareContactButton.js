@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
-import {hasContactDetails} from '../../matching/contacts';
+import {hasContactDetails} from '../../chat/contacts';
 import {offerContact} from '../../redux/actions/matchActions';
 import {selectProfile} from '../../redux/reducers/profileReducer';
 import {useTask} from '../hooks/useTask';

@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {swapStage} from '../../matching/contacts';
+import {swapStage} from '../../chat/contacts';
 import {useNow} from '../hooks/useNow';
 import BubbleList from '../parts/BubbleList';
 import EmptyState from '../parts/EmptyState';

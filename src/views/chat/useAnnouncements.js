@@ -2,7 +2,7 @@ import {useEffect, useRef} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {deliveryState} from '../../matching/matchState';
 
-const newsBetween = (before, match) => {
+const announcementFor = (before, match) => {
   const {peerName, lastMessage, messageCount, undelivered} = match;
   if (messageCount > before.messageCount && !lastMessage.fromSelf) {
     return `${peerName}: ${lastMessage.body}`;
@@ -18,10 +18,10 @@ const useAnnouncements = (match, isBeingRead) => {
   const before = useRef(match);
 
   useEffect(() => {
-    const news = newsBetween(before.current, match);
+    const announcement = announcementFor(before.current, match);
     before.current = match;
-    if (news && isBeingRead) {
-      AccessibilityInfo.announceForAccessibility(news);
+    if (announcement && isBeingRead) {
+      AccessibilityInfo.announceForAccessibility(announcement);
     }
   }, [isBeingRead, match]);
 };

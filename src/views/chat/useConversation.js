@@ -6,8 +6,8 @@ import {
   loadOlderMessages,
   openConversation,
 } from '../../redux/actions/conversationActions';
+import {attempt} from '../../redux/actions/errorActions';
 import {markRead} from '../../redux/actions/matchActions';
-import {attempt} from '../../redux/actions/troubleActions';
 import {selectConversation} from '../../redux/reducers/conversationReducer';
 import {selectIsBeingRead} from '../../redux/selectors';
 import {useAnnouncements} from './useAnnouncements';

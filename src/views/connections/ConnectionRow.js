@@ -4,10 +4,10 @@ import {palette} from '../../assets/palette';
 import {radius, spacing} from '../../assets/spacing';
 import {LIMITED_FONT_SCALE} from '../../assets/type';
 import {canChat, lastActivity} from '../../matching/matchState';
-import Glyph from '../parts/Glyph';
+import AppText from '../parts/AppText';
+import Icon from '../parts/Icon';
 import PeerSummary from '../parts/PeerSummary';
 import Tappable from '../parts/Tappable';
-import Words from '../parts/Words';
 import {timeOrDate} from '../wording';
 
 // What is most worth knowing: a new message, else how to reach them, else the last word.
@@ -43,19 +43,23 @@ const ConnectionRow = ({match, now, isFirst, isLast}) => {
       style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
       <PeerSummary match={match} detail={summary}>
         <View style={styles.marks}>
-          <Words
+          <AppText
             kind="caption"
             tone="muted"
             maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
             {timeOrDate(lastActivity(match), now)}
-          </Words>
+          </AppText>
           {isUnread && (
-            <Words kind="tag" tone="onPrimary" isCentred style={styles.unread}>
+            <AppText
+              kind="tag"
+              tone="onPrimary"
+              isCentred
+              style={styles.unread}>
               {unreadCount}
-            </Words>
+            </AppText>
           )}
           {!isUnread && match.contact.revealedAt && (
-            <Glyph name="contact-mail" size={18} tone="strong" />
+            <Icon name="contact-mail" size={18} tone="strong" />
           )}
         </View>
       </PeerSummary>

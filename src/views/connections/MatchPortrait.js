@@ -1,11 +1,11 @@
 import {StyleSheet} from 'react-native';
 import {spacing} from '../../assets/spacing';
+import AppText from '../parts/AppText';
 import Avatar from '../parts/Avatar';
 import BandBadge from '../parts/BandBadge';
-import Line from '../parts/Line';
+import IconLabel from '../parts/IconLabel';
 import Panel from '../parts/Panel';
-import Remark from '../parts/Remark';
-import Words from '../parts/Words';
+import Row from '../parts/Row';
 
 const STATES = {
   active: {icon: 'bluetooth', text: 'In range', tone: 'strong'},
@@ -16,18 +16,18 @@ const STATES = {
 const MatchPortrait = ({match, state}) => (
   <Panel style={styles.portrait}>
     <Avatar name={match.peerName} size={92} />
-    <Words role="heading" kind="title" isCentred style={styles.text}>
+    <AppText role="heading" kind="title" isCentred style={styles.text}>
       {match.peerName}
-    </Words>
+    </AppText>
     {Boolean(match.peerHeadline) && (
-      <Words kind="detail" tone="muted" isCentred style={styles.text}>
+      <AppText kind="detail" tone="muted" isCentred style={styles.text}>
         {match.peerHeadline}
-      </Words>
+      </AppText>
     )}
-    <Line wraps style={styles.standing}>
+    <Row wraps style={styles.standing}>
       <BandBadge band={match.band} />
-      <Remark {...STATES[state]} />
-    </Line>
+      <IconLabel {...STATES[state]} />
+    </Row>
   </Panel>
 );
 

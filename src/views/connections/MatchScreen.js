@@ -1,12 +1,12 @@
 import {matchState} from '../../matching/matchState';
 import {useNow} from '../hooks/useNow';
-import Fact from '../parts/Fact';
-import Glyph from '../parts/Glyph';
+import AppText from '../parts/AppText';
+import Icon from '../parts/Icon';
+import InfoRow from '../parts/InfoRow';
 import Page from '../parts/Page';
 import Panel from '../parts/Panel';
 import Pills from '../parts/Pills';
 import Tappable from '../parts/Tappable';
-import Words from '../parts/Words';
 import ContactRows from './ContactRows';
 import MatchPortrait from './MatchPortrait';
 import NextStep from './NextStep';
@@ -26,15 +26,15 @@ const MatchScreen = ({navigation, match, isInRange}) => {
       <MatchPortrait match={match} state={matchState(match, isInRange, now)} />
       {match.contact.revealedAt && <ContactRows match={match} />}
       <Panel>
-        <Words kind="label" tone="muted">
+        <AppText kind="label" tone="muted">
           You are both open to
-        </Words>
+        </AppText>
         <Pills labels={sharedTags} />
         {sharedInterests.length > 0 && (
           <>
-            <Words kind="label" tone="muted">
+            <AppText kind="label" tone="muted">
               Shared interests
-            </Words>
+            </AppText>
             <Pills labels={sharedInterests} isMuted />
           </>
         )}
@@ -42,12 +42,12 @@ const MatchScreen = ({navigation, match, isInRange}) => {
       <WhereAndWhen match={match} isInRange={isInRange} now={now} />
       <Tappable onPress={() => navigation.navigate('note', {peerKey})}>
         <Panel>
-          <Fact
+          <InfoRow
             icon="sticky-note-2"
             title="Private note"
             detail={note || 'Add something to remember them by.'}>
-            <Glyph name="edit" />
-          </Fact>
+            <Icon name="edit" />
+          </InfoRow>
         </Panel>
       </Tappable>
     </Page>

@@ -8,7 +8,7 @@ import {sendRequest} from '../../redux/actions/matchActions';
 import {useAnnounced} from '../hooks/useAnnounced';
 import {useTask} from '../hooks/useTask';
 import ActionButton from '../parts/ActionButton';
-import Words from '../parts/Words';
+import AppText from '../parts/AppText';
 import OpenChatButton from './OpenChatButton';
 import RequestAnswer from './RequestAnswer';
 import {describeRequest} from './requestWording';
@@ -28,9 +28,9 @@ const NextStep = ({match, isInRange, now}) => {
   return (
     <>
       {progress && (
-        <Words kind="label" tone="muted" isCentred>
+        <AppText kind="label" tone="muted" isCentred>
           {progress}
-        </Words>
+        </AppText>
       )}
       {isPending(match, 'in', now) ? (
         <RequestAnswer peerKey={peerKey} />

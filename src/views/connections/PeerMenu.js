@@ -2,10 +2,10 @@ import {useNavigation, useRoute} from '@react-navigation/native';
 import {useState} from 'react';
 import {blockPeer, removeMatch} from '../../redux/actions/matchActions';
 import {useTask} from '../hooks/useTask';
+import ConfirmPanel from '../parts/ConfirmPanel';
 import IconButton from '../parts/IconButton';
 import MenuRow from '../parts/MenuRow';
 import Overlay from '../parts/Overlay';
-import Question from '../parts/Question';
 import RowGroup from '../parts/RowGroup';
 import {isolated} from '../wording';
 
@@ -78,7 +78,7 @@ const PeerMenu = ({match: {peerKey, peerName}, tone = 'onPrimary'}) => {
           {showing === 'menu' ? (
             menu
           ) : (
-            <Question
+            <ConfirmPanel
               title={`${showing} ${isolated(peerName)}?`}
               text={PARTINGS[showing].text}
               confirmLabel={showing}

@@ -1,8 +1,8 @@
 import {REPORT_REASONS} from '@earshot/contract/report';
 import {View} from 'react-native';
-import Caption from '../parts/Caption';
+import AppText from '../parts/AppText';
 import Panel from '../parts/Panel';
-import Words from '../parts/Words';
+import TitleAndDetail from '../parts/TitleAndDetail';
 
 const entriesOf = report => [
   ['Reason', REPORT_REASONS[report.reason]],
@@ -18,7 +18,7 @@ const entriesOf = report => [
 
 const ReportPreview = ({report}) => (
   <Panel>
-    <Caption
+    <TitleAndDetail
       title="What will be sent"
       detail="Exactly this goes to the Earshot team, from your account. The person is not told."
     />
@@ -26,10 +26,10 @@ const ReportPreview = ({report}) => (
       .filter(([, value]) => value)
       .map(([label, value], index) => (
         <View key={index}>
-          <Words kind="caption" tone="muted">
+          <AppText kind="caption" tone="muted">
             {label}
-          </Words>
-          <Words kind="detail">{value}</Words>
+          </AppText>
+          <AppText kind="detail">{value}</AppText>
         </View>
       ))}
   </Panel>

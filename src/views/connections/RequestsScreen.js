@@ -3,6 +3,7 @@ import {useSelector} from 'react-redux';
 import {canChat, isPending} from '../../matching/matchState';
 import {selectConnections} from '../../redux/reducers/matchReducer';
 import {useNow} from '../hooks/useNow';
+import AppText from '../parts/AppText';
 import EmptyState from '../parts/EmptyState';
 import Panel from '../parts/Panel';
 import PeerSummary from '../parts/PeerSummary';
@@ -10,7 +11,6 @@ import Pills from '../parts/Pills';
 import ScreenFrame from '../parts/ScreenFrame';
 import {scrolling} from '../parts/scrolling';
 import TitleBar from '../parts/TitleBar';
-import Words from '../parts/Words';
 import OpenChatButton from './OpenChatButton';
 import PeerMenu from './PeerMenu';
 import RequestAnswer from './RequestAnswer';
@@ -69,9 +69,9 @@ const RequestsScreen = () => {
         keyExtractor={match => match.peerKey}
         renderItem={renderRequest}
         renderSectionHeader={({section}) => (
-          <Words role="heading" kind="label" tone="muted">
+          <AppText role="heading" kind="label" tone="muted">
             {section.title}
-          </Words>
+          </AppText>
         )}
         ListEmptyComponent={
           <EmptyState

@@ -1,4 +1,4 @@
-import Fact from '../parts/Fact';
+import InfoRow from '../parts/InfoRow';
 import Panel from '../parts/Panel';
 import {clockTime, dayName} from '../wording';
 
@@ -11,7 +11,7 @@ const WhereAndWhen = ({
   return (
     <Panel>
       {here && (
-        <Fact
+        <InfoRow
           icon="event"
           title={here.name}
           detail={
@@ -22,9 +22,9 @@ const WhereAndWhen = ({
         />
       )}
       {event && event.name !== here?.name && (
-        <Fact icon="event" title={event.name} detail="Where you met" />
+        <InfoRow icon="event" title={event.name} detail="Where you met" />
       )}
-      <Fact
+      <InfoRow
         icon="schedule"
         title={`${dayName(createdAt, now)}, ${clockTime(createdAt)}`}
         detail="When you met"

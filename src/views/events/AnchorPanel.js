@@ -6,10 +6,10 @@ import {useDialog} from '../hooks/useDialog';
 import {useNow} from '../hooks/useNow';
 import {useTask} from '../hooks/useTask';
 import ConfirmDialog from '../parts/ConfirmDialog';
-import Fact from '../parts/Fact';
 import IconButton from '../parts/IconButton';
+import IconLabel from '../parts/IconLabel';
+import InfoRow from '../parts/InfoRow';
 import Panel from '../parts/Panel';
-import Remark from '../parts/Remark';
 import {timeOrDate} from '../wording';
 import CopyableValue from './CopyableValue';
 
@@ -33,16 +33,16 @@ const AnchorPanel = ({eventId, anchor: {id, label, namespace}}) => {
 
   return (
     <Panel>
-      <Fact icon="podcasts" title={label}>
+      <InfoRow icon="podcasts" title={label}>
         <IconButton
           icon="delete"
           label={`Remove ${label}`}
           onPress={dialog.open}
         />
-      </Fact>
+      </InfoRow>
       <CopyableValue label="Namespace" value={namespace.toUpperCase()} />
       <CopyableValue label="Instance" value={id.toUpperCase()} />
-      <Remark {...hearingOf(heardAt, now)} />
+      <IconLabel {...hearingOf(heardAt, now)} />
       <ConfirmDialog
         {...dialog.props}
         title="Remove this anchor?"

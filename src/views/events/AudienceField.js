@@ -1,8 +1,8 @@
 import {useController} from 'react-hook-form';
+import AppText from '../parts/AppText';
 import Notice from '../parts/Notice';
 import Panel from '../parts/Panel';
 import Segments from '../parts/Segments';
-import Words from '../parts/Words';
 
 const AUDIENCES = [
   {value: false, label: 'Public'},
@@ -18,11 +18,11 @@ const AudienceField = ({form, wasPublic}) => {
         value={field.value}
         onChange={field.onChange}
       />
-      <Words kind="detail" tone="muted">
+      <AppText kind="detail" tone="muted">
         {field.value
           ? 'Only people who enter the code see this event.'
           : 'Every phone that has been online since you added an anchor sees this event near it. Its name and times are published.'}
-      </Words>
+      </AppText>
       {field.value && wasPublic && (
         <Notice text="An event that turns private gets a new key. After saving, enter the new namespace in each of its beacons." />
       )}

@@ -1,28 +1,28 @@
 import {StyleSheet, View} from 'react-native';
 import {copyText} from '../../redux/actions/deviceActions';
 import {useTask} from '../hooks/useTask';
+import AppText from '../parts/AppText';
 import IconButton from '../parts/IconButton';
-import Line from '../parts/Line';
-import Words from '../parts/Words';
+import Row from '../parts/Row';
 
 const CopyableValue = ({label, value, kind = 'label'}) => {
   const {run} = useTask();
   return (
-    <Line gap="tiny">
+    <Row gap="tiny">
       <View style={styles.value}>
-        <Words kind="caption" tone="muted">
+        <AppText kind="caption" tone="muted">
           {label}
-        </Words>
-        <Words kind={kind} selectable>
+        </AppText>
+        <AppText kind={kind} selectable>
           {value}
-        </Words>
+        </AppText>
       </View>
       <IconButton
         icon="content-copy"
         label={`Copy ${label.toLowerCase()}`}
         onPress={() => run(copyText(value))}
       />
-    </Line>
+    </Row>
   );
 };
 

@@ -6,9 +6,9 @@ import {useDialog} from '../hooks/useDialog';
 import {useTask} from '../hooks/useTask';
 import ActionButton from '../parts/ActionButton';
 import ButtonRow from '../parts/ButtonRow';
-import Caption from '../parts/Caption';
 import ConfirmDialog from '../parts/ConfirmDialog';
 import Panel from '../parts/Panel';
+import TitleAndDetail from '../parts/TitleAndDetail';
 import CopyableValue from './CopyableValue';
 
 const EventCodePanel = ({event}) => {
@@ -27,7 +27,7 @@ const EventCodePanel = ({event}) => {
       {code ? (
         <CopyableValue label="Event code" value={code} kind="title" />
       ) : (
-        <Caption
+        <TitleAndDetail
           title="Event code"
           detail="Only the phone that made the code has it. Make a new one to see it here."
         />

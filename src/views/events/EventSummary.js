@@ -1,6 +1,6 @@
 import {isOnNow} from '../../matching/anchors';
 import {useNow} from '../hooks/useNow';
-import Fact from '../parts/Fact';
+import InfoRow from '../parts/InfoRow';
 import {eventTimes} from '../wording';
 
 const standingOf = (event, now) => {
@@ -11,12 +11,12 @@ const standingOf = (event, now) => {
 };
 
 const EventSummary = ({event, children}) => (
-  <Fact
+  <InfoRow
     icon="event"
     title={event.name}
     detail={`${eventTimes(event)}\n${standingOf(event, useNow())}`}>
     {children}
-  </Fact>
+  </InfoRow>
 );
 
 export default EventSummary;

@@ -2,8 +2,8 @@ import {useCallback, useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {fetchMatchCount} from '../../redux/actions/organiserActions';
 import {selectIsOnline} from '../../redux/reducers/deviceReducer';
-import Fact from '../parts/Fact';
 import IconButton from '../parts/IconButton';
+import InfoRow from '../parts/InfoRow';
 import {plural} from '../wording';
 
 const COUNTING = {title: 'Matches', detail: 'Counting…'};
@@ -31,9 +31,9 @@ const MatchCount = ({eventId}) => {
   }, [count, isOnline]);
 
   return (
-    <Fact icon="group" {...fact}>
+    <InfoRow icon="group" {...fact}>
       <IconButton icon="refresh" label="Count again" onPress={count} />
-    </Fact>
+    </InfoRow>
   );
 };
 

@@ -1,11 +1,11 @@
 import {anchorSchema} from '@earshot/contract/anchor';
 import {addAnchor} from '../../redux/actions/organiserActions';
 import {useCheckedForm} from '../hooks/useCheckedForm';
+import AppText from '../parts/AppText';
 import CodeField from '../parts/CodeField';
 import FormField from '../parts/FormField';
 import FormPage from '../parts/FormPage';
 import Panel from '../parts/Panel';
-import Words from '../parts/Words';
 
 const NewAnchorScreen = ({navigation, route}) => {
   const form = useCheckedForm({
@@ -18,9 +18,9 @@ const NewAnchorScreen = ({navigation, route}) => {
   return (
     <FormPage form={form} title="New anchor" submitLabel="Register anchor">
       <Panel>
-        <Words tone="muted">
+        <AppText tone="muted">
           An anchor is any Bluetooth beacon that can send Eddystone-UID.
-        </Words>
+        </AppText>
         <FormField
           form={form}
           name="label"

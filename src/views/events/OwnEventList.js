@@ -9,7 +9,7 @@ import {selectOwnEvents} from '../../redux/reducers/organiserReducer';
 import {useTask} from '../hooks/useTask';
 import ActionButton from '../parts/ActionButton';
 import EmptyState from '../parts/EmptyState';
-import Glyph from '../parts/Glyph';
+import Icon from '../parts/Icon';
 import IconButton from '../parts/IconButton';
 import OfflineNotice from '../parts/OfflineNotice';
 import Panel from '../parts/Panel';
@@ -38,7 +38,7 @@ const OwnEventList = () => {
       onPress={() => navigation.navigate('ownEvent', {eventId: event.id})}>
       <Panel>
         <EventSummary event={event}>
-          <Glyph name="chevron-right" />
+          <Icon name="chevron-right" />
         </EventSummary>
       </Panel>
     </Tappable>

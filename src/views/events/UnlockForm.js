@@ -2,10 +2,10 @@ import {unlockSchema} from '@earshot/contract/event';
 import {Keyboard} from 'react-native';
 import {unlockEvent} from '../../redux/actions/eventActions';
 import {useCheckedForm} from '../hooks/useCheckedForm';
-import Caption from '../parts/Caption';
 import CodeField from '../parts/CodeField';
 import Panel from '../parts/Panel';
 import SubmitButton from '../parts/SubmitButton';
+import TitleAndDetail from '../parts/TitleAndDetail';
 
 const UnlockForm = () => {
   const form = useCheckedForm({
@@ -20,7 +20,7 @@ const UnlockForm = () => {
 
   return (
     <Panel>
-      <Caption
+      <TitleAndDetail
         title="At a private event?"
         detail="Enter the code that the organiser gave you."
       />

@@ -2,8 +2,8 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useRef} from 'react';
 import {useForm} from 'react-hook-form';
 import {useDispatch} from 'react-redux';
-import {Refusal} from '../../basics/refusal';
-import {showTrouble} from '../../redux/actions/troubleActions';
+import {showError} from '../../redux/actions/errorActions';
+import {UserFacingError} from '../../utils/userFacingError';
 
 // A form that is checked against a schema and then dispatches `toThunk(values)`.
 // A refusal shows beside the field that it names, or else above the button.
@@ -19,11 +19,11 @@ const useCheckedForm = ({schema, defaultValues, toThunk, onDone}) => {
       isSaved.current = true;
       onDone?.(result);
     } catch (error) {
-      if (error instanceof Refusal) {
+      if (error instanceof UserFacingError) {
         const field = error.field in defaultValues ? error.field : 'root';
         form.setError(field, {message: error.message}, {shouldFocus: true});
       } else {
-        dispatch(showTrouble(error));
+        dispatch(showError(error));
       }
     }
   });

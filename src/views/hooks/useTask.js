@@ -1,6 +1,6 @@
 import {useCallback, useState} from 'react';
 import {useDispatch} from 'react-redux';
-import {attempt} from '../../redux/actions/troubleActions';
+import {attempt} from '../../redux/actions/errorActions';
 
 // `run(thunk)` shows any failure, and resolves to whether the thunk worked.
 const useTask = () => {

@@ -12,7 +12,7 @@ import ConnectionsScreen from '../connections/ConnectionsScreen';
 import RequestsScreen from '../connections/RequestsScreen';
 import EventsScreen from '../events/EventsScreen';
 import {useNow} from '../hooks/useNow';
-import Glyph from '../parts/Glyph';
+import Icon from '../parts/Icon';
 import RadarScreen from '../radar/RadarScreen';
 import SettingsScreen from '../settings/SettingsScreen';
 import {useNotificationTarget} from './useNotificationTarget';
@@ -24,7 +24,7 @@ const Tabs = createBottomTabNavigator();
 const tab = (title, icon, count = 0) => ({
   title,
   tabBarIcon: ({focused}) => (
-    <Glyph name={icon} tone={focused ? 'primary' : 'muted'} />
+    <Icon name={icon} tone={focused ? 'primary' : 'muted'} />
   ),
   tabBarBadge: count > 0 ? count : undefined,
   tabBarAccessibilityLabel: count > 0 ? `${title}, ${count} new` : title,

@@ -1,11 +1,11 @@
-import Caption from '../parts/Caption';
 import EmailField from '../parts/EmailField';
 import FormField from '../parts/FormField';
 import Panel from '../parts/Panel';
+import TitleAndDetail from '../parts/TitleAndDetail';
 
 const ContactFields = ({form, title}) => (
   <Panel>
-    <Caption
+    <TitleAndDetail
       title={title}
       detail="Someone sees these only after you have both agreed to swap."
     />

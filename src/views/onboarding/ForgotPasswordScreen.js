@@ -1,11 +1,11 @@
 import {forgotPasswordSchema} from '@earshot/contract/account';
 import {sendResetCode} from '../../redux/actions/sessionActions';
 import {useCheckedForm} from '../hooks/useCheckedForm';
+import AppText from '../parts/AppText';
 import EmailField from '../parts/EmailField';
 import Page from '../parts/Page';
 import Panel from '../parts/Panel';
 import SubmitButton from '../parts/SubmitButton';
-import Words from '../parts/Words';
 
 const ForgotPasswordScreen = ({navigation, route}) => {
   const form = useCheckedForm({
@@ -21,9 +21,9 @@ const ForgotPasswordScreen = ({navigation, route}) => {
   return (
     <Page title="Forgotten password">
       <Panel>
-        <Words tone="muted">
+        <AppText tone="muted">
           We will e-mail you a code that lets you choose a new password.
-        </Words>
+        </AppText>
         <EmailField
           form={form}
           enterKeyHint="send"

@@ -3,9 +3,9 @@ import {INTERESTS} from '@earshot/contract/profile';
 import {useController} from 'react-hook-form';
 import {useDispatch} from 'react-redux';
 import {toastShown} from '../../redux/reducers/deviceReducer';
-import Caption from '../parts/Caption';
 import ChipChoices from '../parts/ChipChoices';
 import Panel from '../parts/Panel';
+import TitleAndDetail from '../parts/TitleAndDetail';
 
 const InterestsField = ({form}) => {
   const dispatch = useDispatch();
@@ -19,7 +19,7 @@ const InterestsField = ({form}) => {
 
   return (
     <Panel>
-      <Caption
+      <TitleAndDetail
         title="Interests"
         detail={`${field.value.length} of ${limits.interests} chosen`}
       />

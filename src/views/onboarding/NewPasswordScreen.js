@@ -1,11 +1,11 @@
 import {resetPasswordSchema} from '@earshot/contract/account';
 import {resetPassword} from '../../redux/actions/sessionActions';
 import {useCheckedForm} from '../hooks/useCheckedForm';
+import AppText from '../parts/AppText';
 import FormField from '../parts/FormField';
 import Page from '../parts/Page';
 import Panel from '../parts/Panel';
 import SubmitButton from '../parts/SubmitButton';
-import Words from '../parts/Words';
 import SecretField from './SecretField';
 
 const NewPasswordScreen = ({route}) => {
@@ -19,10 +19,10 @@ const NewPasswordScreen = ({route}) => {
   return (
     <Page title="New password">
       <Panel>
-        <Words tone="muted">
+        <AppText tone="muted">
           If {email} has an account, a code is on its way there. A new password
           signs your other phones out and removes your passkeys.
-        </Words>
+        </AppText>
         <FormField
           form={form}
           name="code"

@@ -6,9 +6,9 @@ import {useDialog} from '../hooks/useDialog';
 import {useTask} from '../hooks/useTask';
 import ActionButton from '../parts/ActionButton';
 import BrandPage from '../parts/BrandPage';
-import Caption from '../parts/Caption';
 import ConfirmDialog from '../parts/ConfirmDialog';
 import Panel from '../parts/Panel';
+import TitleAndDetail from '../parts/TitleAndDetail';
 
 const CAUSES = {
   openFailed:
@@ -24,7 +24,7 @@ const OpenFailedScreen = () => {
   return (
     <BrandPage>
       <Panel>
-        <Caption
+        <TitleAndDetail
           title="Earshot could not open your data"
           detail={CAUSES[status]}
         />

@@ -2,7 +2,7 @@ import {askForBluetooth} from '../../redux/actions/preferenceActions';
 import {useServices} from '../hooks/useServices';
 import {useTask} from '../hooks/useTask';
 import ActionButton from '../parts/ActionButton';
-import Fact from '../parts/Fact';
+import InfoRow from '../parts/InfoRow';
 import Page from '../parts/Page';
 import Panel from '../parts/Panel';
 import {LOCKED_IPHONE_LIMIT} from '../radar/obstacles';
@@ -52,7 +52,7 @@ const PermissionsScreen = () => {
       }>
       {[...FOR_EVERYONE, BY_PLATFORM[platform]].map(fact => (
         <Panel key={fact.title}>
-          <Fact {...fact} />
+          <InfoRow {...fact} />
         </Panel>
       ))}
     </Page>

@@ -1,8 +1,8 @@
-import Caption from '../parts/Caption';
 import FormField from '../parts/FormField';
 import FormPage from '../parts/FormPage';
 import Panel from '../parts/Panel';
 import RowGroup from '../parts/RowGroup';
+import TitleAndDetail from '../parts/TitleAndDetail';
 import SignOutRow from '../settings/SignOutRow';
 import ContactFields from './ContactFields';
 import InterestsField from './InterestsField';
@@ -19,7 +19,7 @@ const ProfileScreen = ({navigation, route}) => {
       title={isSetup ? 'Profile setup' : 'Edit profile'}
       isRoot={isSetup}>
       <Panel>
-        <Caption
+        <TitleAndDetail
           title="About you"
           detail="People nearby receive these and your interests while you have tags on."
         />

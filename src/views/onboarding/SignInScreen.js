@@ -10,6 +10,7 @@ import {selectSessionEnding} from '../../redux/reducers/sessionReducer';
 import {useCheckedForm} from '../hooks/useCheckedForm';
 import {useTask} from '../hooks/useTask';
 import ActionButton from '../parts/ActionButton';
+import AppText from '../parts/AppText';
 import EmailField from '../parts/EmailField';
 import LegalLinks from '../parts/LegalLinks';
 import Notice from '../parts/Notice';
@@ -18,7 +19,6 @@ import Page from '../parts/Page';
 import Panel from '../parts/Panel';
 import Segments from '../parts/Segments';
 import SubmitButton from '../parts/SubmitButton';
-import Words from '../parts/Words';
 import SecretField from './SecretField';
 
 const MODES = [
@@ -65,10 +65,10 @@ const SignInScreen = ({navigation, route}) => {
         />
       </Panel>
       {isNew ? (
-        <Words kind="detail" tone="muted" isCentred>
+        <AppText kind="detail" tone="muted" isCentred>
           By creating an account you agree to the terms. No one nearby ever sees
           this e-mail address.
-        </Words>
+        </AppText>
       ) : (
         <>
           <ActionButton

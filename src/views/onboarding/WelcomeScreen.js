@@ -7,14 +7,14 @@ import {LIMITED_FONT_SCALE} from '../../assets/type';
 import {selectSessionEnding} from '../../redux/reducers/sessionReducer';
 import {useServices} from '../hooks/useServices';
 import ActionButton from '../parts/ActionButton';
+import AppText from '../parts/AppText';
 import BrandPage from '../parts/BrandPage';
-import Caption from '../parts/Caption';
 import ErrorText from '../parts/ErrorText';
-import Line from '../parts/Line';
 import Notice from '../parts/Notice';
 import Panel from '../parts/Panel';
+import Row from '../parts/Row';
 import TextBox from '../parts/TextBox';
-import Words from '../parts/Words';
+import TitleAndDetail from '../parts/TitleAndDetail';
 import {birthDatePartsSchema} from './birthDateForm';
 
 const PART_LABELS = {day: 'Day', month: 'Month', year: 'Year'};
@@ -42,19 +42,19 @@ const WelcomeScreen = ({navigation}) => {
     <BrandPage tagline="Meet the people in this room who are open to the same things you are.">
       {wasDeleted && <Notice text="Your account has been deleted." />}
       <Panel>
-        <Caption
+        <TitleAndDetail
           title="When were you born?"
           detail="Earshot is for adults aged 18 and over."
         />
-        <Line gap="small">
+        <Row gap="small">
           {Object.entries(PART_LABELS).map(([part, label]) => (
             <View key={part} style={styles.part}>
-              <Words
+              <AppText
                 kind="label"
                 tone="muted"
                 maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
                 {label}
-              </Words>
+              </AppText>
               <TextBox
                 aria-label={label}
                 inputMode="numeric"
@@ -67,13 +67,13 @@ const WelcomeScreen = ({navigation}) => {
               />
             </View>
           ))}
-        </Line>
+        </Row>
         <ErrorText text={error} />
         <ActionButton label="Continue" onPress={goOn} />
       </Panel>
-      <Words kind="detail" tone="onPrimary" isCentred>
+      <AppText kind="detail" tone="onPrimary" isCentred>
         Works without internet. Never uses GPS.
-      </Words>
+      </AppText>
     </BrandPage>
   );
 };

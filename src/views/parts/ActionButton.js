@@ -1,9 +1,9 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {palette} from '../../assets/palette';
 import {radius, spacing} from '../../assets/spacing';
-import Glyph from './Glyph';
+import AppText from './AppText';
+import Icon from './Icon';
 import Tappable from './Tappable';
-import Words from './Words';
 
 const TEXT_TONES = {
   solid: 'onPrimary',
@@ -30,10 +30,13 @@ const ActionButton = ({
       style={[styles.button, styles[kind], style]}
       {...props}>
       {isBusy && <ActivityIndicator color={palette[tone]} />}
-      {icon && !isBusy && <Glyph name={icon} size={20} tone={tone} />}
-      <Words kind={kind === 'link' ? 'label' : 'button'} tone={tone} isCentred>
+      {icon && !isBusy && <Icon name={icon} size={20} tone={tone} />}
+      <AppText
+        kind={kind === 'link' ? 'label' : 'button'}
+        tone={tone}
+        isCentred>
         {label}
-      </Words>
+      </AppText>
     </Tappable>
   );
 };

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {hues} from '../../assets/palette';
 import {radius} from '../../assets/spacing';
-import Words from './Words';
+import AppText from './AppText';
 
 const COLOURS = [
   hues.purple,
@@ -33,13 +33,13 @@ const Avatar = ({name, size = 48}) => (
       styles.circle,
       {width: size, height: size, backgroundColor: colourOf(name)},
     ]}>
-    <Words
+    <AppText
       kind="title"
       tone="onPrimary"
       allowFontScaling={false}
       style={{fontSize: size * 0.38}}>
       {initialsOf(name)}
-    </Words>
+    </AppText>
   </View>
 );
 

@@ -2,16 +2,16 @@ import {StyleSheet, View} from 'react-native';
 import {palette} from '../../assets/palette';
 import {spacing} from '../../assets/spacing';
 import {LIMITED_FONT_SCALE} from '../../assets/type';
-import Words from './Words';
+import AppText from './AppText';
 
 const BandBadge = ({band}) => (
   <View style={[styles.badge, styles[band]]}>
-    <Words
+    <AppText
       kind="tag"
       tone="onPrimary"
       maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
       {band}
-    </Words>
+    </AppText>
   </View>
 );
 

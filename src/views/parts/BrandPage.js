@@ -2,9 +2,9 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../../assets/spacing';
 import {LIMITED_FONT_SCALE} from '../../assets/type';
+import AppText from './AppText';
 import Rings from './Rings';
 import ScreenFrame from './ScreenFrame';
-import Words from './Words';
 
 // A full-bleed screen under Earshot's mark.
 const BrandPage = ({tagline, children}) => (
@@ -15,17 +15,17 @@ const BrandPage = ({tagline, children}) => (
       contentContainerStyle={styles.content}>
       <View style={styles.brand}>
         <Rings size={128} tone="onPrimary" />
-        <Words
+        <AppText
           role="heading"
           kind="display"
           tone="onPrimary"
           maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
           Earshot
-        </Words>
+        </AppText>
         {tagline && (
-          <Words tone="onPrimary" isCentred>
+          <AppText tone="onPrimary" isCentred>
             {tagline}
-          </Words>
+          </AppText>
         )}
       </View>
       {children}

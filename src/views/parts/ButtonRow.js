@@ -1,15 +1,15 @@
 import {Children} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Line from './Line';
+import Row from './Row';
 
 // Buttons that share a line, or stack when their labels need the room.
 const ButtonRow = ({children}) => (
-  <Line gap="small" wraps>
+  <Row gap="small" wraps>
     {Children.map(
       children,
       child => child && <View style={styles.share}>{child}</View>,
     )}
-  </Line>
+  </Row>
 );
 
 const styles = StyleSheet.create({

@@ -1,13 +1,13 @@
 import {StyleSheet} from 'react-native';
 import {palette} from '../../assets/palette';
 import {TOUCH_SIZE, spacing} from '../../assets/spacing';
-import Glyph from './Glyph';
-import Line from './Line';
+import AppText from './AppText';
+import Icon from './Icon';
+import Row from './Row';
 import Tappable from './Tappable';
-import Words from './Words';
 
 const ChipChoices = ({options, chosen, onChange}) => (
-  <Line gap="small" wraps>
+  <Row gap="small" wraps>
     {options.map(option => {
       const isChosen = chosen.includes(option);
       const toggled = isChosen
@@ -21,14 +21,14 @@ const ChipChoices = ({options, chosen, onChange}) => (
           aria-checked={isChosen}
           onPress={() => onChange(toggled)}
           style={[styles.chip, isChosen && styles.chosen]}>
-          {isChosen && <Glyph name="check" size={16} tone="onPrimary" />}
-          <Words tone={isChosen ? 'onPrimary' : 'text'} style={styles.label}>
+          {isChosen && <Icon name="check" size={16} tone="onPrimary" />}
+          <AppText tone={isChosen ? 'onPrimary' : 'text'} style={styles.label}>
             {option}
-          </Words>
+          </AppText>
         </Tappable>
       );
     })}
-  </Line>
+  </Row>
 );
 
 const styles = StyleSheet.create({

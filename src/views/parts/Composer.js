@@ -3,7 +3,7 @@ import {palette} from '../../assets/palette';
 import {TOUCH_SIZE, radius, spacing} from '../../assets/spacing';
 import ErrorText from './ErrorText';
 import IconButton from './IconButton';
-import Line from './Line';
+import Row from './Row';
 import TextBox from './TextBox';
 
 // The input under a conversation. `onSend` gets the text as `schema` tidies it.
@@ -13,7 +13,7 @@ const Composer = ({label, schema, text, error, canSend, onSend, ...props}) => {
   return (
     <View style={styles.composer}>
       <ErrorText text={refusal || error} />
-      <Line gap="small" style={styles.line}>
+      <Row gap="small" style={styles.line}>
         <TextBox
           multiline
           aria-label={label}
@@ -32,7 +32,7 @@ const Composer = ({label, schema, text, error, canSend, onSend, ...props}) => {
           onPress={() => onSend(checked.data)}
           style={styles.send}
         />
-      </Line>
+      </Row>
     </View>
   );
 };

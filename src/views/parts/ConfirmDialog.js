@@ -1,10 +1,10 @@
+import ConfirmPanel from './ConfirmPanel';
 import Overlay from './Overlay';
-import Question from './Question';
 
 const ConfirmDialog = ({isOpen, ...question}) =>
   isOpen && (
     <Overlay onClose={question.onClose}>
-      <Question {...question} />
+      <ConfirmPanel {...question} />
     </Overlay>
   );
 

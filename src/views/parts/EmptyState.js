@@ -1,22 +1,22 @@
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../assets/spacing';
-import Glyph from './Glyph';
+import AppText from './AppText';
+import Icon from './Icon';
 import Rings from './Rings';
-import Words from './Words';
 
 const EmptyState = ({icon, title, text, children}) => (
   <View style={styles.empty}>
     {icon ? (
-      <Glyph name={icon} size={72} tone="faint" />
+      <Icon name={icon} size={72} tone="faint" />
     ) : (
       <Rings size={104} tone="faint" />
     )}
-    <Words kind="heading" isCentred>
+    <AppText kind="heading" isCentred>
       {title}
-    </Words>
-    <Words kind="detail" tone="muted" isCentred style={styles.text}>
+    </AppText>
+    <AppText kind="detail" tone="muted" isCentred style={styles.text}>
       {text}
-    </Words>
+    </AppText>
     <View style={styles.action}>{children}</View>
   </View>
 );

@@ -1,13 +1,13 @@
 import {useAnnounced} from '../hooks/useAnnounced';
-import Words from './Words';
+import AppText from './AppText';
 
 const ErrorText = ({text}) => {
   useAnnounced(text);
   return (
     Boolean(text) && (
-      <Words role="alert" kind="detail" tone="danger">
+      <AppText role="alert" kind="detail" tone="danger">
         {text}
-      </Words>
+      </AppText>
     )
   );
 };

@@ -1,10 +1,10 @@
 import {StyleSheet} from 'react-native';
-import Glyph from './Glyph';
+import Icon from './Icon';
 import Tappable from './Tappable';
 
 const IconButton = ({icon, label, tone, style, ...props}) => (
   <Tappable aria-label={label} style={[styles.button, style]} {...props}>
-    <Glyph name={icon} tone={tone} />
+    <Icon name={icon} tone={tone} />
   </Tappable>
 );
 

@@ -1,20 +1,20 @@
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../assets/spacing';
+import AppText from './AppText';
 import ErrorText from './ErrorText';
-import Words from './Words';
 
 // A field with its label above, and its error or hint below.
 const Labelled = ({label, hint, error, children}) => (
   <View style={styles.field}>
-    <Words kind="label" tone="muted">
+    <AppText kind="label" tone="muted">
       {label}
-    </Words>
+    </AppText>
     {children}
     <ErrorText text={error} />
     {hint && !error && (
-      <Words kind="caption" tone="muted">
+      <AppText kind="caption" tone="muted">
         {hint}
-      </Words>
+      </AppText>
     )}
   </View>
 );

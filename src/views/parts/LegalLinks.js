@@ -2,14 +2,14 @@ import {StyleSheet} from 'react-native';
 import {openServerPage} from '../../redux/actions/deviceActions';
 import {useTask} from '../hooks/useTask';
 import ActionButton from './ActionButton';
-import Line from './Line';
+import Row from './Row';
 
 const PAGES = {Terms: '/terms', Privacy: '/privacy', Support: '/support'};
 
 const LegalLinks = () => {
   const {run} = useTask();
   return (
-    <Line gap="large" wraps style={styles.links}>
+    <Row gap="large" wraps style={styles.links}>
       {Object.entries(PAGES).map(([label, path]) => (
         <ActionButton
           key={path}
@@ -19,7 +19,7 @@ const LegalLinks = () => {
           onPress={() => run(openServerPage(path))}
         />
       ))}
-    </Line>
+    </Row>
   );
 };
 

@@ -1,20 +1,20 @@
 import {StyleSheet} from 'react-native';
 import {spacing} from '../../assets/spacing';
-import Glyph from './Glyph';
-import Line from './Line';
+import AppText from './AppText';
+import Icon from './Icon';
+import Row from './Row';
 import Tappable from './Tappable';
-import Words from './Words';
 
 const MenuRow = ({icon, label, tone, leadsOn, children, ...props}) => (
   <Tappable aria-label={label} {...props}>
-    <Line style={styles.row}>
-      <Glyph name={icon} tone={tone} />
-      <Words tone={tone} style={styles.label}>
+    <Row style={styles.row}>
+      <Icon name={icon} tone={tone} />
+      <AppText tone={tone} style={styles.label}>
         {label}
-      </Words>
-      {leadsOn && <Glyph name="chevron-right" />}
+      </AppText>
+      {leadsOn && <Icon name="chevron-right" />}
       {children}
-    </Line>
+    </Row>
   </Tappable>
 );
 

@@ -1,18 +1,18 @@
 import {StyleSheet, View} from 'react-native';
 import {palette} from '../../assets/palette';
 import {radius, spacing} from '../../assets/spacing';
-import Glyph from './Glyph';
-import Line from './Line';
-import Words from './Words';
+import AppText from './AppText';
+import Icon from './Icon';
+import Row from './Row';
 
 const Notice = ({icon = 'info-outline', text, children}) => (
   <View aria-live="polite" style={styles.notice}>
-    <Line gap="small">
-      <Glyph name={icon} size={20} tone="noticeText" />
-      <Words kind="detail" tone="noticeText">
+    <Row gap="small">
+      <Icon name={icon} size={20} tone="noticeText" />
+      <AppText kind="detail" tone="noticeText">
         {text}
-      </Words>
-    </Line>
+      </AppText>
+    </Row>
     {children}
   </View>
 );

@@ -1,18 +1,18 @@
 import {useWindowDimensions} from 'react-native';
 import {LIMITED_FONT_SCALE} from '../../assets/type';
 import Avatar from './Avatar';
-import Caption from './Caption';
-import Line from './Line';
+import Row from './Row';
+import TitleAndDetail from './TitleAndDetail';
 
 const PeerSummary = ({match, detail = match.peerHeadline, children}) => {
   // With large text, a name needs a line to itself.
   const hasLargeText = useWindowDimensions().fontScale > LIMITED_FONT_SCALE;
   return (
-    <Line wraps={hasLargeText}>
+    <Row wraps={hasLargeText}>
       <Avatar name={match.peerName} />
-      <Caption title={match.peerName} detail={detail} maxLines={2} />
+      <TitleAndDetail title={match.peerName} detail={detail} maxLines={2} />
       {children}
-    </Line>
+    </Row>
   );
 };
 

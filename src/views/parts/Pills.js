@@ -1,21 +1,21 @@
 import {StyleSheet, View} from 'react-native';
 import {palette} from '../../assets/palette';
 import {radius, spacing} from '../../assets/spacing';
-import Line from './Line';
-import Words from './Words';
+import AppText from './AppText';
+import Row from './Row';
 
 // Tags to read, or with `isMuted`, interests.
 const Pills = ({labels, isMuted, children}) => (
-  <Line gap="small" wraps>
+  <Row gap="small" wraps>
     {labels.map(label => (
       <View key={label} style={[styles.pill, isMuted && styles.muted]}>
-        <Words kind="tag" tone={isMuted ? 'text' : 'tagText'}>
+        <AppText kind="tag" tone={isMuted ? 'text' : 'tagText'}>
           {label}
-        </Words>
+        </AppText>
       </View>
     ))}
     {children}
-  </Line>
+  </Row>
 );
 
 const styles = StyleSheet.create({

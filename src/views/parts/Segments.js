@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import {palette} from '../../assets/palette';
 import {radius, spacing} from '../../assets/spacing';
+import AppText from './AppText';
 import Tappable from './Tappable';
-import Words from './Words';
 
 // One choice of a few, each `{value, label}`.
 const Segments = ({options, value, onChange}) => (
@@ -16,9 +16,12 @@ const Segments = ({options, value, onChange}) => (
           aria-checked={isChosen}
           onPress={() => onChange(option.value)}
           style={[styles.segment, isChosen && styles.chosen]}>
-          <Words kind="button" tone={isChosen ? 'onPrimary' : 'text'} isCentred>
+          <AppText
+            kind="button"
+            tone={isChosen ? 'onPrimary' : 'text'}
+            isCentred>
             {option.label}
-          </Words>
+          </AppText>
         </Tappable>
       );
     })}

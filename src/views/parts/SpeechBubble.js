@@ -3,8 +3,8 @@ import {palette} from '../../assets/palette';
 import {radius, spacing} from '../../assets/spacing';
 import {copyText} from '../../redux/actions/deviceActions';
 import {useTask} from '../hooks/useTask';
+import AppText from './AppText';
 import Tappable from './Tappable';
-import Words from './Words';
 
 const COPY_ACTION = [{name: 'longpress', label: 'Copy'}];
 
@@ -18,15 +18,15 @@ const SpeechBubble = ({text, footnote, isOwn}) => {
       accessibilityActions={COPY_ACTION}
       onAccessibilityAction={copy}
       style={[styles.bubble, isOwn && styles.own]}>
-      <Words tone={isOwn ? 'onPrimary' : 'text'} style={styles.text}>
+      <AppText tone={isOwn ? 'onPrimary' : 'text'} style={styles.text}>
         {text}
-      </Words>
-      <Words
+      </AppText>
+      <AppText
         kind="caption"
         tone={isOwn ? 'onPrimary' : 'muted'}
         style={styles.footnote}>
         {footnote}
-      </Words>
+      </AppText>
     </Tappable>
   );
 };

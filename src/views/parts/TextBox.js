@@ -3,14 +3,14 @@ import {StyleSheet, TextInput} from 'react-native';
 import {palette} from '../../assets/palette';
 import {TOUCH_SIZE, radius, spacing} from '../../assets/spacing';
 import {type} from '../../assets/type';
-import Glyph from './Glyph';
-import Line from './Line';
+import Icon from './Icon';
+import Row from './Row';
 
 // An input in its frame. Children stand at its end.
 const TextBox = ({icon, hasError, frameStyle, style, children, ...props}) => {
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <Line
+    <Row
       gap="small"
       style={[
         styles.frame,
@@ -18,7 +18,7 @@ const TextBox = ({icon, hasError, frameStyle, style, children, ...props}) => {
         hasError && styles.faulty,
         frameStyle,
       ]}>
-      {icon && <Glyph name={icon} />}
+      {icon && <Icon name={icon} />}
       <TextInput
         placeholderTextColor={palette.muted}
         onFocus={() => setIsFocused(true)}
@@ -27,7 +27,7 @@ const TextBox = ({icon, hasError, frameStyle, style, children, ...props}) => {
         {...props}
       />
       {children}
-    </Line>
+    </Row>
   );
 };
 

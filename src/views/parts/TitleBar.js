@@ -4,8 +4,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {palette} from '../../assets/palette';
 import {spacing} from '../../assets/spacing';
 import {LIMITED_FONT_SCALE} from '../../assets/type';
+import AppText from './AppText';
 import IconButton from './IconButton';
-import Words from './Words';
 
 const ONE_LINE = {
   tone: 'onPrimary',
@@ -29,13 +29,13 @@ const TitleBar = ({title, subtitle, isRoot, tone = 'primary', children}) => {
           />
         )}
         <View style={styles.titles}>
-          <Words role="heading" kind="title" {...ONE_LINE}>
+          <AppText role="heading" kind="title" {...ONE_LINE}>
             {title}
-          </Words>
+          </AppText>
           {subtitle && (
-            <Words kind="detail" {...ONE_LINE}>
+            <AppText kind="detail" {...ONE_LINE}>
               {subtitle}
-            </Words>
+            </AppText>
           )}
         </View>
         {children}

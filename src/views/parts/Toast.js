@@ -9,8 +9,8 @@ import {selectToast, toastHidden} from '../../redux/reducers/deviceReducer';
 import {selectIsBeingRead} from '../../redux/selectors';
 import {useAnnounced} from '../hooks/useAnnounced';
 import {useServices} from '../hooks/useServices';
+import AppText from './AppText';
 import Tappable from './Tappable';
-import Words from './Words';
 
 const LETTERS_READ_PER_SECOND = 12;
 
@@ -44,9 +44,9 @@ const Toast = () => {
         role="alert"
         onPress={() => dispatch(toastHidden())}
         style={[styles.toast, {marginTop: top}]}>
-        <Words kind="detail" tone="onPrimary">
+        <AppText kind="detail" tone="onPrimary">
           {toast.text}
-        </Words>
+        </AppText>
       </Tappable>
     )
   );

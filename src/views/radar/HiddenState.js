@@ -5,14 +5,14 @@ import {selectWaitingCount} from '../../redux/reducers/matchReducer';
 import {selectRadioStatus} from '../../redux/reducers/radioReducer';
 import {useTask} from '../hooks/useTask';
 import ActionButton from '../parts/ActionButton';
-import Caption from '../parts/Caption';
 import EmptyState from '../parts/EmptyState';
-import Glyph from '../parts/Glyph';
-import Line from '../parts/Line';
+import Icon from '../parts/Icon';
+import IconLabel from '../parts/IconLabel';
 import Notice from '../parts/Notice';
 import Panel from '../parts/Panel';
-import Remark from '../parts/Remark';
+import Row from '../parts/Row';
 import {scrolling} from '../parts/scrolling';
+import TitleAndDetail from '../parts/TitleAndDetail';
 import {plural} from '../wording';
 
 const HiddenState = () => {
@@ -22,15 +22,15 @@ const HiddenState = () => {
   return (
     <ScrollView {...scrolling}>
       <Panel>
-        <Line>
-          <Glyph name="visibility-off" size={40} tone="stealth" />
-          <Caption
+        <Row>
+          <Icon name="visibility-off" size={40} tone="stealth" />
+          <TitleAndDetail
             title="You are hidden"
             detail="No one can find or reach you."
           />
-        </Line>
+        </Row>
         {eventNames.length > 0 && (
-          <Remark icon="event" text={`At ${eventNames.join(', ')}`} />
+          <IconLabel icon="event" text={`At ${eventNames.join(', ')}`} />
         )}
       </Panel>
       {waiting > 0 && (

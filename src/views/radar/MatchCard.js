@@ -2,10 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import BandBadge from '../parts/BandBadge';
+import IconLabel from '../parts/IconLabel';
 import Panel from '../parts/Panel';
 import PeerSummary from '../parts/PeerSummary';
 import Pills from '../parts/Pills';
-import Remark from '../parts/Remark';
 import Tappable from '../parts/Tappable';
 
 const MatchCard = ({match}) => {
@@ -21,7 +21,7 @@ const MatchCard = ({match}) => {
         </PeerSummary>
         <Pills labels={sharedTags}>
           {event && (
-            <Remark icon="event" text={event.name} style={styles.event} />
+            <IconLabel icon="event" text={event.name} style={styles.event} />
           )}
         </Pills>
       </Panel>

@@ -4,13 +4,13 @@ import {useSelector} from 'react-redux';
 import {selectRadioStatus} from '../../redux/reducers/radioReducer';
 import {selectObstacle} from '../../redux/selectors';
 import ActionButton from '../parts/ActionButton';
-import Caption from '../parts/Caption';
-import Line from '../parts/Line';
+import AppText from '../parts/AppText';
 import Notice from '../parts/Notice';
 import Panel from '../parts/Panel';
 import Pills from '../parts/Pills';
 import Rings from '../parts/Rings';
-import Words from '../parts/Words';
+import Row from '../parts/Row';
+import TitleAndDetail from '../parts/TitleAndDetail';
 import {plural, timeLeft} from '../wording';
 import ObstacleNotice from './ObstacleNotice';
 import {CANNOT_ADVERTISE, OBSTACLES} from './obstacles';
@@ -26,20 +26,20 @@ const ScanStatus = ({matchCount}) => {
   return (
     <>
       <Panel>
-        <Line gap="tiny" wraps>
-          <Line style={styles.state}>
+        <Row gap="tiny" wraps>
+          <Row style={styles.state}>
             <Rings size={52} tone={obstacle ? 'faint' : 'primary'} />
-            <Caption
+            <TitleAndDetail
               title={obstacle?.title ?? 'Scanning'}
               detail={eventNames.length > 0 && `At ${eventNames.join(', ')}`}
             />
-          </Line>
+          </Row>
           <ActionButton
             kind="link"
             label="Set intent"
             onPress={() => navigation.navigate('setIntent')}
           />
-        </Line>
+        </Row>
         {tags.length > 0 && (
           <Pills
             labels={tags.map(
@@ -53,9 +53,9 @@ const ScanStatus = ({matchCount}) => {
         <Notice text="You have no tags on. Set an intent to find new people." />
       )}
       {matchCount > 0 && (
-        <Words kind="label" tone="muted">
+        <AppText kind="label" tone="muted">
           {plural(matchCount, 'match', 'matches')} nearby
-        </Words>
+        </AppText>
       )}
     </>
   );

@@ -9,6 +9,7 @@ import {useNow} from '../hooks/useNow';
 import {useServices} from '../hooks/useServices';
 import {useTask} from '../hooks/useTask';
 import ActionButton from '../parts/ActionButton';
+import AppText from '../parts/AppText';
 import ChipChoices from '../parts/ChipChoices';
 import ErrorText from '../parts/ErrorText';
 import IconButton from '../parts/IconButton';
@@ -16,7 +17,6 @@ import Notice from '../parts/Notice';
 import Page from '../parts/Page';
 import Segments from '../parts/Segments';
 import TextBox from '../parts/TextBox';
-import Words from '../parts/Words';
 import {clockTime} from '../wording';
 import {LOCKED_IPHONE_LIMIT} from './obstacles';
 import {useTagChoice} from './useTagChoice';
@@ -44,12 +44,12 @@ const SetIntentScreen = ({navigation}) => {
     <Page
       title="Set intent"
       footer={<ActionButton label="Save" isBusy={isBusy} onPress={save} />}>
-      <Words role="heading" kind="title">
+      <AppText role="heading" kind="title">
         What are you open to?
-      </Words>
-      <Words kind="detail" tone="muted">
+      </AppText>
+      <AppText kind="detail" tone="muted">
         {tags.chosen.length} of {limits.activeTags} chosen
-      </Words>
+      </AppText>
       <ChipChoices
         options={tags.options}
         chosen={tags.chosen}
@@ -71,15 +71,15 @@ const SetIntentScreen = ({navigation}) => {
         />
       </TextBox>
       <ErrorText text={tags.error} />
-      <Words kind="label" tone="muted">
+      <AppText kind="label" tone="muted">
         For how long?
-      </Words>
+      </AppText>
       <Segments options={DURATIONS} value={hours} onChange={setHours} />
-      <Words kind="detail" tone="muted">
+      <AppText kind="detail" tone="muted">
         {tags.chosen.length > 0
           ? `Your tags switch off by themselves at ${clockTime(now + hours * HOUR)}.`
           : 'With no tags, Earshot does not look for new people.'}
-      </Words>
+      </AppText>
       {platform === 'ios' && (
         <Notice icon="screen-lock-portrait" text={LOCKED_IPHONE_LIMIT} />
       )}

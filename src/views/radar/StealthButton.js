@@ -6,10 +6,10 @@ import {LIMITED_FONT_SCALE} from '../../assets/type';
 import {setStealth} from '../../redux/actions/preferenceActions';
 import {selectIsStealth} from '../../redux/reducers/preferenceReducer';
 import {useTask} from '../hooks/useTask';
-import Glyph from '../parts/Glyph';
-import Line from '../parts/Line';
+import AppText from '../parts/AppText';
+import Icon from '../parts/Icon';
+import Row from '../parts/Row';
 import Tappable from '../parts/Tappable';
-import Words from '../parts/Words';
 
 const StealthButton = () => {
   const isStealth = useSelector(selectIsStealth);
@@ -21,15 +21,15 @@ const StealthButton = () => {
       aria-label="Stealth"
       aria-checked={isStealth}
       onPress={() => run(setStealth(!isStealth))}>
-      <Line gap="tiny" style={[styles.pill, isStealth && styles.on]}>
-        <Glyph name="visibility-off" size={18} tone={tone} />
-        <Words
+      <Row gap="tiny" style={[styles.pill, isStealth && styles.on]}>
+        <Icon name="visibility-off" size={18} tone={tone} />
+        <AppText
           kind="label"
           tone={tone}
           maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
           {isStealth ? 'Stealth on' : 'Stealth'}
-        </Words>
-      </Line>
+        </AppText>
+      </Row>
     </Tappable>
   );
 };

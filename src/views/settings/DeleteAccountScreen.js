@@ -2,12 +2,12 @@ import {deleteWordSchema} from '@earshot/contract/account';
 import {z} from 'zod';
 import {deleteAccount} from '../../redux/actions/sessionActions';
 import {useCheckedForm} from '../hooks/useCheckedForm';
+import AppText from '../parts/AppText';
 import CodeField from '../parts/CodeField';
 import OfflineNotice from '../parts/OfflineNotice';
 import Page from '../parts/Page';
 import Panel from '../parts/Panel';
 import SubmitButton from '../parts/SubmitButton';
-import Words from '../parts/Words';
 
 const formSchema = z.object({word: deleteWordSchema});
 
@@ -26,17 +26,17 @@ const DeleteAccountScreen = () => {
       }>
       <OfflineNotice text="Deleting your account needs a connection." />
       <Panel>
-        <Words role="heading" kind="title">
+        <AppText role="heading" kind="title">
           Delete your account for good?
-        </Words>
-        <Words tone="muted">
+        </AppText>
+        <AppText tone="muted">
           This deletes your account and profile from our server, with any events
           you organise, their anchors and their match counts.
-        </Words>
-        <Words tone="muted">
+        </AppText>
+        <AppText tone="muted">
           It wipes your matches, chats and contacts from this phone. People you
           have chatted with keep their own copy.
-        </Words>
+        </AppText>
         <CodeField
           form={form}
           name="word"

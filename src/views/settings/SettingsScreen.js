@@ -5,18 +5,18 @@ import {addPasskey} from '../../redux/actions/sessionActions';
 import {selectPreferences} from '../../redux/reducers/preferenceReducer';
 import {selectProfile} from '../../redux/reducers/profileReducer';
 import {useTask} from '../hooks/useTask';
+import AppText from '../parts/AppText';
 import Avatar from '../parts/Avatar';
-import Caption from '../parts/Caption';
-import Glyph from '../parts/Glyph';
+import Icon from '../parts/Icon';
 import LegalLinks from '../parts/LegalLinks';
-import Line from '../parts/Line';
 import MenuRow from '../parts/MenuRow';
 import Page from '../parts/Page';
 import Panel from '../parts/Panel';
+import Row from '../parts/Row';
 import RowGroup from '../parts/RowGroup';
 import SwitchRow from '../parts/SwitchRow';
 import Tappable from '../parts/Tappable';
-import Words from '../parts/Words';
+import TitleAndDetail from '../parts/TitleAndDetail';
 import NotificationsRow from './NotificationsRow';
 import SignOutRow from './SignOutRow';
 
@@ -35,11 +35,11 @@ const SettingsScreen = ({navigation}) => {
         aria-label="Edit profile"
         onPress={() => navigation.navigate('editProfile')}>
         <Panel>
-          <Line>
+          <Row>
             <Avatar name={displayName} size={56} />
-            <Caption title={displayName} detail={headline} />
-            <Glyph name="edit" />
-          </Line>
+            <TitleAndDetail title={displayName} detail={headline} />
+            <Icon name="edit" />
+          </Row>
         </Panel>
       </Tappable>
       <RowGroup>
@@ -84,10 +84,10 @@ const SettingsScreen = ({navigation}) => {
           {...leadingTo('deleteAccount')}
         />
       </RowGroup>
-      <Words kind="detail" tone="muted" isCentred>
+      <AppText kind="detail" tone="muted" isCentred>
         Your profile follows your account. Matches, chats, blocks and keys stay
         on this phone.
-      </Words>
+      </AppText>
       <LegalLinks />
     </Page>
   );

@@ -1,10 +1,11 @@
 // An error whose message is written for the user. `field` names the form
 // field at fault, if one is.
-class Refusal extends Error {
-  constructor(message, field) {
+class UserFacingError extends Error {
+  constructor(message, {field, cause} = {}) {
     super(message);
     this.field = field;
+    this.cause = cause;
   }
 }
 
-export {Refusal};
+export {UserFacingError};

@@ -3,8 +3,8 @@ import {createSlice} from '@reduxjs/toolkit';
 const initialState = {ids: [], newMatches: 0, alertedAt: 0};
 
 // The notifications shown since the app was last on screen.
-const traySlice = createSlice({
-  name: 'tray',
+const notificationSlice = createSlice({
+  name: 'notifications',
   initialState,
   reducers: {
     shown: (state, {payload: id}) => ({
@@ -20,6 +20,6 @@ const traySlice = createSlice({
   },
 });
 
-const selectTray = traySlice.selectSlice;
+const selectShownNotifications = notificationSlice.selectSlice;
 
-export {traySlice, selectTray};
+export {notificationSlice, selectShownNotifications};

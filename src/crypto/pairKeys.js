@@ -1,7 +1,7 @@
 import {Buffer} from 'buffer';
-import {uuidFrom} from '../../crypto/keys';
-import {KEY_BYTES} from '../../crypto/primitives';
-import {seal, unseal} from '../../crypto/sealing';
+import {uuidFrom} from './keys';
+import {KEY_BYTES} from './primitives';
+import {seal, unseal} from './sealing';
 
 // What two matched phones can each work out from their two static keys.
 

@@ -1,12 +1,14 @@
-import {Refusal} from '../basics/refusal';
-import {canChat, countWaitingMessages} from './matchState';
+import {canChat, countWaitingMessages} from '../matching/matchState';
+import {UserFacingError} from '../utils/userFacingError';
 import {enqueue} from './outbox';
 
 const MAX_WAITING_MESSAGES = 200;
 
 const requireChat = match => {
   if (!canChat(match)) {
-    throw new Refusal('This chat is closed until a request is accepted.');
+    throw new UserFacingError(
+      'This chat is closed until a request is accepted.',
+    );
   }
 };
 
@@ -20,7 +22,7 @@ const append = (match, {id, body, fromSelf, sentAt}, now) => {
 const queueMessage = (match, position, now) => {
   requireChat(match);
   if (countWaitingMessages(match) >= MAX_WAITING_MESSAGES) {
-    throw new Refusal(
+    throw new UserFacingError(
       `${MAX_WAITING_MESSAGES} messages are already waiting. Send more when they have gone.`,
     );
   }

@@ -1,5 +1,5 @@
 import ICAL from 'ical.js';
-import {toVCards} from '../../src/matching/vCards';
+import {toVCards} from '../../src/chat/vCards';
 
 const connection = changes => ({
   peerName: 'Ben',

@@ -1,9 +1,9 @@
 import {SessionEnded} from '../../api/session';
-import {Refusal} from '../../basics/refusal';
+import {UserFacingError} from '../../utils/userFacingError';
 import {toastShown} from '../reducers/deviceReducer';
 
-const showTrouble = error => dispatch => {
-  if (!(error instanceof Refusal)) {
+const showError = error => dispatch => {
+  if (!(error instanceof UserFacingError)) {
     console.error(error);
     dispatch(toastShown('Something went wrong. Try again.'));
   } else if (!(error instanceof SessionEnded)) {
@@ -17,9 +17,9 @@ const attempt = thunk => async dispatch => {
     await dispatch(thunk);
     return true;
   } catch (error) {
-    dispatch(showTrouble(error));
+    dispatch(showError(error));
     return false;
   }
 };
 
-export {attempt, showTrouble};
+export {attempt, showError};

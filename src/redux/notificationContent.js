@@ -17,7 +17,7 @@ const isNewRequest = (before, {request}) =>
   request !== before.request;
 
 // What a change to a known match is worth telling, or null.
-const peerNews = ({before, match, message}) => {
+const peerNotification = ({before, match, message}) => {
   if (message && !message.fromSelf) {
     return aboutPeer(match, 'chat', {body: message.body, plain: 'New message'});
   }
@@ -42,14 +42,14 @@ const peerNews = ({before, match, message}) => {
   return null;
 };
 
-const MATCH_NEWS_ID = 'newMatches';
+const NEW_MATCHES_ID = 'newMatches';
 
 // One notification for all the matches since the app was last on screen.
-const matchNews = (latest, count) => {
+const newMatchNotification = (latest, count) => {
   const {peerKey, peerName, sharedTags, band} = latest;
   if (count === 1) {
     return {
-      id: MATCH_NEWS_ID,
+      id: NEW_MATCHES_ID,
       target: {screen: 'match', peerKey},
       title: `${band} match: ${peerName}`,
       body: `You are both open to ${sharedTags.join(', ')}`,
@@ -58,7 +58,7 @@ const matchNews = (latest, count) => {
   }
   const title = `${count} new matches nearby`;
   return {
-    id: MATCH_NEWS_ID,
+    id: NEW_MATCHES_ID,
     target: {screen: 'radar'},
     title,
     body: `The latest is ${peerName}`,
@@ -87,4 +87,10 @@ const SIGNED_OUT = {
   body: 'Earshot has stopped looking. Sign in to go on.',
 };
 
-export {INTENT_ENDED, RADIO_STOPPED, SIGNED_OUT, matchNews, peerNews};
+export {
+  INTENT_ENDED,
+  RADIO_STOPPED,
+  SIGNED_OUT,
+  newMatchNotification,
+  peerNotification,
+};

@@ -1,9 +1,9 @@
 import ActionButton from './ActionButton';
+import AppText from './AppText';
 import ButtonRow from './ButtonRow';
 import Panel from './Panel';
-import Words from './Words';
 
-const Question = ({
+const ConfirmPanel = ({
   title,
   text,
   confirmLabel,
@@ -12,10 +12,10 @@ const Question = ({
   onClose,
 }) => (
   <Panel>
-    <Words role="heading" kind="title">
+    <AppText role="heading" kind="title">
       {title}
-    </Words>
-    <Words tone="muted">{text}</Words>
+    </AppText>
+    <AppText tone="muted">{text}</AppText>
     <ButtonRow>
       <ActionButton kind="outline" label="Cancel" onPress={onClose} />
       <ActionButton
@@ -30,4 +30,4 @@ const Question = ({
   </Panel>
 );
 
-export default Question;
+export default ConfirmPanel;

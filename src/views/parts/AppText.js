@@ -3,7 +3,13 @@ import {palette} from '../../assets/palette';
 import {type} from '../../assets/type';
 
 // All text. `kind` names a style in type.js, and `tone` a colour in the palette.
-const Words = ({kind = 'body', tone = 'text', isCentred, style, ...props}) => (
+const AppText = ({
+  kind = 'body',
+  tone = 'text',
+  isCentred,
+  style,
+  ...props
+}) => (
   <Text
     style={[
       type[kind],
@@ -22,4 +28,4 @@ const styles = StyleSheet.create({
   centred: {textAlign: 'center'},
 });
 
-export default Words;
+export default AppText;

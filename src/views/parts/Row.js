@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../assets/spacing';
 
 // Children side by side. `gap` names a step in spacing.js.
-const Line = ({gap = 'medium', wraps, style, ...props}) => (
+const Row = ({gap = 'medium', wraps, style, ...props}) => (
   <View
     style={[styles.line, {gap: spacing[gap]}, wraps && styles.wraps, style]}
     {...props}
@@ -14,4 +14,4 @@ const styles = StyleSheet.create({
   wraps: {flexWrap: 'wrap'},
 });
 
-export default Line;
+export default Row;

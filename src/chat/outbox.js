@@ -1,4 +1,4 @@
-import {LIFETIME} from './matchState';
+import {LIFETIME} from '../matching/matchState';
 
 // The numbered log of what goes to one peer. Like the other rules that take a
 // match, these change the draft that `matchStorage.change` hands them.

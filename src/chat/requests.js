@@ -1,10 +1,17 @@
-import {Refusal} from '../basics/refusal';
-import {canChat, canRequest, isDeclined, isPending} from './matchState';
+import {
+  canChat,
+  canRequest,
+  isDeclined,
+  isPending,
+} from '../matching/matchState';
+import {UserFacingError} from '../utils/userFacingError';
 import {enqueue, giveUpAll} from './outbox';
 
 const sendRequest = (match, now) => {
   if (!canRequest(match, now)) {
-    throw new Refusal('You cannot send this person a request right now.');
+    throw new UserFacingError(
+      'You cannot send this person a request right now.',
+    );
   }
   match.request = {direction: 'out', state: 'pending', createdAt: now};
   match.hasAsked = true;
@@ -30,7 +37,7 @@ const markDeclined = match => {
 
 const answerRequest = (match, isAccepted, now) => {
   if (!isPending(match, 'in', now)) {
-    throw new Refusal('This request is no longer open.');
+    throw new UserFacingError('This request is no longer open.');
   }
   if (isAccepted) {
     accept(match, now);

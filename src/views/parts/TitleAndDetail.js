@@ -1,16 +1,16 @@
 import {StyleSheet, View} from 'react-native';
-import Words from './Words';
+import AppText from './AppText';
 
 // A bold line over a muted one, filling the space beside an icon or an avatar.
-const Caption = ({title, detail, maxLines}) => (
+const TitleAndDetail = ({title, detail, maxLines}) => (
   <View style={styles.caption}>
-    <Words kind="heading" numberOfLines={maxLines}>
+    <AppText kind="heading" numberOfLines={maxLines}>
       {title}
-    </Words>
+    </AppText>
     {Boolean(detail) && (
-      <Words kind="detail" tone="muted" numberOfLines={maxLines}>
+      <AppText kind="detail" tone="muted" numberOfLines={maxLines}>
         {detail}
-      </Words>
+      </AppText>
     )}
   </View>
 );
@@ -19,4 +19,4 @@ const styles = StyleSheet.create({
   caption: {flexGrow: 1, flexShrink: 1, gap: 2},
 });
 
-export default Caption;
+export default TitleAndDetail;

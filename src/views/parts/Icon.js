@@ -2,8 +2,8 @@ import {MaterialIcons} from '@react-native-vector-icons/material-icons/static';
 import {palette} from '../../assets/palette';
 
 // Icons only decorate. Their meaning is in the text or the label beside them.
-const Glyph = ({name, size = 24, tone = 'muted'}) => (
+const Icon = ({name, size = 24, tone = 'muted'}) => (
   <MaterialIcons name={name} size={size} color={palette[tone]} aria-hidden />
 );
 
-export default Glyph;
+export default Icon;

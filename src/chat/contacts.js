@@ -1,4 +1,4 @@
-import {haveBothOffered} from './matchState';
+import {haveBothOffered} from '../matching/matchState';
 import {requireChat} from './messages';
 import {enqueue} from './outbox';
 

@@ -1,0 +1,13 @@
+import Icon from './Icon';
+import Row from './Row';
+import TitleAndDetail from './TitleAndDetail';
+
+const InfoRow = ({icon, title, detail, children}) => (
+  <Row>
+    <Icon name={icon} tone="primary" />
+    <TitleAndDetail title={title} detail={detail} />
+    {children}
+  </Row>
+);
+
+export default InfoRow;

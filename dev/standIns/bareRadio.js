@@ -1,6 +1,12 @@
+import {offerContact} from '../../src/chat/contacts';
+import {sendAgain, sendMessage} from '../../src/chat/messages';
+import {answerRequest, sendRequest} from '../../src/chat/requests';
+import {newUuid} from '../../src/crypto/keys';
+import {meetingSign} from '../../src/crypto/pairKeys';
+import {block, unblock} from '../../src/matching/pairing';
 import {chooseDial as ourPolicy} from '../../src/radio/dialling/dialPolicy';
 import {openRadio} from '../../src/radio/radio';
-import {openRecords} from '../../src/storage/records';
+import {createAccountStorage} from '../../src/storage/accountStorage';
 
 const ignore = () => {};
 
@@ -38,16 +44,59 @@ const radioSettings = ({
   knownEvents: {publicEvents: [], unlockedEvents: []},
 });
 
+// What the app's screens let a person do.
+const userActions = ({matches, identity, crypto}) => ({
+  matches: matches.all,
+  remove: matches.remove,
+  block: peerKey => matches.change(peerKey, block),
+  unblock: peerKey => matches.change(peerKey, unblock),
+  sendRequest: peerKey => matches.change(peerKey, sendRequest),
+  offerContact: peerKey => matches.change(peerKey, offerContact),
+  answerRequest: (peerKey, isAccepted) =>
+    matches.change(peerKey, (match, now) =>
+      answerRequest(match, isAccepted, now),
+    ),
+  sendMessage: (peerKey, body) =>
+    matches.change(peerKey, (match, now) =>
+      sendMessage(match, {id: newUuid(crypto), body}, now),
+    ),
+  sendAgain: (peerKey, position) =>
+    matches.change(peerKey, (match, now) => sendAgain(match, position, now)),
+  meetingSign: peerKey => meetingSign({crypto, identity}, matches.get(peerKey)),
+});
+
 // The product's radio and storage with no app around them, for simulated people.
-const openBareRadio = async ({services, listener, chooseDial = ourPolicy}) => {
-  const records = await openRecords(services, 'simulated', ignore);
+const openBareRadio = async ({
+  services,
+  listener: handlers,
+  chooseDial = ourPolicy,
+  userId = 'simulated',
+}) => {
+  const listener = {...QUIET_LISTENER, ...handlers};
+  const account = createAccountStorage(services);
+  await account.open(userId, ignore);
+  const records = account.records();
+  const identity = account.identity();
+  const matches = account.matches();
+  matches.subscribe({
+    onChange: listener.matchChanged,
+    onRemove: listener.matchRemoved,
+  });
   const radio = await openRadio({
     services,
     records,
+    identity,
+    matches,
     chooseDial,
-    listener: {...QUIET_LISTENER, ...listener},
+    listener,
   });
-  return {radio, records};
+  return {
+    records,
+    radio: {
+      ...radio,
+      ...userActions({matches, identity, crypto: services.crypto}),
+    },
+  };
 };
 
 export {openBareRadio, radioSettings};

@@ -1,4 +1,6 @@
+import {createLog} from '../../src/utils/log';
 import {createDisk} from './disk';
+import {createLinks} from './links';
 import {createNotificationTray} from './notificationTray';
 import {createWatched} from './watched';
 
@@ -23,17 +25,20 @@ const createPermissions = ({permissions, answers, log}) => ({
   openSettings: async page => log.push({openedSettings: page}),
 });
 
-const createScreenLock = ({answers}) => ({
-  isAvailable: async () => answers.hasPasscode,
-  enable: async () => answers.isOwner,
-  unlock: async () => answers.isOwner,
+const createScreenLock = system => ({
+  isAvailable: async () => system.answers.hasPasscode,
+  enable: async () => system.answers.isOwner,
+  unlock: async () => system.answers.isOwner,
   disable: async () => {},
+  hideFromAppSwitcher: async isHidden =>
+    (system.isHiddenFromAppSwitcher = isHidden),
 });
 
 const createSharing = ({log}) => ({
   copy: async text => log.push({copied: text}),
   shareText: async text => log.push({sharedText: text}),
   shareVCard: async text => log.push({sharedVCard: text}),
+  shareImage: async png => log.push({sharedImage: png}),
   openUrl: async url => log.push({openedUrl: url}),
 });
 
@@ -58,6 +63,7 @@ const createSimulatedPhone = ({
   const handset = air.addHandset(hardware);
   const {device} = handset;
   const tray = createNotificationTray(clock);
+  const links = createLinks();
   const online = createWatched(true);
   const onScreen = createWatched(true);
   const system = {
@@ -72,6 +78,8 @@ const createSimulatedPhone = ({
     // What the app has handed to the rest of the phone.
     log,
     isServiceRunning: false,
+    isHiddenFromAppSwitcher: false,
+    vibrations: 0,
     clockOffset: 0,
   };
   let run = {isAlive: false};
@@ -81,13 +89,14 @@ const createSimulatedPhone = ({
     system.isServiceRunning = false;
     handset.releaseApp();
     tray.releaseApp();
+    links.releaseApp();
     online.dropWatchers();
     onScreen.dropWatchers();
   };
 
   const launch = () => {
     kill();
-    const thisRun = {isAlive: true};
+    const thisRun = {isAlive: true, log: createLog({clock})};
     const guard = service => whileAlive(thisRun, service);
     const {setTimeout, clearTimeout} = device.timers;
     run = thisRun;
@@ -108,6 +117,9 @@ const createSimulatedPhone = ({
       permissions: createPermissions(system),
       screenLock: createScreenLock(system),
       sharing: createSharing(system),
+      links: links.service,
+      vibration: {pulse: () => (system.vibrations += 1)},
+      log: thisRun.log,
     };
   };
 
@@ -118,6 +130,8 @@ const createSimulatedPhone = ({
     tray,
     launch,
     kill,
+    openLink: links.open,
+    readLog: () => run.log.read(),
     isOnline: online.get,
     setOnline: online.set,
     setInRoom: handset.setInRoom,

@@ -1,28 +1,23 @@
 import {MINUTE, SECOND} from '@earshot/contract/time';
+import pLimit from 'p-limit';
 import {backoffDelay} from '../utils/backoff';
 
 const REPEAT_EVERY = 15 * MINUTE;
 const RETRY = {first: 2 * SECOND, longest: REPEAT_EVERY};
 
 // Runs `task` when asked and every quarter hour, never twice at once. After a
-// failure it tries again, doubling the pause each time.
+// failure it tries again, doubling the delay each time.
 const createSyncJob = ({clock, crypto}, task, onFailure) => {
+  const serially = pLimit(1);
   let timer = null;
   let failures = 0;
-  let isRunning = false;
-  let isWantedAgain = false;
   let isStopped = false;
 
-  const pause = () =>
+  const delay = () =>
     failures === 0 ? REPEAT_EVERY : backoffDelay(crypto, failures, RETRY);
 
-  const run = async () => {
-    isWantedAgain = isRunning;
-    if (isRunning || isStopped) {
-      return;
-    }
+  const runOnce = async () => {
     clock.clearTimeout(timer);
-    isRunning = true;
     try {
       await task();
       failures = 0;
@@ -30,16 +25,21 @@ const createSyncJob = ({clock, crypto}, task, onFailure) => {
       failures += 1;
       onFailure(error);
     }
-    isRunning = false;
-    if (isWantedAgain) {
-      run();
-    } else if (!isStopped) {
-      timer = clock.setTimeout(run, pause());
+    if (!isStopped) {
+      timer = clock.setTimeout(run, delay());
+    }
+  };
+
+  // One waiting run serves every request that comes while the task is running.
+  const run = async () => {
+    if (!isStopped && serially.pendingCount === 0) {
+      await serially(runOnce);
     }
   };
 
   const stop = () => {
     isStopped = true;
+    serially.clearQueue();
     clock.clearTimeout(timer);
   };
 

@@ -64,4 +64,13 @@ const unpair = match => {
   }
 };
 
-export {applyExchange, newMatch, unpair};
+const block = match => {
+  unpair(match);
+  match.isBlocked = true;
+};
+
+const unblock = match => {
+  match.isBlocked = false;
+};
+
+export {applyExchange, block, newMatch, unblock, unpair};

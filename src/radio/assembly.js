@@ -1,5 +1,3 @@
-import {loadIdentity} from '../storage/identityStorage';
-import {openMatchStorage} from '../storage/matchStorage';
 import {RANGE} from './constants';
 import {createDialler} from './dialling/dialler';
 import {createAdvertiser} from './discovery/advertiser';
@@ -18,7 +16,7 @@ import {EDDYSTONE_UUID, SERVICE_UUID} from './uuids';
 // These three fill in `radio`, the object that the protocol's functions take.
 
 const addMemory = async radio => {
-  const {clock, steadyClock, crypto, records, listener} = radio;
+  const {clock, steadyClock, crypto, records, matches, listener} = radio;
 
   const presence = createPresence({
     clock: steadyClock,
@@ -34,23 +32,13 @@ const addMemory = async radio => {
   const follow = ({peerKey, peerIds, isBlocked}) =>
     isBlocked ? presence.forget(peerKey) : presence.learnIds(peerKey, peerIds);
 
-  const matches = await openMatchStorage({
-    records,
-    clock,
-    onChange: change => {
-      follow(change.match);
-      listener.matchChanged(change);
-    },
-    onRemove: peerKey => {
-      presence.forget(peerKey);
-      listener.matchRemoved(peerKey);
-    },
+  matches.subscribe({
+    onChange: ({match}) => follow(match),
+    onRemove: presence.forget,
   });
   matches.all().forEach(follow);
 
   radio.presence = presence;
-  radio.matches = matches;
-  radio.identity = await loadIdentity(records, crypto);
   radio.ownIds = await openOwnIds({
     records,
     crypto,
@@ -117,7 +105,7 @@ const addCalling = (radio, chooseDial) => {
 };
 
 const assembleRadio = async (
-  {services, records, listener, chooseDial},
+  {services, records, identity, matches, listener, chooseDial},
   situation,
 ) => {
   const {central, peripheral, crypto, clock} = services;
@@ -129,6 +117,8 @@ const assembleRadio = async (
     clock,
     steadyClock,
     records,
+    identity,
+    matches,
     listener,
     ...situation,
   };

@@ -1,13 +1,20 @@
 import {giveUpOverdue, overdueItems} from '../chat/outbox';
 import {needsRadioUntil} from '../matching/matchState';
 import {assembleRadio} from './assembly';
-import {createCommands} from './commands';
 import {TICK} from './constants';
+import {followMatchChanges} from './matchChanges';
 import {buildCard, isSameCard} from './ownCard';
 
 // One account's radio. It stays silent until `configure` has told it how things
 // stand, and tells `listener` what happens. See docs/architecture.md.
-const openRadio = async ({services, records, listener, chooseDial}) => {
+const openRadio = async ({
+  services,
+  records,
+  identity,
+  matches,
+  listener,
+  chooseDial,
+}) => {
   const {central, clock, platform} = services;
   let settings = null;
   let card = null;
@@ -18,7 +25,7 @@ const openRadio = async ({services, records, listener, chooseDial}) => {
   let timer = null;
 
   const radio = await assembleRadio(
-    {services, records, listener, chooseDial},
+    {services, records, identity, matches, listener, chooseDial},
     {
       card: () => card,
       contact: () => ({
@@ -30,7 +37,7 @@ const openRadio = async ({services, records, listener, chooseDial}) => {
       isDozing: () => platform === 'ios' && !settings.isOnScreen,
     },
   );
-  const {advertiser, anchors, dialler, matches, ownIds} = radio;
+  const {advertiser, anchors, dialler, ownIds} = radio;
   const {presence, scanner, sightings, switchboard} = radio;
 
   const expire = now => {
@@ -139,7 +146,8 @@ const openRadio = async ({services, records, listener, chooseDial}) => {
     await matches.settle();
   };
 
-  return {...createCommands(radio), configure, close, matches: matches.all};
+  followMatchChanges(radio);
+  return {configure, close};
 };
 
 export {openRadio};

@@ -1,27 +1,29 @@
-import {configureStore} from '@reduxjs/toolkit';
+import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
 import {createApi} from '../api/api';
+import {createAccountStorage} from '../storage/accountStorage';
 import {leaveRefusedSession} from './actions/accountActions';
 import {rootReducer} from './reducers/rootReducer';
 
-// Thunks get the services, our server's `api`, the store's `subscribe` and,
-// while someone is signed in, their `account`.
+// Thunks get the services, our server's `api`, and the signed-in `account`.
 const createStore = services => {
-  const extraArgument = {
-    ...services,
-    api: createApi(services, code => store.dispatch(leaveRefusedSession(code))),
-    subscribe: listener => store.subscribe(listener),
-    account: null,
-  };
+  const {keystore, openKeyValue, crypto, clock, server, log} = services;
+  const account = createAccountStorage({keystore, openKeyValue, crypto, clock});
+  const api = createApi({server, keystore, crypto, clock, log}, code =>
+    store.dispatch(leaveRefusedSession(code)),
+  );
+  const listeners = createListenerMiddleware({
+    onError: error => log.error('Unexpected error', error),
+  });
 
   const store = configureStore({
     reducer: rootReducer,
     middleware: getDefault =>
       getDefault({
-        thunk: {extraArgument},
+        thunk: {extraArgument: {...services, api, account}},
         // Both walk the whole state at each action, thousands of events included.
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).prepend(listeners.middleware),
   });
   return store;
 };

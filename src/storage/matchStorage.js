@@ -21,12 +21,13 @@ const readMatches = async records => {
 
 // The matches, in memory and on disk. Changes run one at a time, and neither
 // memory nor a listener sees one before it is stored.
-const openMatchStorage = async ({records, clock, onChange, onRemove}) => {
+const openMatchStorage = async ({records, clock}) => {
   const matches = new Map(
     (await readMatches(records)).map(match => [match.peerKey, match]),
   );
   const blocks = await openBlockStorage(records, clock);
   const serially = pLimit(1);
+  const listeners = new Set();
 
   const all = () => [...matches.values()];
 
@@ -39,7 +40,7 @@ const openMatchStorage = async ({records, clock, onChange, onRemove}) => {
     return {[INDEX_NAME]: [...matches.keys(), peerKey].map(matchName)};
   };
 
-  // `edit` changes a draft of the match. If it returns `{message}`, that is
+  // `edit(draft, now)` changes a draft of the match. If it returns `{message}`, that is
   // stored in the same write. `blank` stands in when there is no match yet.
   const change = (peerKey, edit, blank) =>
     serially(async () => {
@@ -49,7 +50,7 @@ const openMatchStorage = async ({records, clock, onChange, onRemove}) => {
       }
       let message;
       const match = produce(before ?? blank, draft => {
-        message = edit(draft)?.message;
+        message = edit(draft, clock.now())?.message;
       });
       if (match === before) {
         return;
@@ -62,7 +63,7 @@ const openMatchStorage = async ({records, clock, onChange, onRemove}) => {
       });
       blocks.noteStored(match);
       matches.set(peerKey, match);
-      onChange({before, match, message});
+      listeners.forEach(({onChange}) => onChange({before, match, message}));
     });
 
   const erase = async peerKey => {
@@ -78,7 +79,7 @@ const openMatchStorage = async ({records, clock, onChange, onRemove}) => {
       }
       await blocks.addRemoval(matches.get(peerKey));
       await erase(peerKey);
-      onRemove(peerKey);
+      listeners.forEach(({onRemove}) => onRemove?.(peerKey));
     });
 
   // Finishes a removal that a kill cut short.
@@ -89,6 +90,10 @@ const openMatchStorage = async ({records, clock, onChange, onRemove}) => {
   return {
     change,
     remove,
+    subscribe: listener => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
     settle: () => serially(() => {}),
     get: peerKey => matches.get(peerKey),
     all,

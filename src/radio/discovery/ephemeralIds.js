@@ -1,4 +1,4 @@
-import {storedEphemeralIds} from '../../storage/identityStorage';
+import {storedEphemeralIds} from '../../storage/ephemeralIdStorage';
 import {IDS} from '../constants';
 import {SERVICE_UUID} from '../uuids';
 

@@ -1,96 +1,91 @@
-import pLimit from 'p-limit';
-import {MissingKeyError, openRecords, wipeRecords} from '../../storage/records';
+import {UnreadableStoreError} from '../../storage/recordFormat';
 import {SIGNED_OUT} from '../notificationContent';
-import {toastShown} from '../reducers/deviceReducer';
 import {selectPreferences} from '../reducers/preferenceReducer';
-import {selectProfile, selectUnsyncedProfile} from '../reducers/profileReducer';
+import {selectProfile} from '../reducers/profileReducer';
 import {
   accountClosed,
   accountOpened,
   openingFailed,
 } from '../reducers/sessionReducer';
 import {showError} from './errorActions';
-import {syncPublicEvents, syncUnlockedEvents} from './eventActions';
-import {lockAfterAbsence} from './lockActions';
+import {startEventSync} from './eventActions';
+import {startAppLock} from './lockActions';
+import {followMatches} from './matchActions';
 import {selectShouldNotify, startNotifications} from './notificationActions';
-import {adoptServerProfile, syncProfile} from './profileActions';
+import {adoptServerProfile, startProfileSync} from './profileActions';
 import {startRadio} from './radioActions';
-import {loadStoredSlices} from './storageActions';
+import {loadStoredSlices, reportDamage} from './storageActions';
 import {startUploads} from './uploadActions';
-import {keepSynced} from './watchActions';
 
-// Opening and closing one account on this phone. While it is open, thunks find
-// its records and radio in `services.account`.
+// Opening and closing one account on this phone. Whatever is started here
+// hands its own undoing to `account.onClose`.
 
-// Stops everything that was started for the account, the latest first.
-const stopAccount = async account => {
-  while (account?.onClose.length > 0) {
-    await account.onClose.pop()();
-  }
-};
-
-const startAccount =
-  ({hasJustSignedIn, serverProfile}) =>
-  async (dispatch, getState, services) => {
-    const {account} = services;
-    account.records = await openRecords(services, account.userId, () =>
-      dispatch(
-        toastShown('Some saved data was damaged and has been left out.'),
+const failToOpen =
+  error =>
+  async (dispatch, getState, {account, log}) => {
+    log.error('Start-up failed', error);
+    await account.close();
+    dispatch(
+      openingFailed(
+        error instanceof UnreadableStoreError ? error.reason : 'unknown',
       ),
     );
-    account.onClose.push(account.records.close);
-    await dispatch(loadStoredSlices());
-    if (!selectProfile(getState())) {
-      await dispatch(adoptServerProfile(serverProfile));
-    }
-    await dispatch(startRadio());
-
-    const {locksApp} = selectPreferences(getState());
-    dispatch(accountOpened({isLocked: locksApp && !hasJustSignedIn}));
-    dispatch(lockAfterAbsence());
-    dispatch(startNotifications());
-    dispatch(keepSynced(syncProfile(), selectUnsyncedProfile));
-    dispatch(keepSynced(syncPublicEvents()));
-    dispatch(keepSynced(syncUnlockedEvents()));
-    dispatch(startUploads());
   };
 
 const openAccount =
-  ({userId, ...arrival}) =>
-  async (dispatch, getState, services) => {
-    services.account = {userId, serially: pLimit(1), onClose: []};
+  ({userId, hasJustSignedIn, serverProfile}) =>
+  async (dispatch, getState, {account, log}) => {
     try {
-      await dispatch(startAccount(arrival));
-    } catch (error) {
-      await stopAccount(services.account);
-      dispatch(
-        openingFailed(
-          error instanceof MissingKeyError ? 'keyMissing' : 'openFailed',
-        ),
+      await account.open(userId, (name, error) =>
+        dispatch(reportDamage(name, error)),
       );
+      await dispatch(loadStoredSlices());
+      if (!selectProfile(getState())) {
+        await dispatch(adoptServerProfile(serverProfile));
+      }
+      dispatch(followMatches());
+      await dispatch(startRadio());
+
+      const {locksApp} = selectPreferences(getState());
+      dispatch(accountOpened({isLocked: locksApp && !hasJustSignedIn}));
+      dispatch(startAppLock());
+      dispatch(startNotifications());
+      dispatch(startProfileSync());
+      dispatch(startEventSync());
+      dispatch(startUploads());
+      log.info('The account opened');
+    } catch (error) {
+      await dispatch(failToOpen(error));
     }
   };
 
 // The session goes last. If the wipe is cut short, the server's next refusal
 // starts it again.
-const closeAccount = ending => async (dispatch, getState, services) => {
-  const {account, api} = services;
-  try {
-    await stopAccount(account);
-    if (ending === 'deleted') {
-      await wipeRecords(services, account.userId);
+const closeAccount =
+  ending =>
+  async (dispatch, getState, {account, api, log}) => {
+    log.info(`The account closed (${ending})`);
+    try {
+      await account.close();
+      if (ending === 'deleted') {
+        await account.wipe();
+      }
+      await api.session.end();
+    } finally {
+      dispatch(accountClosed(ending));
     }
-    await api.session.end();
-  } finally {
-    dispatch(accountClosed(ending));
-  }
+  };
+
+const ENDING_BY_ERROR_CODE = {
+  account_deleted: 'deleted',
+  account_suspended: 'suspended',
 };
 
 const leaveRefusedSession =
   code =>
   async (dispatch, getState, {notifications}) => {
-    const ending = code === 'account_deleted' ? 'deleted' : 'expired';
-    const shouldNotify = ending === 'expired' && selectShouldNotify(getState());
+    const ending = ENDING_BY_ERROR_CODE[code] ?? 'expired';
+    const shouldNotify = ending !== 'deleted' && selectShouldNotify(getState());
     try {
       await dispatch(closeAccount(ending));
       if (shouldNotify) {
@@ -101,12 +96,25 @@ const leaveRefusedSession =
     }
   };
 
-// For when the key to this phone's records is gone for good.
-const startAfresh = () => async (dispatch, getState, services) => {
-  const {userId} = services.account;
-  const serverProfile = await services.api.getProfile();
-  await wipeRecords(services, userId);
-  await dispatch(openAccount({userId, serverProfile, hasJustSignedIn: true}));
-};
+// Gives up what this phone can no longer read. Only the user asks for this.
+const startAfresh =
+  () =>
+  async (dispatch, getState, {account, api}) => {
+    const serverProfile = await api.getProfile();
+    await account.replaceUnreadable();
+    await dispatch(
+      openAccount({
+        userId: account.userId(),
+        serverProfile,
+        hasJustSignedIn: false,
+      }),
+    );
+  };
 
-export {closeAccount, leaveRefusedSession, openAccount, startAfresh};
+export {
+  closeAccount,
+  failToOpen,
+  leaveRefusedSession,
+  openAccount,
+  startAfresh,
+};

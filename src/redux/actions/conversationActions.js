@@ -23,7 +23,10 @@ const loadOlderMessages =
     const to = selectConversation(getState(), peerKey)?.loadedFrom;
     if (to > 0) {
       const from = Math.max(0, to - PAGE_SIZE);
-      const messages = await readMessages(account.records, peerKey, {from, to});
+      const messages = await readMessages(account.records(), peerKey, {
+        from,
+        to,
+      });
       dispatch(pageLoaded({peerKey, from, messages}));
     }
   };
@@ -37,12 +40,12 @@ const openConversation = peerKey => (dispatch, getState) => {
 const loadDraft =
   peerKey =>
   (dispatch, getState, {account}) =>
-    readDraft(account.records, peerKey);
+    readDraft(account.records(), peerKey);
 
 const saveDraft =
   (peerKey, text) =>
   (dispatch, getState, {account}) =>
-    writeDraft(account.records, peerKey, text);
+    writeDraft(account.records(), peerKey, text);
 
 export {
   closeConversation,

@@ -2,12 +2,21 @@ import {SessionEnded} from '../../api/session';
 import {UserFacingError} from '../../utils/userFacingError';
 import {toastShown} from '../reducers/deviceReducer';
 
+// Logs an error, and gives the words that the user should see for it. Any error
+// but a UserFacingError is a bug, and its own message would mean nothing to them.
+const explainError =
+  error =>
+  (dispatch, getState, {log}) => {
+    const isExpected = error instanceof UserFacingError;
+    log.error(isExpected ? 'An action failed' : 'Unexpected error', error);
+    return isExpected ? error.message : 'Something went wrong. Try again.';
+  };
+
 const showError = error => dispatch => {
-  if (!(error instanceof UserFacingError)) {
-    console.error(error);
-    dispatch(toastShown('Something went wrong. Try again.'));
-  } else if (!(error instanceof SessionEnded)) {
-    dispatch(toastShown(error.message));
+  const message = dispatch(explainError(error));
+  // The Sign in screen says that by itself.
+  if (!(error instanceof SessionEnded)) {
+    dispatch(toastShown(message));
   }
 };
 
@@ -22,4 +31,4 @@ const attempt = thunk => async dispatch => {
   }
 };
 
-export {attempt, showError};
+export {attempt, explainError, showError};

@@ -7,6 +7,7 @@ import {
   unlockedEventSlice,
 } from '../reducers/eventReducer';
 import {save} from './storageActions';
+import {keepSynced} from './watchActions';
 
 // An event that has just ended may yet be extended or moved.
 const REFRESH_AFTER_END = 7 * DAY;
@@ -59,4 +60,15 @@ const syncUnlockedEvents =
     }
   };
 
-export {forgetEvent, syncPublicEvents, syncUnlockedEvents, unlockEvent};
+const startEventSync = () => dispatch => {
+  dispatch(keepSynced(syncPublicEvents()));
+  dispatch(keepSynced(syncUnlockedEvents()));
+};
+
+export {
+  forgetEvent,
+  startEventSync,
+  syncPublicEvents,
+  syncUnlockedEvents,
+  unlockEvent,
+};

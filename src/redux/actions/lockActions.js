@@ -18,11 +18,22 @@ const lockAfterAbsence =
       const isBrief = absence >= 0 && absence < LOCK_AFTER;
       if (!isOnScreen) {
         leftAt = clock.now();
-      } else if (!isBrief && selectPreferences(getState()).locksApp) {
+      } else if (!isBrief && selectLocksApp(getState())) {
         dispatch(lockChanged(true));
       }
     };
     dispatch(watch(selectIsOnScreen, follow));
+  };
+
+const selectLocksApp = state => selectPreferences(state).locksApp;
+
+const startAppLock =
+  () =>
+  (dispatch, getState, {account, screenLock}) => {
+    dispatch(lockAfterAbsence());
+    // The app switcher shows the last screen to anyone who holds the phone.
+    dispatch(watch(selectLocksApp, screenLock.hideFromAppSwitcher));
+    account.onClose(() => screenLock.hideFromAppSwitcher(false));
   };
 
 const unlockApp =
@@ -53,4 +64,4 @@ const turnOffLock =
     await screenLock.disable();
   };
 
-export {lockAfterAbsence, turnOffLock, turnOnLock, unlockApp};
+export {startAppLock, turnOffLock, turnOnLock, unlockApp};

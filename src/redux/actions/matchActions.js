@@ -1,29 +1,86 @@
+import * as contacts from '../../chat/contacts';
+import * as messages from '../../chat/messages';
+import * as requests from '../../chat/requests';
 import {toVCards} from '../../chat/vCards';
+import {newUuid} from '../../crypto/keys';
+import {meetingSign} from '../../crypto/pairKeys';
+import {block, unblock} from '../../matching/pairing';
+import {conversationSlice} from '../reducers/conversationReducer';
+import {matchSlice} from '../reducers/matchReducer';
 import {openUrl} from './deviceActions';
 
-const withRadio =
-  command =>
-  (dispatch, getState, {account}) =>
-    command(account.radio);
+const {changed, removed} = matchSlice.actions;
+const {messageAdded} = conversationSlice.actions;
 
-const sendRequest = peerKey => withRadio(radio => radio.sendRequest(peerKey));
+// Keeps the screens' copy of the matches the same as the stored ones.
+const followMatches =
+  () =>
+  (dispatch, getState, {account}) => {
+    const matches = account.matches();
+    dispatch(changed(matches.all()));
+    matches.subscribe({
+      onChange: ({match, message}) => {
+        dispatch(changed([match]));
+        if (message) {
+          dispatch(messageAdded({peerKey: match.peerKey, message}));
+        }
+      },
+      onRemove: peerKey => dispatch(removed(peerKey)),
+    });
+  };
+
+// Resolves once the change is stored. The radio sends whatever it has queued.
+const changeMatch =
+  (peerKey, edit) =>
+  (dispatch, getState, {account}) =>
+    account.matches().change(peerKey, edit);
+
+const setFields = (peerKey, fields) =>
+  changeMatch(peerKey, match => {
+    Object.assign(match, fields);
+  });
+
+const sendRequest = peerKey => changeMatch(peerKey, requests.sendRequest);
 const acceptRequest = peerKey =>
-  withRadio(radio => radio.answerRequest(peerKey, true));
+  changeMatch(peerKey, (match, now) =>
+    requests.answerRequest(match, true, now),
+  );
 const declineRequest = peerKey =>
-  withRadio(radio => radio.answerRequest(peerKey, false));
-const sendMessage = (peerKey, body) =>
-  withRadio(radio => radio.sendMessage(peerKey, body));
+  changeMatch(peerKey, (match, now) =>
+    requests.answerRequest(match, false, now),
+  );
+const offerContact = peerKey => changeMatch(peerKey, contacts.offerContact);
+const blockPeer = peerKey => changeMatch(peerKey, block);
+const unblockPeer = peerKey => changeMatch(peerKey, unblock);
+const markRead = peerKey => setFields(peerKey, {unreadCount: 0});
+const saveNote = (peerKey, note) => setFields(peerKey, {note});
+
+const sendMessage =
+  (peerKey, body) =>
+  (dispatch, getState, {crypto}) =>
+    dispatch(
+      changeMatch(peerKey, (match, now) =>
+        messages.sendMessage(match, {id: newUuid(crypto), body}, now),
+      ),
+    );
+
 const sendAgain = (peerKey, {position}) =>
-  withRadio(radio => radio.sendAgain(peerKey, position));
-const offerContact = peerKey => withRadio(radio => radio.offerContact(peerKey));
-const markRead = peerKey => withRadio(radio => radio.markRead(peerKey));
-const saveNote = (peerKey, note) =>
-  withRadio(radio => radio.saveNote(peerKey, note));
-const getMeetingSign = peerKey =>
-  withRadio(radio => radio.meetingSign(peerKey));
-const removeMatch = peerKey => withRadio(radio => radio.remove(peerKey));
-const blockPeer = peerKey => withRadio(radio => radio.block(peerKey));
-const unblockPeer = peerKey => withRadio(radio => radio.unblock(peerKey));
+  changeMatch(peerKey, (match, now) =>
+    messages.sendAgain(match, position, now),
+  );
+
+const removeMatch =
+  peerKey =>
+  (dispatch, getState, {account}) =>
+    account.matches().remove(peerKey);
+
+const getMeetingSign =
+  peerKey =>
+  (dispatch, getState, {account, crypto}) =>
+    meetingSign(
+      {crypto, identity: account.identity()},
+      account.matches().get(peerKey),
+    );
 
 const exportVCards =
   matches =>
@@ -43,6 +100,7 @@ export {
   callNumber,
   declineRequest,
   exportVCards,
+  followMatches,
   getMeetingSign,
   markRead,
   offerContact,

@@ -16,6 +16,7 @@ import {selectPreferences} from '../reducers/preferenceReducer';
 import {selectNeedsBackground} from '../reducers/radioReducer';
 import {targetChanged} from '../reducers/sessionReducer';
 import {selectNotifies, selectObstacle} from '../selectors';
+import {attempt} from './errorActions';
 import {watch} from './watchActions';
 
 // A crowd brings dozens of matches in a minute, and one buzz is enough.
@@ -100,10 +101,15 @@ const startNotifications =
         hasStopped => hasStopped && dispatch(notify(RADIO_STOPPED)),
       ),
     );
-    account.onClose.push(
+    account.onClose(
+      account
+        .matches()
+        .subscribe({
+          onChange: change => dispatch(attempt(notifyOfChange(change))),
+        }),
       notifications.watchPresses(target => dispatch(targetChanged(target))),
       notifications.cancelAll,
     );
   };
 
-export {notifyOfChange, selectShouldNotify, startNotifications};
+export {selectShouldNotify, startNotifications};

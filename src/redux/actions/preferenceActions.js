@@ -1,16 +1,13 @@
 import {preferenceSlice} from '../reducers/preferenceReducer';
 import {askFor} from './deviceActions';
-import {save} from './storageActions';
+import {applyThenSave, save} from './storageActions';
 
 const {changed} = preferenceSlice.actions;
 
 const savePreferences = changes => save(preferenceSlice, changed(changes));
 
-// Applied first and stored after: hiding must not wait for the disk, or depend on it.
-const setStealth = isStealth => dispatch => {
-  dispatch(changed({isStealth}));
-  return dispatch(savePreferences({}));
-};
+const setStealth = isStealth =>
+  applyThenSave(preferenceSlice, changed({isStealth}));
 
 const askForBluetooth = () => async dispatch => {
   await dispatch(askFor('bluetooth'));

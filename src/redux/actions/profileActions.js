@@ -11,6 +11,7 @@ import {
 } from '../reducers/profileReducer';
 import {offerContact} from './matchActions';
 import {save} from './storageActions';
+import {keepSynced} from './watchActions';
 
 const {edited, synced, becameOrganiser} = profileSlice.actions;
 
@@ -84,6 +85,8 @@ const syncProfile =
     await dispatch(adoptServerProfile(winner, askedWith));
   };
 
+const startProfileSync = () => keepSynced(syncProfile(), selectUnsyncedProfile);
+
 const becomeOrganiser =
   () =>
   async (dispatch, getState, {api}) => {
@@ -96,5 +99,6 @@ export {
   becomeOrganiser,
   saveProfile,
   saveProfileAndOfferContact,
+  startProfileSync,
   syncProfile,
 };

@@ -1,7 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {chooseDial} from '../../radio/dialling/dialPolicy';
 import {openRadio} from '../../radio/radio';
-import {conversationSlice} from '../reducers/conversationReducer';
 import {
   selectIsOnScreen,
   selectMayUseBluetooth,
@@ -21,7 +20,6 @@ import {
 import {selectProfile} from '../reducers/profileReducer';
 import {radioSlice, selectNeedsBackground} from '../reducers/radioReducer';
 import {showError} from './errorActions';
-import {notifyOfChange} from './notificationActions';
 import {setStealth} from './preferenceActions';
 import {queueReceipt} from './uploadActions';
 import {watch} from './watchActions';
@@ -67,22 +65,7 @@ const createListener = (dispatch, getState, clock) => {
     statusChanged: status => dispatch(radioSlice.actions.statusChanged(status)),
     rangeChanged: peerKeys =>
       dispatch(matchSlice.actions.rangeChanged(peerKeys)),
-    matchRemoved: peerKey => dispatch(matchSlice.actions.removed(peerKey)),
     pairCounted: receipt => dispatch(queueReceipt(receipt)),
-
-    matchChanged: change => {
-      const {match, message} = change;
-      dispatch(matchSlice.actions.changed([match]));
-      if (message) {
-        dispatch(
-          conversationSlice.actions.messageAdded({
-            peerKey: match.peerKey,
-            message,
-          }),
-        );
-      }
-      dispatch(notifyOfChange(change)).catch(failed);
-    },
 
     beaconHeard: beacon => {
       if (selectIsOwnAnchor(getState(), beacon)) {
@@ -97,12 +80,13 @@ const startRadio = () => async (dispatch, getState, services) => {
   const listener = createListener(dispatch, getState, clock);
   const radio = await openRadio({
     services,
-    records: account.records,
+    records: account.records(),
+    identity: account.identity(),
+    matches: account.matches(),
     listener,
     chooseDial,
   });
-  account.radio = radio;
-  account.onClose.push(
+  account.onClose(
     radio.close,
     foregroundService.stop,
     foregroundService.watchStealthPresses(() =>
@@ -110,7 +94,6 @@ const startRadio = () => async (dispatch, getState, services) => {
     ),
   );
 
-  dispatch(matchSlice.actions.changed(radio.matches()));
   dispatch(
     watch(
       selectRadioSettings,

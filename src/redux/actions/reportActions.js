@@ -8,7 +8,7 @@ const readReportableMessages =
   ({peerKey, messageCount: to}) =>
   async (dispatch, getState, {account}) => {
     const from = Math.max(0, to - limits.reportedMessages);
-    const messages = await readMessages(account.records, peerKey, {from, to});
+    const messages = await readMessages(account.records(), peerKey, {from, to});
     return messages.map(({fromSelf, body}) => ({fromSelf, body}));
   };
 

@@ -1,8 +1,8 @@
 import {hasIdentity} from '../../storage/identityStorage';
 import {UserFacingError} from '../../utils/userFacingError';
 import {toastShown} from '../reducers/deviceReducer';
-import {accountClosed, openingFailed} from '../reducers/sessionReducer';
-import {closeAccount, openAccount} from './accountActions';
+import {accountClosed} from '../reducers/sessionReducer';
+import {closeAccount, failToOpen, openAccount} from './accountActions';
 import {checkPhoneSettings, watchDevice} from './deviceActions';
 
 // Asks nothing of the server, so the app opens offline with no wait.
@@ -20,8 +20,8 @@ const restoreSession = () => async (dispatch, getState, services) => {
         ? openAccount({userId, hasJustSignedIn: false})
         : accountClosed(null),
     );
-  } catch {
-    dispatch(openingFailed('openFailed'));
+  } catch (error) {
+    await dispatch(failToOpen(error));
   }
 };
 

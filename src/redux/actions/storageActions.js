@@ -1,10 +1,13 @@
+import {toastShown} from '../reducers/deviceReducer';
 import {storedSlices} from '../reducers/rootReducer';
 
 const loadStoredSlices =
   () =>
   async (dispatch, getState, {account}) => {
     for (const slice of storedSlices) {
-      dispatch(slice.actions.loaded(await slice.stored.read(account.records)));
+      dispatch(
+        slice.actions.loaded(await slice.stored.read(account.records())),
+      );
     }
   };
 
@@ -12,11 +15,39 @@ const loadStoredSlices =
 // screens never show a change that a restart would undo.
 const save =
   (slice, action) =>
-  (dispatch, getState, {account}) =>
-    account.serially(async () => {
+  (dispatch, getState, {account}) => {
+    const records = account.records();
+    return account.serially(async () => {
       const next = slice.reducer(slice.selectSlice(getState()), action);
-      await slice.stored.write(account.records, next);
+      await slice.stored.write(records, next);
       dispatch(action);
     });
+  };
 
-export {loadStoredSlices, save};
+// For a change that must not wait for the disk, or depend on it.
+const applyThenSave =
+  (slice, action) =>
+  (dispatch, getState, {account}) => {
+    const records = account.records();
+    dispatch(action);
+    return account.serially(() =>
+      slice.stored.write(records, slice.selectSlice(getState())),
+    );
+  };
+
+const reportDamage =
+  (recordName, error) =>
+  (dispatch, getState, {log}) => {
+    // The rest of a record's name can hold a peer's key.
+    const [subject] = recordName.split('/');
+    log.error(`A record is damaged (${subject})`, error);
+    dispatch(
+      toastShown(
+        subject === 'preferences'
+          ? 'Your settings were damaged. To be safe, stealth and the app lock are on.'
+          : 'Some saved data was damaged and has been left out.',
+      ),
+    );
+  };
+
+export {applyThenSave, loadStoredSlices, reportDamage, save};

@@ -1,44 +1,48 @@
+import {addListener} from '@reduxjs/toolkit';
 import {Unreachable} from '../../api/apiErrors';
 import {createSyncJob} from '../../api/syncJob';
 import {selectIsOnScreen, selectIsOnline} from '../reducers/deviceReducer';
 import {attempt, showError} from './errorActions';
 
-// Calls `react` with the selected value now and at each change, for as long as
-// the account is open.
-const watch =
-  (select, react) =>
-  (dispatch, getState, {account, subscribe}) => {
-    let value = select(getState());
-    const run = () => dispatch(attempt(() => react(value)));
-    const unsubscribe = subscribe(() => {
-      const previous = value;
-      value = select(getState());
-      if (value !== previous) {
-        run();
-      }
-    });
-    account.onClose.push(unsubscribe);
-    run();
+// Calls `onChange` with each new value of a selector, until the account closes.
+const watchChanges =
+  (select, onChange) =>
+  (dispatch, getState, {account}) => {
+    const stopListening = dispatch(
+      addListener({
+        predicate: (action, state, previous) =>
+          select(state) !== select(previous),
+        effect: () => dispatch(attempt(() => onChange(select(getState())))),
+      }),
+    );
+    account.onClose(stopListening);
   };
 
-// Runs a thunk that talks to the server: on reconnecting, on coming back on
-// screen, and when `selectUnsent` gives something new to send.
+// The same, starting with the present value.
+const watch = (select, onValue) => (dispatch, getState) => {
+  dispatch(watchChanges(select, onValue));
+  dispatch(attempt(() => onValue(select(getState()))));
+};
+
+// Runs a thunk that talks to the server: now, on reconnecting, on coming back
+// on screen, and when `selectUnsent` gives something new to send.
 const keepSynced =
   (thunk, selectUnsent = () => null) =>
-  (dispatch, getState, services) => {
+  (dispatch, getState, {account, clock, crypto, log}) => {
     const job = createSyncJob(
-      services,
+      {clock, crypto},
       () => selectIsOnline(getState()) && dispatch(thunk),
-      error => !(error instanceof Unreachable) && dispatch(showError(error)),
+      error =>
+        error instanceof Unreachable
+          ? log.error('A sync failed', error)
+          : dispatch(showError(error)),
     );
-    services.account.onClose.push(job.stop);
+    account.onClose(job.stop);
 
-    let hasStarted = false;
     for (const select of [selectIsOnline, selectIsOnScreen, selectUnsent]) {
-      dispatch(watch(select, value => hasStarted && value && job.run()));
+      dispatch(watchChanges(select, value => value && job.run()));
     }
-    hasStarted = true;
     job.run();
   };
 
-export {keepSynced, watch};
+export {keepSynced, watch, watchChanges};

@@ -1,9 +1,11 @@
 import {createSlice} from '@reduxjs/toolkit';
 
 const initialState = {
-  // Then 'signedIn', 'signedOut', 'openFailed' or 'keyMissing'.
+  // Then 'signedIn', 'signedOut' or 'openFailed'.
   status: 'starting',
-  // Why the last session ended: 'signedOut', 'expired' or 'deleted'.
+  // Why opening failed: 'keyMissing', 'damaged', 'newer' or 'unknown'.
+  openFailure: null,
+  // Why the last session ended: 'signedOut', 'expired', 'suspended' or 'deleted'.
   ending: null,
   isLocked: false,
   // The screen that a pressed notification leads to.
@@ -24,12 +26,17 @@ const sessionSlice = createSlice({
       status: 'signedOut',
       ending,
     }),
-    openingFailed: (state, {payload: status}) => ({...initialState, status}),
+    openingFailed: (state, {payload: openFailure}) => ({
+      ...initialState,
+      status: 'openFailed',
+      openFailure,
+    }),
     lockChanged: (state, {payload: isLocked}) => ({...state, isLocked}),
     targetChanged: (state, {payload: target}) => ({...state, target}),
   },
   selectors: {
     selectSessionStatus: state => state.status,
+    selectOpenFailure: state => state.openFailure,
     selectSessionEnding: state => state.ending,
     selectIsLocked: state => state.isLocked,
     selectTarget: state => state.target,
@@ -43,8 +50,13 @@ const {
   lockChanged,
   targetChanged,
 } = sessionSlice.actions;
-const {selectSessionStatus, selectSessionEnding, selectIsLocked, selectTarget} =
-  sessionSlice.selectors;
+const {
+  selectSessionStatus,
+  selectOpenFailure,
+  selectSessionEnding,
+  selectIsLocked,
+  selectTarget,
+} = sessionSlice.selectors;
 
 export {
   sessionSlice,
@@ -54,6 +66,7 @@ export {
   lockChanged,
   targetChanged,
   selectSessionStatus,
+  selectOpenFailure,
   selectSessionEnding,
   selectIsLocked,
   selectTarget,

@@ -21,6 +21,7 @@ import BrandPage from '../parts/BrandPage';
 import SetIntentScreen from '../radar/SetIntentScreen';
 import BlockedScreen from '../settings/BlockedScreen';
 import DeleteAccountScreen from '../settings/DeleteAccountScreen';
+import DiagnosticsScreen from '../settings/DiagnosticsScreen';
 import HomeTabs from './HomeTabs';
 
 const SIGN_IN_SCREENS = {
@@ -32,8 +33,7 @@ const SIGN_IN_SCREENS = {
 // The routes of each stage that `selectStage` names. A stage opens on its first.
 const SCREENS_BY_STAGE = {
   starting: {starting: BrandPage},
-  openFailed: {openFailed: OpenFailedScreen},
-  keyMissing: {openFailed: OpenFailedScreen},
+  openFailed: {openFailed: OpenFailedScreen, diagnostics: DiagnosticsScreen},
   welcome: {welcome: WelcomeScreen, ...SIGN_IN_SCREENS},
   signIn: {...SIGN_IN_SCREENS, welcome: WelcomeScreen},
   profileSetup: {profileSetup: ProfileScreen},
@@ -55,6 +55,7 @@ const SCREENS_BY_STAGE = {
     newAnchor: NewAnchorScreen,
     editProfile: ProfileScreen,
     blocked: BlockedScreen,
+    diagnostics: DiagnosticsScreen,
     deleteAccount: DeleteAccountScreen,
   },
 };

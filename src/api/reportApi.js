@@ -1,0 +1,5 @@
+const createReportApi = ({call}) => ({
+  sendReport: report => call('POST', '/reports', report),
+});
+
+export {createReportApi};

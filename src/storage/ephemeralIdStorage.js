@@ -1,0 +1,5 @@
+import {singleRecord} from './records';
+
+const storedEphemeralIds = singleRecord('ephemeralIds', []);
+
+export {storedEphemeralIds};

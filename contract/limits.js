@@ -15,6 +15,8 @@ const limits = {
   noteLength: 1000,
   eventNameLength: 80,
   eventCodeLength: {min: 6, max: 10},
+  eventTags: 5,
+  eventsPerRefresh: 100,
   eventsPerOrganiser: 100,
   anchorLabelLength: 40,
   anchorsPerEvent: 100,
@@ -22,6 +24,9 @@ const limits = {
   questionsPerDay: 20,
   reportDetailsLength: 1000,
   reportedMessages: 20,
+  reportedTextLength: 4000,
+  resolvedReportDays: 90,
+  suspensionReasonLength: 200,
 };
 
 export {limits};

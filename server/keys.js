@@ -12,6 +12,9 @@ const deriveKeys = secret => {
     storedToken: keyFor('stored token'),
     resetCode: keyFor('reset code'),
     eventCode: keyFor('event code'),
+    eventPass: keyFor('event pass'),
+    deletedEmail: keyFor('deleted e-mail'),
+    peerKeyProof: keyFor('peer key proof'),
     rateLimit: keyFor('rate limit'),
   };
 };

@@ -9,6 +9,8 @@ const DEFAULT_PORT = 8443;
 
 const urlOf = (protocol, error) => z.url({protocol, error, abort: true});
 
+const httpsUrl = urlOf(/^https$/, 'must be an https:// address.');
+
 const listOf = item =>
   z
     .string()
@@ -54,7 +56,7 @@ const serverVariables = databaseVariables.extend({
         text.length >= SECRET_LENGTH && new Set(text).size >= SECRET_VARIETY,
       `must be at least ${SECRET_LENGTH} random characters. Try: openssl rand -hex 32`,
     ),
-  PUBLIC_URL: urlOf(/^https$/, 'must be an https:// address.').refine(
+  PUBLIC_URL: httpsUrl.refine(
     text => new URL(text).pathname === '/',
     'must have no path.',
   ),
@@ -81,11 +83,14 @@ const serverVariables = databaseVariables.extend({
     .string()
     .regex(/^[A-Z0-9]{10}$/, 'must be 10 capital letters and digits.')
     .optional(),
+  APP_STORE_URL: httpsUrl.optional(),
+  PLAY_STORE_URL: httpsUrl.optional(),
   ASSISTANT_MODEL_URL: urlOf(
     /^https?$/,
     'must be an http:// or https:// address.',
   ).optional(),
   ASSISTANT_MODEL_NAME: z.string().optional(),
+  ASSISTANT_MODEL_KEY: z.string().optional(),
 });
 
 // An empty variable counts as unset. No message repeats a value.
@@ -115,9 +120,10 @@ const readTls = ({TLS_CERT_FILE: cert, TLS_KEY_FILE: key, TRUSTED_PROXY}) => {
   }
   try {
     createSecureContext({cert, key});
-  } catch {
+  } catch (cause) {
     throw new Error(
       'TLS_CERT_FILE and TLS_KEY_FILE must be a certificate and its key, in PEM.',
+      {cause},
     );
   }
   return {cert, key};
@@ -139,8 +145,11 @@ const readSettings = environment => {
     supportEmail: variables.SUPPORT_EMAIL,
     androidCertSha256: variables.ANDROID_CERT_SHA256,
     appleTeamId: variables.APPLE_TEAM_ID,
+    appStoreUrl: variables.APP_STORE_URL,
+    playStoreUrl: variables.PLAY_STORE_URL,
     modelUrl: variables.ASSISTANT_MODEL_URL,
     modelName: variables.ASSISTANT_MODEL_NAME,
+    modelKey: variables.ASSISTANT_MODEL_KEY,
   };
 };
 

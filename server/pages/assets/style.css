@@ -7,7 +7,7 @@
   --muted: #6b605b;
   --outline: #958983;
   --tag-text: #8f2c12;
-  --danger: #b3261e;
+  --danger: #a3123f;
   --notice-text: #6b4a00;
   --notice-fill: #fff1cc;
   --shadow: rgba(36, 28, 25, 0.14);

@@ -2,6 +2,9 @@
 
 const CONTROL_ROLES = ['button', 'checkbox', 'link', 'radio', 'switch', 'tab'];
 
+const SAME_SPOT = 60;
+const TAP_GAP = 450;
+
 const drivePhone = (page, platform, title) => {
   const screen = page.frameLocator(`iframe[name=${platform}]`);
   const controls = page.getByRole('region', {name: title});
@@ -11,6 +14,21 @@ const drivePhone = (page, platform, title) => {
       .last();
   const text = words => screen.getByText(words).filter({visible: true}).last();
 
+  // The app ignores a quick second tap at one spot, so wait as a person would.
+  let lastTap = {time: 0, y: 0};
+  const tap = async target => {
+    await target.click({trial: true});
+    const {y: top, height} = await target.boundingBox();
+    const y = top + height / 2;
+    if (Math.abs(y - lastTap.y) < SAME_SPOT) {
+      await page.waitForTimeout(
+        Math.max(0, lastTap.time + TAP_GAP - Date.now()),
+      );
+    }
+    await target.click();
+    lastTap = {time: Date.now(), y};
+  };
+
   return {
     frame: page.locator(`iframe[name=${platform}]`),
     text,
@@ -18,7 +36,7 @@ const drivePhone = (page, platform, title) => {
     see: words => text(words).waitFor(),
     press: async (...names) => {
       for (const name of names) {
-        await control(name).click();
+        await tap(control(name));
       }
     },
     fill: async fields => {

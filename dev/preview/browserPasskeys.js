@@ -7,6 +7,7 @@ const asJsonOrNull = request =>
   );
 
 const browserPasskeys = {
+  isSupported: () => true,
   create: options =>
     asJsonOrNull(
       navigator.credentials.create({

@@ -1,49 +1,26 @@
-import {NavigationContainer} from '@react-navigation/native';
-import {createStackNavigator} from '@react-navigation/stack';
-import {StatusBar, StyleSheet} from 'react-native';
+import {StatusBar} from 'react-native';
 import {
   SafeAreaProvider,
   initialWindowMetrics,
 } from 'react-native-safe-area-context';
-import {Provider, useSelector} from 'react-redux';
-import {palette} from './src/assets/palette';
+import {Provider} from 'react-redux';
 import {startApp} from './src/redux/actions/sessionActions';
-import {selectStage} from './src/redux/selectors';
 import {createStore} from './src/redux/store';
 import {ServicesContext} from './src/views/hooks/useServices';
 import LockGate from './src/views/navigation/LockGate';
-import {SCREENS_BY_STAGE} from './src/views/navigation/stages';
+import Screens from './src/views/navigation/Screens';
 import Toast from './src/views/parts/Toast';
 
-const Stack = createStackNavigator();
-
-// One person's chat is never reused for another's.
-const routeId = ({params}) => params?.peerKey;
-
-const App = () => {
-  const stage = useSelector(selectStage);
-  return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <StatusBar barStyle="light-content" />
-      <LockGate>
-        <NavigationContainer key={stage}>
-          <Stack.Navigator
-            screenOptions={{headerShown: false, cardStyle: styles.card}}>
-            {Object.entries(SCREENS_BY_STAGE[stage]).map(([name, screen]) => (
-              <Stack.Screen
-                key={name}
-                name={name}
-                component={screen}
-                getId={routeId}
-              />
-            ))}
-          </Stack.Navigator>
-        </NavigationContainer>
-      </LockGate>
-      <Toast />
-    </SafeAreaProvider>
-  );
-};
+// The header is dark in both themes, so the status bar's text is always light.
+const App = () => (
+  <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+    <StatusBar barStyle="light-content" />
+    <LockGate>
+      <Screens />
+    </LockGate>
+    <Toast />
+  </SafeAreaProvider>
+);
 
 // Starts the app on the given services, and returns its root component. The
 // store and the radio run whether or not that is mounted.
@@ -61,9 +38,5 @@ const launchApp = services => {
     </Provider>
   );
 };
-
-const styles = StyleSheet.create({
-  card: {flex: 1, backgroundColor: palette.background},
-});
 
 export {launchApp};

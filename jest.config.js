@@ -41,7 +41,7 @@ module.exports = {
       'properties',
       'air',
     ]),
-    project('server', ['server', 'api', 'redux'], withDatabase),
+    project('server', ['server', 'api', 'redux', 'lostAnswers'], withDatabase),
     project('native', ['native'], {
       setupFilesAfterEnv: ['<rootDir>/test/native/fakes/nativeModules.js'],
       preset: '@react-native/jest-preset',
@@ -49,7 +49,10 @@ module.exports = {
     }),
     project('app', ['views', 'acceptance'], {
       ...withDatabase,
-      setupFilesAfterEnv: ['<rootDir>/test/support/strictConsole.js'],
+      setupFilesAfterEnv: [
+        '<rootDir>/test/support/strictConsole.js',
+        '<rootDir>/test/support/screenMatchers.js',
+      ],
       preset: '@react-native/jest-preset',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
     }),

@@ -1,21 +1,23 @@
-import {StyleSheet} from 'react-native';
-import {palette} from '../../src/assets/palette';
+import {themedStyles} from '../../src/assets/theme';
 import AppText from '../../src/views/parts/AppText';
 import Row from '../../src/views/parts/Row';
 
 // Shows where a network's banner would stand.
-const SampleAdBanner = () => (
-  <Row gap="small" style={styles.banner}>
-    <AppText kind="tag" tone="muted" style={styles.mark}>
-      Ad
-    </AppText>
-    <AppText kind="detail" tone="muted">
-      Banner space
-    </AppText>
-  </Row>
-);
+const SampleAdBanner = () => {
+  const styles = useStyles();
+  return (
+    <Row gap="small" style={styles.banner}>
+      <AppText kind="tag" tone="muted" style={styles.mark}>
+        Ad
+      </AppText>
+      <AppText kind="detail" tone="muted">
+        Banner space
+      </AppText>
+    </Row>
+  );
+};
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(palette => ({
   banner: {
     height: 50,
     justifyContent: 'center',
@@ -27,6 +29,6 @@ const styles = StyleSheet.create({
     borderRadius: 3,
     borderColor: palette.muted,
   },
-});
+}));
 
 export default SampleAdBanner;

@@ -2,6 +2,7 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {Platform} from 'react-native';
 import QuickCrypto from 'react-native-quick-crypto';
 import {createPrimitives} from '../crypto/primitives';
+import {createLog} from '../utils/log';
 import AdBanner from './AdBanner';
 import {appState} from './appState';
 import {createCentral} from './central';
@@ -21,11 +22,14 @@ import {sharing} from './sharing';
 const createPhoneServices = serverUrl => {
   const notificationEvents = createNotificationEvents();
 
+  const clock = {now: Date.now, setTimeout, clearTimeout};
+
   return {
     platform: Platform.OS,
     central: createCentral(),
     peripheral: createPeripheral(),
-    clock: {now: Date.now, setTimeout, clearTimeout},
+    clock,
+    log: createLog({clock}),
     crypto: createPrimitives(QuickCrypto),
     server: {url: serverUrl, fetch, WebSocket},
     keystore,

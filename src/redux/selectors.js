@@ -1,5 +1,4 @@
 import {
-  selectHasPasscode,
   selectIsOnScreen,
   selectMayNotify,
   selectMayUseBluetooth,
@@ -8,6 +7,7 @@ import {selectPreferences} from './reducers/preferenceReducer';
 import {selectProfile} from './reducers/profileReducer';
 import {selectRadioStatus} from './reducers/radioReducer';
 import {
+  selectCanOfferLock,
   selectIsLocked,
   selectSessionEnding,
   selectSessionStatus,
@@ -20,10 +20,8 @@ const selectStage = state => {
   const {wasAskedForBluetooth, wasOfferedLock} = selectPreferences(state);
   const status = selectSessionStatus(state);
   if (status === 'signedOut') {
-    const hasAccount = ['signedOut', 'expired'].includes(
-      selectSessionEnding(state),
-    );
-    return hasAccount ? 'signIn' : 'welcome';
+    const isNewcomer = [null, 'deleted'].includes(selectSessionEnding(state));
+    return isNewcomer ? 'welcome' : 'signIn';
   }
   if (status !== 'signedIn') {
     return status;
@@ -34,7 +32,7 @@ const selectStage = state => {
   if (!wasAskedForBluetooth) {
     return 'permissions';
   }
-  return selectHasPasscode(state) && !wasOfferedLock ? 'lockOffer' : 'ready';
+  return selectCanOfferLock(state) && !wasOfferedLock ? 'lockOffer' : 'ready';
 };
 
 // What stops this phone from finding people, or null.

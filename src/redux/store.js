@@ -1,7 +1,7 @@
 import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
 import {createApi} from '../api/api';
 import {createAccountStorage} from '../storage/accountStorage';
-import {leaveRefusedSession} from './actions/accountActions';
+import {leaveRefusedSession} from './actions/sessionActions';
 import {rootReducer} from './reducers/rootReducer';
 
 // Thunks get the services, our server's `api`, and the signed-in `account`.

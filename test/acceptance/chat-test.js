@@ -26,8 +26,8 @@ it('check 6: with no internet, a request is accepted and a message is delivered'
   await say(ana, 'See you at the door');
   await room.wait(TIME_TO_DELIVER);
 
-  expect(ben.shows('See you at the door')).toBe(true);
-  expect(ana.shows(/· Delivered$/)).toBe(true);
+  expect(ben).toShow('See you at the door');
+  expect(ana).toShow(/· Delivered$/);
 });
 
 it('check 7: contacts show only after both have agreed', async () => {
@@ -35,11 +35,11 @@ it('check 7: contacts show only after both have agreed', async () => {
 
   await ana.press('Share contact');
   await room.wait(TIME_TO_DELIVER);
-  expect(ben.shows('Contact offered')).toBe(true);
+  expect(ben).toShow('Contact offered');
   expect([ana.shows(/@/), ben.shows(/@/)]).toEqual([false, false]);
 
   await ben.press('Accept and share mine');
   await room.wait(TIME_TO_DELIVER);
-  expect(ana.shows('ben@example.com')).toBe(true);
-  expect(ben.shows('ana@example.com')).toBe(true);
+  expect(ana).toShow('ben@example.com');
+  expect(ben).toShow('ana@example.com');
 });

@@ -13,8 +13,8 @@ it('check 3: the same tags and interests give both an Excellent card within 30 s
 
   await room.wait(30 * SECOND);
 
-  expect(ana.hasControl('Ben, Excellent match')).toBe(true);
-  expect(ben.hasControl('Ana, Excellent match')).toBe(true);
+  expect(ana).toHaveControl('Ben, Excellent match');
+  expect(ben).toHaveControl('Ana, Excellent match');
 });
 
 it('check 4: disjoint tags and interests give no match in 2 minutes', async () => {
@@ -26,8 +26,8 @@ it('check 4: disjoint tags and interests give no match in 2 minutes', async () =
   await room.wait(2 * MINUTE);
 
   expect(Buffer.concat(ben.decrypted).includes('"name":"Ana"')).toBe(true);
-  expect(ana.shows('No one nearby matches yet.')).toBe(true);
-  expect(ben.shows('No one nearby matches yet.')).toBe(true);
+  expect(ana).toShow('No one nearby matches yet.');
+  expect(ben).toShow('No one nearby matches yet.');
 });
 
 it('check 5: a phone in stealth shows nothing to a scanning phone in 2 minutes', async () => {
@@ -39,7 +39,7 @@ it('check 5: a phone in stealth shows nothing to a scanning phone in 2 minutes',
 
   await room.wait(2 * MINUTE);
 
-  expect(ben.shows('No one nearby matches yet.')).toBe(true);
+  expect(ben).toShow('No one nearby matches yet.');
   expect(ben.device.dials + ana.device.dials).toBe(0);
 });
 

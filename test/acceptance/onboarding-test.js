@@ -16,19 +16,19 @@ it('check 1: a birth date 17 years ago blocks sign-up with the age message', asy
   await phone.fill({Day: '14', Month: '5', Year: '2013'});
   await phone.press('Continue');
 
-  expect(phone.shows('You must be 18 or older to use Earshot.')).toBe(true);
-  expect(phone.hasControl('Create account')).toBe(false);
+  expect(phone).toShow('You must be 18 or older to use Earshot.');
+  expect(phone).not.toHaveControl('Create account');
 });
 
 it('check 2: a tag for 1 hour is gone from Radar after 61 minutes', async () => {
   const ana = await signedIn(room, 'Ana');
   await setIntent(ana, ['ai', '1 h']);
-  expect(ana.shows('ai · 1 h')).toBe(true);
+  expect(ana).toShow('ai · 1 h');
 
   await room.wait(61 * MINUTE);
 
-  expect(ana.shows(/^ai ·/)).toBe(false);
-  expect(ana.shows('What are you open to?')).toBe(true);
+  expect(ana).not.toShow(/^ai ·/);
+  expect(ana).toShow('What are you open to?');
 });
 
 it('check 11: deleting the account in Settings returns to Welcome, and the old credentials fail', async () => {
@@ -37,11 +37,11 @@ it('check 11: deleting the account in Settings returns to Welcome, and the old c
   await ana.press('Settings', 'Delete account');
   await ana.fill({'Type DELETE to confirm': 'DELETE'});
   await ana.press('Delete my account');
-  expect(ana.shows('When were you born?')).toBe(true);
+  expect(ana).toShow('When were you born?');
 
   await passAgeGate(ana);
   await signIn(ana);
-  expect(ana.shows(/password is wrong/)).toBe(true);
+  expect(ana).toShow(/password is wrong/);
 });
 
 it('check 12: with the permission denied, Radar links to settings and no scan runs', async () => {
@@ -51,7 +51,7 @@ it('check 12: with the permission denied, Radar links to settings and no scan ru
   await setIntent(ana);
   await room.wait(MINUTE);
 
-  expect(ana.shows(/without the Bluetooth permission/)).toBe(true);
+  expect(ana).toShow(/without the Bluetooth permission/);
   await ana.press('Open settings');
   expect(ana.system.log).toContainEqual({openedSettings: 'app'});
   expect(ana.device.scanStarts).toEqual([]);

@@ -14,16 +14,16 @@ it('check 9: a private event is named only on a phone that has entered its code'
   await enterCode(ana, code);
   await ana.press('Radar');
   await room.wait(TIME_TO_MEET);
-  expect(ana.shows('Makers Summit')).toBe(true);
-  expect(ben.hasControl('Ana, Excellent match')).toBe(true);
-  expect(ben.shows(/Makers Summit/)).toBe(false);
+  expect(ana).toShow('Makers Summit');
+  expect(ben).toHaveControl('Ana, Excellent match');
+  expect(ben).not.toShow(/Makers Summit/);
 
   await enterCode(ben, code);
   await ben.press('Radar');
   await room.wait(TIME_TO_MEET);
-  expect(ben.shows('At Makers Summit')).toBe(true);
+  expect(ben).toShow('At Makers Summit');
   await ben.press('Ana, Excellent match');
-  expect(ben.shows('You are both at this event')).toBe(true);
+  expect(ben).toShow('You are both at this event');
 });
 
 it('check 10: the 21st question of a day shows the limit and makes no call', async () => {
@@ -36,11 +36,11 @@ it('check 10: the 21st question of a day shows the limit and makes no call', asy
   for (let asked = 0; asked < 20; asked += 1) {
     await ask();
   }
-  expect(ana.shows('0 questions left today')).toBe(true);
+  expect(ana).toShow('0 questions left today');
   room.internet.calls = [];
 
   await ask();
 
-  expect(ana.shows(/limit of 20 questions a day/)).toBe(true);
+  expect(ana).toShow(/limit of 20 questions a day/);
   expect(room.internet.calls).toEqual([]);
 });

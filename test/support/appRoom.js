@@ -45,6 +45,7 @@ const openAppRoom = async serverOptions => {
   const server = await startTestServer({clock, ...serverOptions});
   const internet = createTestInternet();
   const roots = new Map();
+  const logs = [];
   const {rerender} = render(<Phones roots={roots} />);
 
   // The server answers in real time, during which the room's clock stands still.
@@ -73,14 +74,16 @@ const openAppRoom = async serverOptions => {
     );
     const services = {
       crypto,
-      passkeys,
+      passkeys: {isSupported: () => true, ...passkeys},
       components,
       server: reachServer(server.url, phone, internet),
     };
 
     const restart = () =>
       act(() => {
-        roots.set(name, launchApp({...phone.launch(), ...services}));
+        const phoneServices = phone.launch();
+        logs.push(phoneServices.log);
+        roots.set(name, launchApp({...phoneServices, ...services}));
         rerender(<Phones roots={roots} />);
       });
     await restart();
@@ -109,6 +112,10 @@ const openAppRoom = async serverOptions => {
     act,
     wait,
     addPhone,
+    loggedBugs: () =>
+      logs
+        .flatMap(log => log.read().lines)
+        .filter(({text}) => text.startsWith('Unexpected error')),
     addRadio: radioRoom.add,
     captured: radioRoom.captured,
   };
@@ -123,6 +130,7 @@ const appRoomForEachTest = serverOptions => {
   afterEach(async () => {
     await cleanupAsync();
     await room.server.close();
+    expect(room.loggedBugs()).toEqual([]);
   });
   room.skip = async duration => {
     await room.act(() => room.clock.jump(duration));

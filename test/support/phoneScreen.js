@@ -2,6 +2,12 @@ import {fireEvent, screen, within} from '@testing-library/react-native';
 
 const CONTROL = /^(button|checkbox|link|radio|switch|tab)$/;
 
+let tapTime = 0;
+const nextTapTime = () => (tapTime += 10000);
+
+const textOf = node =>
+  typeof node === 'string' ? node : node.children.map(textOf).join('');
+
 // What a person can do with one phone's screen, and read on it. `act` runs an
 // action and waits for all that follows from it.
 const phoneScreen = (testId, act) => {
@@ -18,6 +24,25 @@ const phoneScreen = (testId, act) => {
     count,
     shows: text => count(text) > 0,
     hasControl: name => view().queryAllByRole(CONTROL, {name}).length > 0,
+    texts: () => view().queryAllByText(/./).map(textOf),
+    controlNames: () =>
+      view()
+        .queryAllByRole(CONTROL)
+        .map(node => node.props.accessibilityLabel ?? textOf(node)),
+    // Taps twice at one spot, where the first tap has put the second control.
+    doubleTap: async (first, second) => {
+      const nativeEvent = {pageX: 100, pageY: 500};
+      const timeStamp = nextTapTime();
+      await act(() =>
+        fireEvent.press(control(first), {nativeEvent, timeStamp}),
+      );
+      await act(() =>
+        fireEvent.press(control(second), {
+          nativeEvent,
+          timeStamp: timeStamp + 150,
+        }),
+      );
+    },
     press: async (...names) => {
       for (const name of names) {
         await act(() => fireEvent.press(control(name)));

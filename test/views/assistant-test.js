@@ -29,7 +29,7 @@ it('shows a reply as it streams in', async () => {
     {type: 'token', text: 'hides'},
   );
 
-  expect(ana.shows('Stealth hides')).toBe(true);
+  expect(ana).toShow('Stealth hides');
 });
 
 it('keeps the history and the count through a restart', async () => {
@@ -52,13 +52,13 @@ it('has all 20 questions again the next day', async () => {
 
   await room.skip(DAY);
 
-  expect(ana.shows('20 questions left today')).toBe(true);
+  expect(ana).toShow('20 questions left today');
 });
 
 it('learns from the server that another phone used up the questions', async () => {
   await askWithScript({type: 'error', error: 'daily_limit'});
 
-  expect(ana.shows('0 questions left today')).toBe(true);
+  expect(ana).toShow('0 questions left today');
 });
 
 it.each([
@@ -72,7 +72,7 @@ it.each([
     await askWithScript(...events);
     await room.wait(2 * MINUTE);
 
-    expect(ana.shows('Assistant unavailable, try later')).toBe(true);
+    expect(ana).toShow('Assistant unavailable, try later');
     expect(ana.field('Question')).toHaveDisplayValue(QUESTION);
   },
 );
@@ -94,5 +94,5 @@ it('meets an expired token with one refresh and no error', async () => {
   expect(
     room.internet.calls.filter(call => call === 'POST /auth/refresh'),
   ).toHaveLength(1);
-  expect(ana.shows('19 questions left today')).toBe(true);
+  expect(ana).toShow('19 questions left today');
 });

@@ -28,7 +28,7 @@ describe('Chat', () => {
 
     await reopen();
 
-    expect(ana.shows('By the door')).toBe(true);
+    expect(ana).toShow('By the door');
   });
 
   it('keeps a draft through a restart', async () => {
@@ -52,7 +52,7 @@ describe('Chat', () => {
 
     await benSays('One', 'Two');
 
-    expect(ana.hasControl('Connections, 2 new')).toBe(true);
+    expect(ana).toHaveControl('Connections, 2 new');
   });
 
   it('counts nothing as unread that arrived while it was open', async () => {
@@ -60,7 +60,7 @@ describe('Chat', () => {
 
     await ana.press('Back');
 
-    expect(ana.hasControl('Connections')).toBe(true);
+    expect(ana).toHaveControl('Connections');
   });
 
   it('separates the days', async () => {
@@ -110,7 +110,7 @@ describe('Chat', () => {
   it('refuses a message of 1,001 characters, with the reason', async () => {
     await ana.fill({Message: 'x'.repeat(1001)});
 
-    expect(ana.shows('A message can have at most 1000 characters.')).toBe(true);
+    expect(ana).toShow('A message can have at most 1000 characters.');
     expect(ana.control('Send')).toBeDisabled();
   });
 
@@ -120,7 +120,7 @@ describe('Chat', () => {
 
     await ana.press('Send');
 
-    expect(ana.shows(/could not save/)).toBe(true);
+    expect(ana).toShow(/could not save/);
     expect(ana.field('Message')).toHaveDisplayValue('Hello');
   });
 
@@ -147,15 +147,13 @@ describe('Chat', () => {
 
     await ana.press('Save');
 
-    expect(ana.shows(/You have offered your contact to Ben/)).toBe(true);
+    expect(ana).toShow(/You have offered your contact to Ben/);
   });
 
   it("shows the safety number that the other's phone works out", async () => {
     await ana.press('Find each other');
 
-    expect(
-      ana.shows(ben.radio.meetingSign(ana.key).safetyNumber.join(' ')),
-    ).toBe(true);
+    expect(ana).toShow(ben.radio.meetingSign(ana.key).safetyNumber.join(' '));
   });
 
   it("says when the other's details are still to come", async () => {
@@ -164,7 +162,7 @@ describe('Chat', () => {
 
     await ana.press('Accept and share mine');
 
-    expect(ana.shows(/details are still to come/)).toBe(true);
+    expect(ana).toShow(/details are still to come/);
   });
 });
 
@@ -181,7 +179,7 @@ describe('someone with no contact details', () => {
   it('cannot offer an empty contact', async () => {
     await ana.press('Save and share');
 
-    expect(ana.shows('Enter an e-mail address or a phone number.')).toBe(true);
+    expect(ana).toShow('Enter an e-mail address or a phone number.');
   });
 
   it('shares what they then enter, and never their login', async () => {

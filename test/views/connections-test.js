@@ -46,7 +46,7 @@ describe('after a swap of contacts', () => {
   it('Connections shows the contact', async () => {
     await ana.press('Back', 'Connections');
 
-    expect(ana.shows(/@example.com/)).toBe(true);
+    expect(ana).toShow(/@example.com/);
   });
 });
 
@@ -64,19 +64,19 @@ describe('Connections', () => {
   it('finds someone by a word of their note, whatever its accents and case', async () => {
     await ana.fill({Search: ' JOSE '});
 
-    expect(ana.shows('Ben')).toBe(true);
+    expect(ana).toShow('Ben');
   });
 
   it('says when a search finds no one', async () => {
     await ana.fill({Search: 'Cy'});
 
-    expect(ana.shows('No one found')).toBe(true);
+    expect(ana).toShow('No one found');
   });
 
   it('removes an entry after a question', async () => {
     await ana.press(/^Ben/, 'More', 'Remove', 'Remove');
 
-    expect(ana.shows('No connections yet')).toBe(true);
+    expect(ana).toShow('No connections yet');
   });
 });
 
@@ -110,7 +110,7 @@ describe('blocking', () => {
     await ana.press(...presses, 'More', 'Block', 'Block');
 
     await ana.press('Settings', 'Blocked people');
-    expect(ana.shows('Ben')).toBe(true);
+    expect(ana).toShow('Ben');
   });
 
   it('takes the person out of Connections', async () => {
@@ -118,7 +118,7 @@ describe('blocking', () => {
 
     await ana.press(/^Ben/, 'More', 'Block', 'Block', 'Connections');
 
-    expect(ana.shows('Ben')).toBe(false);
+    expect(ana).not.toShow('Ben');
   });
 
   it('can be undone in Settings', async () => {
@@ -134,7 +134,7 @@ describe('blocking', () => {
     );
     await room.wait(MINUTE);
 
-    expect(ana.hasControl('Ben, Excellent match')).toBe(true);
+    expect(ana).toHaveControl('Ben, Excellent match');
   });
 });
 

@@ -1,4 +1,4 @@
-import {hues, palette} from '../../src/assets/palette';
+import {hues, palettes} from '../../src/assets/palette';
 
 // As WCAG 2 defines them.
 const luminance = hex => {
@@ -16,21 +16,24 @@ const contrast = (...colours) => {
   return (lighter + 0.05) / (darker + 0.05);
 };
 
+const PAGE = ['background', 'surface'];
 const GROUNDS_OF_TEXT = {
-  text: ['background', 'surface', 'sunken'],
-  muted: ['background', 'surface', 'sunken'],
-  primary: ['background', 'surface'],
-  danger: ['background', 'surface'],
-  strong: ['surface'],
+  text: [...PAGE, 'sunken'],
+  muted: [...PAGE, 'sunken'],
+  accent: PAGE,
+  success: PAGE,
+  danger: [...PAGE, 'dangerFill'],
   stealth: ['onPrimary'],
   tagText: ['tagFill'],
   noticeText: ['noticeFill'],
   onPrimary: [
     'primary',
+    'header',
+    'stealth',
+    'toast',
+    'excellent',
     'strong',
     'good',
-    'danger',
-    'stealth',
     ...Object.keys(hues),
   ],
 };
@@ -39,8 +42,16 @@ const pairs = Object.entries(GROUNDS_OF_TEXT).flatMap(([text, grounds]) =>
   grounds.map(ground => [text, ground]),
 );
 
-it.each(pairs)('%s text on %s meets WCAG AA', (text, ground) => {
-  expect(
-    contrast(palette[text], palette[ground] ?? hues[ground]),
-  ).toBeGreaterThanOrEqual(4.5);
+describe.each(Object.entries(palettes))('the %s theme', (_, palette) => {
+  it.each(pairs)('%s text on %s meets WCAG AA', (text, ground) => {
+    expect(
+      contrast(palette[text], palette[ground] ?? hues[ground]),
+    ).toBeGreaterThanOrEqual(4.5);
+  });
+
+  it.each(PAGE)("a field's outline on %s meets WCAG AA", ground => {
+    expect(contrast(palette.outline, palette[ground])).toBeGreaterThanOrEqual(
+      3,
+    );
+  });
 });

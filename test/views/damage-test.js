@@ -27,7 +27,7 @@ it.each([/message\/0$/, /^matchIndex/, /^intent/])(
     await ana.restart();
     await ana.press('Connections', /^Ben/);
 
-    expect(ana.shows('Second')).toBe(true);
+    expect(ana).toShow('Second');
   },
 );
 
@@ -36,7 +36,7 @@ it('says that a record was damaged', async () => {
 
   await ana.restart();
 
-  expect(ana.shows(/Some saved data was damaged/)).toBe(true);
+  expect(ana).toShow(/Some saved data was damaged/);
 });
 
 it('opens everything once the keystore works again', async () => {
@@ -46,7 +46,7 @@ it('opens everything once the keystore works again', async () => {
   ana.disk.faults.isKeystoreBroken = false;
   await ana.press('Try again', 'Connections', /^Ben/);
 
-  expect(ana.shows('First')).toBe(true);
+  expect(ana).toShow('First');
 });
 
 it('lets the user start afresh when the key is gone', async () => {
@@ -55,7 +55,7 @@ it('lets the user start afresh when the key is gone', async () => {
 
   await ana.press('Start afresh', 'Erase');
 
-  expect(ana.shows('Permissions')).toBe(true);
+  expect(ana).toShow('Permissions');
 });
 
 it('keeps old chats readable when the Bluetooth permission is refused', async () => {
@@ -64,5 +64,5 @@ it('keeps old chats readable when the Bluetooth permission is refused', async ()
   await ana.restart();
   await ana.press('Connections', /^Ben/);
 
-  expect(ana.shows('First')).toBe(true);
+  expect(ana).toShow('First');
 });

@@ -30,7 +30,7 @@ describe('an attendee of a private event', () => {
       ` ${code.slice(0, 4)}-${code.slice(4)} `.toLowerCase(),
     );
 
-    expect(ana.shows('Makers Summit')).toBe(true);
+    expect(ana).toShow('Makers Summit');
   });
 
   it('can forget it again', async () => {
@@ -38,7 +38,7 @@ describe('an attendee of a private event', () => {
 
     await ana.press('Forget Makers Summit', 'Forget');
 
-    expect(ana.shows('No unlocked events')).toBe(true);
+    expect(ana).toShow('No unlocked events');
   });
 
   it('is told when a code is wrong', async () => {
@@ -52,7 +52,7 @@ describe('an attendee of a private event', () => {
 
     await enterCode(ana, code);
 
-    expect(ana.shows(/^Needs connection/)).toBe(true);
+    expect(ana).toShow(/^Needs connection/);
   });
 
   it('picks up a new name when next online', async () => {
@@ -63,7 +63,7 @@ describe('an attendee of a private event', () => {
 
     await room.skip(HOUR);
 
-    expect(ana.shows('Makers Week')).toBe(true);
+    expect(ana).toShow('Makers Week');
   });
 
   it('keeps the event when the organiser makes a new code', async () => {
@@ -73,7 +73,7 @@ describe('an attendee of a private event', () => {
     await room.skip(HOUR);
 
     expect(shownCode(olga)).not.toBe(code);
-    expect(ana.shows('Makers Summit')).toBe(true);
+    expect(ana).toShow('Makers Summit');
   });
 });
 
@@ -86,7 +86,7 @@ describe('a public event', () => {
     await ana.restart();
     await room.wait(5 * SECOND);
 
-    expect(ana.shows('At Makers Summit')).toBe(true);
+    expect(ana).toShow('At Makers Summit');
   });
 
   it('shows its organiser the number of matches', async () => {
@@ -97,7 +97,7 @@ describe('a public event', () => {
 
     await olga.press('Count again');
 
-    expect(olga.shows('1 match')).toBe(true);
+    expect(olga).toShow('1 match');
   });
 });
 
@@ -127,7 +127,7 @@ describe('the organiser console', () => {
     beacon.isOn = false;
     await room.wait(2 * MINUTE);
 
-    expect(olga.shows(/^Last heard/)).toBe(true);
+    expect(olga).toShow(/^Last heard/);
   });
 
   it('refuses an end before the start', async () => {
@@ -136,13 +136,13 @@ describe('the organiser console', () => {
 
     await olga.press('Save');
 
-    expect(olga.shows('The event must end after it starts.')).toBe(true);
+    expect(olga).toShow('The event must end after it starts.');
   });
 
   it('warns that an event that turns private needs a new namespace', async () => {
     await olga.press('Edit event', 'Private');
 
-    expect(olga.shows(/enter the new namespace/)).toBe(true);
+    expect(olga).toShow(/enter the new namespace/);
   });
 
   it('shows the new namespace as not yet heard', async () => {
@@ -152,7 +152,7 @@ describe('the organiser console', () => {
     await room.wait(5 * SECOND);
 
     expect(shownNamespace(olga)).not.toBe(before);
-    expect(olga.shows(/^Not heard yet/)).toBe(true);
+    expect(olga).toShow(/^Not heard yet/);
   });
 
   it('keeps the code through a restart', async () => {
@@ -177,12 +177,12 @@ describe('the organiser console', () => {
   it('removes an anchor', async () => {
     await olga.press('Remove Main hall', 'Remove');
 
-    expect(olga.shows(/it has none yet/)).toBe(true);
+    expect(olga).toShow(/it has none yet/);
   });
 
   it('deletes an event', async () => {
     await olga.press('Delete event', 'Delete');
 
-    expect(olga.shows('No events yet')).toBe(true);
+    expect(olga).toShow('No events yet');
   });
 });

@@ -27,7 +27,7 @@ const goAwayFor = async time => {
 it('locks on launch', async () => {
   await ana.restart();
 
-  expect(ana.shows(LOCKED)).toBe(true);
+  expect(ana).toShow(LOCKED);
 });
 
 it('hides the screens after a minute away', async () => {
@@ -39,7 +39,7 @@ it('hides the screens after a minute away', async () => {
 it('stays open after a shorter absence', async () => {
   await goAwayFor(59 * SECOND);
 
-  expect(ana.shows(LOCKED)).toBe(false);
+  expect(ana).not.toShow(LOCKED);
 });
 
 it('locks when the clock was set back meanwhile', async () => {
@@ -47,7 +47,7 @@ it('locks when the clock was set back meanwhile', async () => {
   ana.system.clockOffset = -HOUR;
   await ana.setOnScreen(true);
 
-  expect(ana.shows(LOCKED)).toBe(true);
+  expect(ana).toShow(LOCKED);
 });
 
 it('opens for the owner where they left off', async () => {
@@ -66,7 +66,7 @@ it('is not got round by reinstalling, though the keystore survives that', async 
 
   await ana.restart();
 
-  expect(ana.shows('When were you born?')).toBe(true);
+  expect(ana).toShow('When were you born?');
 });
 
 it('leaves the radio running', async () => {
@@ -100,7 +100,7 @@ describe('a notification', () => {
   it('does not get past the lock', async () => {
     await open();
 
-    expect(ana.shows('Between us')).toBe(false);
+    expect(ana).not.toShow('Between us');
   });
 
   it('has opened its chat once the lock is passed', async () => {
@@ -108,6 +108,6 @@ describe('a notification', () => {
 
     await open();
 
-    expect(ana.hasControl('Find each other')).toBe(true);
+    expect(ana).toHaveControl('Find each other');
   });
 });

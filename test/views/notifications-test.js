@@ -38,7 +38,7 @@ describe('a notification opens the right screen', () => {
 
     await openNotification(ana, 'You are both open to ai, speaker');
 
-    expect(ana.hasControl('Send request')).toBe(true);
+    expect(ana).toHaveControl('Send request');
   });
 
   it('for a request', async () => {
@@ -47,7 +47,7 @@ describe('a notification opens the right screen', () => {
 
     await openNotification(ana, 'Wants to chat');
 
-    expect(ana.shows('Incoming')).toBe(true);
+    expect(ana).toShow('Incoming');
   });
 
   it('for an acceptance', async () => {
@@ -58,7 +58,7 @@ describe('a notification opens the right screen', () => {
 
     await openNotification(ana, 'Accepted your request');
 
-    expect(ana.shows('Say hello')).toBe(true);
+    expect(ana).toShow('Say hello');
   });
 
   it('for a message, even when the press has to launch the app', async () => {
@@ -82,7 +82,7 @@ describe('a notification opens the right screen', () => {
 
     await openNotification(ana, 'Offered to swap contacts');
 
-    expect(ana.shows('Contact offered')).toBe(true);
+    expect(ana).toShow('Contact offered');
   });
 
   it('for the last tag expiring, with the last choice made', async () => {

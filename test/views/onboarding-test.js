@@ -26,7 +26,7 @@ describe('Welcome', () => {
   ])('lets through a birth date that is %s', async (_, ...parts) => {
     const phone = await enter(...parts);
 
-    expect(phone.hasControl('Create account')).toBe(true);
+    expect(phone).toHaveControl('Create account');
   });
 
   it.each([
@@ -36,7 +36,7 @@ describe('Welcome', () => {
   ])('answers %s/%s/%s with "%s"', async (day, month, year, message) => {
     const phone = await enter(day, month, year);
 
-    expect(phone.shows(message)).toBe(true);
+    expect(phone).toShow(message);
   });
 });
 
@@ -47,7 +47,7 @@ describe('Sign in', () => {
 
     await passAgeGate(phone);
 
-    expect(phone.shows(/first sign-in needs a connection/)).toBe(true);
+    expect(phone).toShow(/first sign-in needs a connection/);
   });
 
   it('keeps what was typed when the server refuses it', async () => {
@@ -56,7 +56,7 @@ describe('Sign in', () => {
 
     await createAccount(second, 'Ana');
 
-    expect(second.shows(/already/)).toBe(true);
+    expect(second).toShow(/already/);
     expect(second.field('Password')).toHaveDisplayValue(PASSWORD);
   });
 
@@ -67,7 +67,7 @@ describe('Sign in', () => {
     await passAgeGate(second);
     await signIn(second, 'Ana');
 
-    expect(second.shows('Permissions')).toBe(true);
+    expect(second).toShow('Permissions');
   });
 
   it('does not offer Profile setup while it cannot tell whether there is a profile', async () => {
@@ -79,7 +79,7 @@ describe('Sign in', () => {
     await passAgeGate(second);
     await signIn(second, 'Ana');
 
-    expect(second.shows(/server is not answering/)).toBe(true);
+    expect(second).toShow(/server is not answering/);
   });
 
   it('signs in with a mailed code and a new password', async () => {
@@ -92,7 +92,7 @@ describe('Sign in', () => {
     await ana.fill({Code, 'New password': 'another password'});
     await ana.press('Save and sign in');
 
-    expect(ana.hasControl('Set intent')).toBe(true);
+    expect(ana).toHaveControl('Set intent');
   });
 });
 
@@ -116,7 +116,7 @@ describe('Profile setup', () => {
   ])('refuses %j with the reason', async (fields, message) => {
     const phone = await saveWith(fields);
 
-    expect(phone.shows(message)).toBe(true);
+    expect(phone).toShow(message);
   });
 
   it('keeps what was typed in a refused field', async () => {
@@ -132,7 +132,7 @@ describe('Profile setup', () => {
     await phone.restart();
     await room.wait(5000);
 
-    expect(phone.shows(/nearby Earshot users receive your name/)).toBe(true);
+    expect(phone).toShow(/nearby Earshot users receive your name/);
     expect(phone.device.advert).toBeNull();
   });
 });

@@ -51,7 +51,7 @@ describe('Radar names the cause and leads to the cure', () => {
 
     await ana.press(action);
 
-    expect(ana.shows(cause)).toBe(true);
+    expect(ana).toShow(cause);
     expect(ana.system.log).toContainEqual({openedSettings: page});
   });
 });
@@ -75,7 +75,7 @@ describe('Radar', () => {
     ben.phone.setInRoom(false);
     await room.wait(3 * MINUTE);
 
-    expect(ana.shows('No one nearby matches yet.')).toBe(true);
+    expect(ana).toShow('No one nearby matches yet.');
   });
 });
 
@@ -86,7 +86,7 @@ it('disables "Send request" once the match is out of range', async () => {
   ben.phone.setInRoom(false);
   await room.wait(3 * MINUTE);
 
-  expect(ana.shows('Out of range')).toBe(true);
+  expect(ana).toShow('Out of range');
   expect(ana.control('Send request')).toBeDisabled();
 });
 
@@ -118,9 +118,7 @@ describe('stealth', () => {
 
     await ana.press('Back', 'Radar', 'Stealth');
 
-    expect(ana.shows('2 messages will go when you are visible again.')).toBe(
-      true,
-    );
+    expect(ana).toShow('2 messages will go when you are visible again.');
   });
 });
 
@@ -137,7 +135,7 @@ describe('Set intent', () => {
 
     await ana.press('Save');
 
-    expect(ana.shows('rust · 2 h')).toBe(true);
+    expect(ana).toShow('rust · 2 h');
   });
 
   it('refuses a sixth tag, and keeps its text', async () => {
@@ -145,14 +143,14 @@ describe('Set intent', () => {
 
     await ana.press('ai', 'jobs', 'coffee', 'design', 'speaker', 'Add tag');
 
-    expect(ana.shows(/at most 5 tags/)).toBe(true);
+    expect(ana).toShow(/at most 5 tags/);
     expect(ana.field('Add your own tag')).toHaveDisplayValue('rust');
   });
 
   it('tells an iPhone user what a locked iPhone cannot do', async () => {
     const ana = await typeTag('', {hardware: {platform: 'ios'}});
 
-    expect(ana.shows(/two locked iPhones cannot find each other/)).toBe(true);
+    expect(ana).toShow(/two locked iPhones cannot find each other/);
   });
 });
 
@@ -164,7 +162,7 @@ describe('the ad banner', () => {
 
       await ana.press(tab);
 
-      expect(ana.shows('Ad {"hasConsent":false}')).toBe(true);
+      expect(ana).toShow('Ad {"hasConsent":false}');
     },
   );
 
@@ -174,7 +172,7 @@ describe('the ad banner', () => {
     await ana.press('Settings', 'Ad consent');
     await ana.restart();
 
-    expect(ana.shows('Ad {"hasConsent":true}')).toBe(true);
+    expect(ana).toShow('Ad {"hasConsent":true}');
   });
 
   it('does not render in Chat, not even underneath it', async () => {

@@ -26,7 +26,7 @@ describe('a cached session', () => {
 
     await ana.restart();
 
-    expect(ana.hasControl('Set intent')).toBe(true);
+    expect(ana).toHaveControl('Set intent');
   });
 
   it('lasts no longer than its refresh token', async () => {
@@ -36,7 +36,7 @@ describe('a cached session', () => {
     await room.skip(90 * DAY);
     await ana.restart();
 
-    expect(ana.hasControl('Set intent')).toBe(false);
+    expect(ana).not.toHaveControl('Set intent');
   });
 
   it.each([200, 403])(
@@ -50,7 +50,7 @@ describe('a cached session', () => {
 
       await room.skip(HOUR);
 
-      expect(ana.hasControl('Set intent')).toBe(true);
+      expect(ana).toHaveControl('Set intent');
     },
   );
 
@@ -63,7 +63,7 @@ describe('a cached session', () => {
 
     await room.skip(HOUR);
 
-    expect(ana.shows(/Your session has ended/)).toBe(true);
+    expect(ana).toShow(/Your session has ended/);
   });
 });
 
@@ -96,7 +96,7 @@ describe('signing out', () => {
     it('shows nothing of the first account', async () => {
       await phone.press('Connections');
 
-      expect(phone.shows('No connections yet')).toBe(true);
+      expect(phone).toShow('No connections yet');
     });
 
     it('leaves the first account its chats', async () => {
@@ -105,7 +105,7 @@ describe('signing out', () => {
 
       await phone.press('Connections', /^Ben/);
 
-      expect(phone.shows('Between us')).toBe(true);
+      expect(phone).toShow('Between us');
     });
   });
 });
@@ -140,7 +140,7 @@ describe('deleting the account', () => {
 
     await deleteTyping(ana, 'DELETE');
 
-    expect(ana.shows(/^Needs connection/)).toBe(true);
+    expect(ana).toShow(/^Needs connection/);
     expect(storedNames(ana)).toEqual(before);
   });
 
@@ -189,7 +189,7 @@ describe('the profile', () => {
 
     await ana.setOnline(true);
 
-    expect((await secondPhone()).shows('Written offline')).toBe(true);
+    expect(await secondPhone()).toShow('Written offline');
   });
 
   it('syncs an edit once the server has stopped failing', async () => {
@@ -200,7 +200,7 @@ describe('the profile', () => {
     room.internet.intercept = null;
     await room.wait(MINUTE);
 
-    expect((await secondPhone()).shows('Written in an outage')).toBe(true);
+    expect(await secondPhone()).toShow('Written in an outage');
   });
 
   it('takes the later of two edits, even if the earlier one syncs last', async () => {
@@ -212,7 +212,7 @@ describe('the profile', () => {
 
     await ana.setOnline(true);
 
-    expect(ana.shows('Later')).toBe(true);
+    expect(ana).toShow('Later');
   });
 
   it('asks before an unsaved edit is thrown away', async () => {
@@ -222,7 +222,7 @@ describe('the profile', () => {
 
     await ana.press('Back');
 
-    expect(ana.shows('Discard your changes?')).toBe(true);
+    expect(ana).toShow('Discard your changes?');
   });
 });
 
@@ -239,5 +239,5 @@ it('signs in with a passkey that was added in Settings', async () => {
 
   await ana.press('Sign in with a passkey');
 
-  expect(ana.hasControl('Set intent')).toBe(true);
+  expect(ana).toHaveControl('Set intent');
 });

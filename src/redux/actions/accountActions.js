@@ -1,5 +1,5 @@
 import {UnreadableStoreError} from '../../storage/recordFormat';
-import {SIGNED_OUT} from '../notificationContent';
+import {selectHasPasscode} from '../reducers/deviceReducer';
 import {selectPreferences} from '../reducers/preferenceReducer';
 import {selectProfile} from '../reducers/profileReducer';
 import {
@@ -7,11 +7,10 @@ import {
   accountOpened,
   openingFailed,
 } from '../reducers/sessionReducer';
-import {showError} from './errorActions';
 import {startEventSync} from './eventActions';
 import {startAppLock} from './lockActions';
 import {followMatches} from './matchActions';
-import {selectShouldNotify, startNotifications} from './notificationActions';
+import {startNotifications} from './notificationActions';
 import {adoptServerProfile, startProfileSync} from './profileActions';
 import {startRadio} from './radioActions';
 import {loadStoredSlices, reportDamage} from './storageActions';
@@ -47,7 +46,12 @@ const openAccount =
       await dispatch(startRadio());
 
       const {locksApp} = selectPreferences(getState());
-      dispatch(accountOpened({isLocked: locksApp && !hasJustSignedIn}));
+      dispatch(
+        accountOpened({
+          isLocked: locksApp && !hasJustSignedIn,
+          canOfferLock: selectHasPasscode(getState()),
+        }),
+      );
       dispatch(startAppLock());
       dispatch(startNotifications());
       dispatch(startProfileSync());
@@ -70,29 +74,9 @@ const closeAccount =
       if (ending === 'deleted') {
         await account.wipe();
       }
-      await api.session.end();
+      await api.session.end(ending);
     } finally {
       dispatch(accountClosed(ending));
-    }
-  };
-
-const ENDING_BY_ERROR_CODE = {
-  account_deleted: 'deleted',
-  account_suspended: 'suspended',
-};
-
-const leaveRefusedSession =
-  code =>
-  async (dispatch, getState, {notifications}) => {
-    const ending = ENDING_BY_ERROR_CODE[code] ?? 'expired';
-    const shouldNotify = ending !== 'deleted' && selectShouldNotify(getState());
-    try {
-      await dispatch(closeAccount(ending));
-      if (shouldNotify) {
-        await notifications.show(SIGNED_OUT);
-      }
-    } catch (error) {
-      dispatch(showError(error));
     }
   };
 
@@ -111,10 +95,4 @@ const startAfresh =
     );
   };
 
-export {
-  closeAccount,
-  failToOpen,
-  leaveRefusedSession,
-  openAccount,
-  startAfresh,
-};
+export {closeAccount, failToOpen, openAccount, startAfresh};

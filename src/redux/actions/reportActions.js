@@ -1,6 +1,9 @@
 import {limits} from '@earshot/contract/limits';
 import {readMessages} from '../../storage/messageStorage';
-import {selectIsOnline, toastShown} from '../reducers/deviceReducer';
+import {
+  selectIsOnline,
+  toastShownOnNextScreen,
+} from '../reducers/deviceReducer';
 import {blockPeer} from './matchActions';
 import {queueReport} from './uploadActions';
 
@@ -22,7 +25,7 @@ const reportPeer =
     const when = selectIsOnline(getState())
       ? 'is on its way'
       : 'will go when you are online';
-    dispatch(toastShown(`Thank you. Your report ${when}.`));
+    dispatch(toastShownOnNextScreen(`Thank you. Your report ${when}.`));
   };
 
 export {readReportableMessages, reportPeer};

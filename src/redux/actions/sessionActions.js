@@ -1,9 +1,12 @@
 import {hasIdentity} from '../../storage/identityStorage';
 import {UserFacingError} from '../../utils/userFacingError';
+import {SIGNED_OUT} from '../notificationContent';
 import {toastShown} from '../reducers/deviceReducer';
 import {accountClosed} from '../reducers/sessionReducer';
 import {closeAccount, failToOpen, openAccount} from './accountActions';
 import {checkPhoneSettings, watchDevice} from './deviceActions';
+import {showError} from './errorActions';
+import {selectShouldNotify} from './notificationActions';
 
 // Asks nothing of the server, so the app opens offline with no wait.
 const restoreSession = () => async (dispatch, getState, services) => {
@@ -83,6 +86,26 @@ const addPasskey =
     }
   };
 
+const ENDING_BY_ERROR_CODE = {
+  account_deleted: 'deleted',
+  account_suspended: 'suspended',
+};
+
+const leaveRefusedSession =
+  code =>
+  async (dispatch, getState, {notifications}) => {
+    const ending = ENDING_BY_ERROR_CODE[code] ?? 'expired';
+    const shouldNotify = ending !== 'deleted' && selectShouldNotify(getState());
+    try {
+      await dispatch(closeAccount(ending));
+      if (shouldNotify) {
+        await notifications.show(SIGNED_OUT);
+      }
+    } catch (error) {
+      dispatch(showError(error));
+    }
+  };
+
 const signOut = () => closeAccount('signedOut');
 
 const deleteAccount =
@@ -95,6 +118,7 @@ const deleteAccount =
 export {
   addPasskey,
   deleteAccount,
+  leaveRefusedSession,
   resetPassword,
   restoreSession,
   sendResetCode,

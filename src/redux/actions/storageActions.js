@@ -18,8 +18,9 @@ const save =
   (dispatch, getState, {account}) => {
     const records = account.records();
     return account.serially(async () => {
-      const next = slice.reducer(slice.selectSlice(getState()), action);
-      await slice.stored.write(records, next);
+      const previous = slice.selectSlice(getState());
+      const next = slice.reducer(previous, action);
+      await slice.stored.write(records, next, previous);
       dispatch(action);
     });
   };

@@ -18,6 +18,16 @@ const deviceSlice = createSlice({
       state.wasEverOnScreen ||= state.isOnScreen;
     },
     toastShown: (state, {payload: text}) => ({...state, toast: {text}}),
+    // For an action that also leaves its screen.
+    toastShownOnNextScreen: (state, {payload: text}) => ({
+      ...state,
+      toast: {text, isForNextScreen: true},
+    }),
+    screenChanged: state => {
+      state.toast = state.toast?.isForNextScreen
+        ? {text: state.toast.text}
+        : null;
+    },
     toastHidden: state => ({...state, toast: null}),
   },
   selectors: {
@@ -31,7 +41,13 @@ const deviceSlice = createSlice({
   },
 });
 
-const {deviceChanged, toastShown, toastHidden} = deviceSlice.actions;
+const {
+  deviceChanged,
+  screenChanged,
+  toastShown,
+  toastShownOnNextScreen,
+  toastHidden,
+} = deviceSlice.actions;
 const {
   selectIsOnline,
   selectIsOnScreen,
@@ -45,7 +61,9 @@ const {
 export {
   deviceSlice,
   deviceChanged,
+  screenChanged,
   toastShown,
+  toastShownOnNextScreen,
   toastHidden,
   selectIsOnline,
   selectIsOnScreen,

@@ -37,7 +37,9 @@ const combined = combineSlices(
 // Nothing of one account is left for the next.
 const rootReducer = (state, action) =>
   combined(
-    accountClosed.match(action) ? {device: state.device} : state,
+    accountClosed.match(action)
+      ? {device: {...state.device, toast: null}}
+      : state,
     action,
   );
 

@@ -8,6 +8,8 @@ const initialState = {
   // Why the last session ended: 'signedOut', 'expired', 'suspended' or 'deleted'.
   ending: null,
   isLocked: false,
+  // Settled at opening, so that the offer never replaces a screen in use.
+  canOfferLock: false,
   // The screen that a pressed notification leads to.
   target: null,
 };
@@ -16,10 +18,11 @@ const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    accountOpened: (state, {payload: {isLocked}}) => ({
+    accountOpened: (state, {payload: {isLocked, canOfferLock}}) => ({
       ...initialState,
       status: 'signedIn',
       isLocked,
+      canOfferLock,
     }),
     accountClosed: (state, {payload: ending}) => ({
       ...initialState,
@@ -38,6 +41,7 @@ const sessionSlice = createSlice({
     selectSessionStatus: state => state.status,
     selectOpenFailure: state => state.openFailure,
     selectSessionEnding: state => state.ending,
+    selectCanOfferLock: state => state.canOfferLock,
     selectIsLocked: state => state.isLocked,
     selectTarget: state => state.target,
   },
@@ -54,6 +58,7 @@ const {
   selectSessionStatus,
   selectOpenFailure,
   selectSessionEnding,
+  selectCanOfferLock,
   selectIsLocked,
   selectTarget,
 } = sessionSlice.selectors;
@@ -68,6 +73,7 @@ export {
   selectSessionStatus,
   selectOpenFailure,
   selectSessionEnding,
+  selectCanOfferLock,
   selectIsLocked,
   selectTarget,
 };

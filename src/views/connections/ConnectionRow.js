@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, View} from 'react-native';
-import {palette} from '../../assets/palette';
+import {View} from 'react-native';
 import {radius, spacing} from '../../assets/spacing';
+import {themedStyles} from '../../assets/theme';
 import {LIMITED_FONT_SCALE} from '../../assets/type';
 import {canChat, lastActivity} from '../../matching/matchState';
 import AppText from '../parts/AppText';
@@ -28,6 +28,7 @@ const summaryOf = ({
 };
 
 const ConnectionRow = ({match, now, isFirst, isLast}) => {
+  const styles = useStyles();
   const navigation = useNavigation();
   const {peerKey, peerName, unreadCount} = match;
   const summary = summaryOf(match);
@@ -59,7 +60,7 @@ const ConnectionRow = ({match, now, isFirst, isLast}) => {
             </AppText>
           )}
           {!isUnread && match.contact.revealedAt && (
-            <Icon name="contact-mail" size={18} tone="strong" />
+            <Icon name="contact-mail" size={18} tone="success" />
           )}
         </View>
       </PeerSummary>
@@ -67,7 +68,7 @@ const ConnectionRow = ({match, now, isFirst, isLast}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(palette => ({
   row: {
     paddingHorizontal: spacing.large,
     paddingVertical: spacing.medium,
@@ -92,6 +93,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.panel,
     backgroundColor: palette.primary,
   },
-});
+}));
 
 export default ConnectionRow;

@@ -31,7 +31,7 @@ const ContactRows = ({match}) => {
       <MenuRow
         icon="person-add"
         label="Export contact"
-        tone="primary"
+        tone="accent"
         onPress={() => run(exportVCards([match]))}
       />
     </RowGroup>

@@ -8,7 +8,7 @@ import Panel from '../parts/Panel';
 import Row from '../parts/Row';
 
 const STATES = {
-  active: {icon: 'bluetooth', text: 'In range', tone: 'strong'},
+  active: {icon: 'bluetooth', text: 'In range', tone: 'success'},
   out_of_range: {icon: 'bluetooth-disabled', text: 'Out of range'},
   expired: {icon: 'history', text: 'Out of range · Expired'},
 };

@@ -15,7 +15,7 @@ const ReasonField = ({form}) => {
             role="radio"
             aria-checked={isChosen}
             icon={isChosen ? 'radio-button-checked' : 'radio-button-unchecked'}
-            tone={isChosen ? 'primary' : undefined}
+            tone={isChosen ? 'accent' : undefined}
             label={label}
             onPress={() => field.onChange(reason)}
           />

@@ -21,7 +21,7 @@ const hearingOf = (heardAt, now) => {
     };
   }
   return now - heardAt < MINUTE
-    ? {icon: 'check-circle', text: 'Heard just now', tone: 'strong'}
+    ? {icon: 'check-circle', text: 'Heard just now', tone: 'success'}
     : {icon: 'schedule', text: `Last heard ${timeOrDate(heardAt, now)}`};
 };
 

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {ActivityIndicator, FlatList} from 'react-native';
 import {useSelector} from 'react-redux';
-import {palette} from '../../assets/palette';
+import {usePalette} from '../../assets/theme';
 import {fetchOwnEvents} from '../../redux/actions/organiserActions';
 import {selectIsOnline} from '../../redux/reducers/deviceReducer';
 import {selectOwnEvents} from '../../redux/reducers/organiserReducer';
@@ -20,6 +20,7 @@ import TitleBar from '../parts/TitleBar';
 import EventSummary from './EventSummary';
 
 const OwnEventList = () => {
+  const palette = usePalette();
   const navigation = useNavigation();
   const events = useSelector(selectOwnEvents);
   const isOnline = useSelector(selectIsOnline);
@@ -48,7 +49,7 @@ const OwnEventList = () => {
     <ActivityIndicator
       aria-label="Loading"
       size="large"
-      color={palette.primary}
+      color={palette.accent}
     />
   ) : (
     <EmptyState

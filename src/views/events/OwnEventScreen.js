@@ -64,7 +64,7 @@ const OwnEventScreen = ({navigation, route}) => {
             <MenuRow
               icon="add"
               label="Add an anchor"
-              tone="primary"
+              tone="accent"
               onPress={() => open('newAnchor')}
             />
             <DeleteEventRow eventId={eventId} />

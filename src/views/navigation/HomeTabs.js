@@ -1,8 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
-import {palette} from '../../assets/palette';
+import {themedStyles, usePalette} from '../../assets/theme';
 import {isPending} from '../../matching/matchState';
 import {
   selectConnections,
@@ -13,6 +12,7 @@ import RequestsScreen from '../connections/RequestsScreen';
 import EventsScreen from '../events/EventsScreen';
 import {useNow} from '../hooks/useNow';
 import Icon from '../parts/Icon';
+import Tappable from '../parts/Tappable';
 import RadarScreen from '../radar/RadarScreen';
 import SettingsScreen from '../settings/SettingsScreen';
 import {useNotificationTarget} from './useNotificationTarget';
@@ -21,16 +21,34 @@ const BAR_HEIGHT = 56;
 
 const Tabs = createBottomTabNavigator();
 
+const TabButton = ({role, onPress, children, ...props}) => {
+  const styles = useStyles();
+  return (
+    <Tappable
+      role={role}
+      aria-label={props['aria-label']}
+      aria-selected={props['aria-selected']}
+      onPress={onPress}
+      style={styles.button}>
+      {children}
+    </Tappable>
+  );
+};
+
+const renderTabButton = props => <TabButton {...props} />;
+
 const tab = (title, icon, count = 0) => ({
   title,
   tabBarIcon: ({focused}) => (
-    <Icon name={icon} tone={focused ? 'primary' : 'muted'} />
+    <Icon name={icon} tone={focused ? 'accent' : 'muted'} />
   ),
   tabBarBadge: count > 0 ? count : undefined,
   tabBarAccessibilityLabel: count > 0 ? `${title}, ${count} new` : title,
 });
 
 const HomeTabs = () => {
+  const palette = usePalette();
+  const styles = useStyles();
   const now = useNow();
   const {bottom} = useSafeAreaInsets();
   const unread = useSelector(selectUnreadCount);
@@ -45,10 +63,12 @@ const HomeTabs = () => {
     <Tabs.Navigator
       screenOptions={{
         headerShown: false,
-        tabBarActiveTintColor: palette.primary,
+        tabBarActiveTintColor: palette.accent,
         tabBarInactiveTintColor: palette.muted,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
+        tabBarButton: renderTabButton,
+        tabBarItemStyle: styles.item,
         tabBarLabelStyle: styles.label,
         tabBarBadgeStyle: styles.badge,
         tabBarStyle: [styles.bar, {height: BAR_HEIGHT + bottom}],
@@ -82,11 +102,13 @@ const HomeTabs = () => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(palette => ({
   bar: {backgroundColor: palette.surface, borderTopColor: palette.line},
-  // Lets "Connections" use the item's padding on a narrow phone.
-  label: {fontSize: 11, maxWidth: '120%'},
+  // A tab starts from its label's width, so "Connections" fits on a narrow phone.
+  item: {flexGrow: 1, flexShrink: 0, flexBasis: 'auto', flex: 0},
+  button: {flex: 1, alignItems: 'center'},
+  label: {fontSize: 11},
   badge: {backgroundColor: palette.primary, color: palette.onPrimary},
-});
+}));
 
 export default HomeTabs;

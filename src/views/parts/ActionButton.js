@@ -1,15 +1,15 @@
-import {ActivityIndicator, StyleSheet} from 'react-native';
-import {palette} from '../../assets/palette';
+import {ActivityIndicator} from 'react-native';
 import {radius, spacing} from '../../assets/spacing';
+import {themedStyles, usePalette} from '../../assets/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Tappable from './Tappable';
 
 const TEXT_TONES = {
   solid: 'onPrimary',
-  danger: 'onPrimary',
-  outline: 'primary',
-  link: 'primary',
+  danger: 'danger',
+  outline: 'accent',
+  link: 'accent',
 };
 
 const ActionButton = ({
@@ -21,6 +21,8 @@ const ActionButton = ({
   style,
   ...props
 }) => {
+  const palette = usePalette();
+  const styles = useStyles();
   const tone = TEXT_TONES[kind];
   return (
     <Tappable
@@ -41,7 +43,7 @@ const ActionButton = ({
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(palette => ({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -52,13 +54,18 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   solid: {backgroundColor: palette.primary},
-  danger: {backgroundColor: palette.danger},
+  // Tinted, so that it is never taken for the main action.
+  danger: {
+    backgroundColor: palette.dangerFill,
+    borderColor: palette.danger,
+    borderWidth: 1,
+  },
   outline: {
     backgroundColor: palette.surface,
-    borderColor: palette.primary,
+    borderColor: palette.accent,
     borderWidth: 1,
   },
   link: {paddingHorizontal: spacing.tiny},
-});
+}));
 
 export default ActionButton;

@@ -1,5 +1,5 @@
 import {StyleSheet, Text} from 'react-native';
-import {palette} from '../../assets/palette';
+import {usePalette} from '../../assets/theme';
 import {type} from '../../assets/type';
 
 // All text. `kind` names a style in type.js, and `tone` a colour in the palette.
@@ -9,18 +9,21 @@ const AppText = ({
   isCentred,
   style,
   ...props
-}) => (
-  <Text
-    style={[
-      type[kind],
-      {color: palette[tone]},
-      styles.text,
-      isCentred && styles.centred,
-      style,
-    ]}
-    {...props}
-  />
-);
+}) => {
+  const palette = usePalette();
+  return (
+    <Text
+      style={[
+        type[kind],
+        {color: palette[tone]},
+        styles.text,
+        isCentred && styles.centred,
+        style,
+      ]}
+      {...props}
+    />
+  );
+};
 
 const styles = StyleSheet.create({
   // Left even for a right-to-left name, so that it stays beside its avatar.

@@ -3,12 +3,13 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../../assets/spacing';
 import {LIMITED_FONT_SCALE} from '../../assets/type';
 import AppText from './AppText';
+import IconButton from './IconButton';
 import Rings from './Rings';
 import ScreenFrame from './ScreenFrame';
 
 // A full-bleed screen under Earshot's mark.
-const BrandPage = ({tagline, children}) => (
-  <ScreenFrame tone="primary">
+const BrandPage = ({tagline, onBack, children}) => (
+  <ScreenFrame tone="header">
     <ScrollView
       keyboardShouldPersistTaps="handled"
       style={{marginTop: useSafeAreaInsets().top}}
@@ -29,6 +30,15 @@ const BrandPage = ({tagline, children}) => (
         )}
       </View>
       {children}
+      {onBack && (
+        <IconButton
+          icon="arrow-back"
+          label="Back"
+          tone="onPrimary"
+          onPress={onBack}
+          style={styles.back}
+        />
+      )}
     </ScrollView>
   </ScreenFrame>
 );
@@ -40,6 +50,7 @@ const styles = StyleSheet.create({
     gap: spacing.huge,
     padding: spacing.huge,
   },
+  back: {position: 'absolute', top: spacing.tiny, left: spacing.tiny},
   brand: {alignItems: 'center', gap: spacing.medium},
 });
 

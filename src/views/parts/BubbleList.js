@@ -1,12 +1,13 @@
-import {FlatList, ScrollView, StyleSheet} from 'react-native';
-import {palette} from '../../assets/palette';
+import {FlatList, ScrollView} from 'react-native';
 import {spacing} from '../../assets/spacing';
+import {themedStyles} from '../../assets/theme';
 import {scrolling} from './scrolling';
 
 // A conversation, given newest first and drawn from the foot up. `last` stands
 // below it, and `empty` shows in its place while it has nothing.
-const BubbleList = ({data, empty, last, ...props}) =>
-  data.length === 0 ? (
+const BubbleList = ({data, empty, last, ...props}) => {
+  const styles = useStyles();
+  return data.length === 0 ? (
     <ScrollView {...scrolling} style={styles.list}>
       {empty}
       {last}
@@ -23,11 +24,12 @@ const BubbleList = ({data, empty, last, ...props}) =>
       {...props}
     />
   );
+};
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(palette => ({
   list: {backgroundColor: palette.background},
   last: {gap: spacing.small},
   content: {gap: spacing.small, padding: spacing.large},
-});
+}));
 
 export default BubbleList;

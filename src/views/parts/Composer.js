@@ -1,6 +1,6 @@
-import {StyleSheet, View} from 'react-native';
-import {palette} from '../../assets/palette';
+import {View} from 'react-native';
 import {TOUCH_SIZE, radius, spacing} from '../../assets/spacing';
+import {themedStyles} from '../../assets/theme';
 import ErrorText from './ErrorText';
 import IconButton from './IconButton';
 import Row from './Row';
@@ -8,6 +8,7 @@ import TextBox from './TextBox';
 
 // The input under a conversation. `onSend` gets the text as `schema` tidies it.
 const Composer = ({label, schema, text, error, canSend, onSend, ...props}) => {
+  const styles = useStyles();
   const checked = schema.safeParse(text);
   const refusal = text.trim() && checked.error?.issues[0].message;
   return (
@@ -37,7 +38,7 @@ const Composer = ({label, schema, text, error, canSend, onSend, ...props}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(palette => ({
   composer: {
     gap: spacing.small,
     paddingHorizontal: spacing.medium,
@@ -47,6 +48,6 @@ const styles = StyleSheet.create({
   frame: {flex: 1, paddingLeft: spacing.large, borderRadius: TOUCH_SIZE / 2},
   input: {maxHeight: 120, paddingVertical: 14},
   send: {borderRadius: radius.round, backgroundColor: palette.primary},
-});
+}));
 
 export default Composer;

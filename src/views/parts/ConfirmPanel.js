@@ -10,12 +10,14 @@ const ConfirmPanel = ({
   kind = 'danger',
   onConfirm,
   onClose,
+  children,
 }) => (
   <Panel>
     <AppText role="heading" kind="title">
       {title}
     </AppText>
     <AppText tone="muted">{text}</AppText>
+    {children}
     <ButtonRow>
       <ActionButton kind="outline" label="Cancel" onPress={onClose} />
       <ActionButton

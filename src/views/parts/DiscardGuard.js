@@ -1,16 +1,15 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
-import {useFormState} from 'react-hook-form';
 import ConfirmDialog from './ConfirmDialog';
 
-// Asks before the user leaves a form that holds unsaved changes.
-const DiscardGuard = ({form}) => {
+// Asks before the user leaves a form that holds unsaved changes. `isSaved` is a
+// ref, since a form leaves in the same turn as it saves.
+const DiscardGuard = ({isDirty, isSaved}) => {
   const navigation = useNavigation();
-  const {isDirty} = useFormState({control: form.control});
   const [heldAction, setHeldAction] = useState(null);
 
   usePreventRemove(isDirty, ({data: {action}}) =>
-    form.isSaved.current ? navigation.dispatch(action) : setHeldAction(action),
+    isSaved.current ? navigation.dispatch(action) : setHeldAction(action),
   );
 
   return (

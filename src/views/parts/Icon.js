@@ -1,9 +1,12 @@
 import {MaterialIcons} from '@react-native-vector-icons/material-icons/static';
-import {palette} from '../../assets/palette';
+import {usePalette} from '../../assets/theme';
 
 // Icons only decorate. Their meaning is in the text or the label beside them.
-const Icon = ({name, size = 24, tone = 'muted'}) => (
-  <MaterialIcons name={name} size={size} color={palette[tone]} aria-hidden />
-);
+const Icon = ({name, size = 24, tone = 'muted'}) => {
+  const palette = usePalette();
+  return (
+    <MaterialIcons name={name} size={size} color={palette[tone]} aria-hidden />
+  );
+};
 
 export default Icon;

@@ -4,7 +4,7 @@ import TitleAndDetail from './TitleAndDetail';
 
 const InfoRow = ({icon, title, detail, children}) => (
   <Row>
-    <Icon name={icon} tone="primary" />
+    <Icon name={icon} tone="accent" />
     <TitleAndDetail title={title} detail={detail} />
     {children}
   </Row>

@@ -1,17 +1,22 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../assets/spacing';
 import AppText from './AppText';
 import Icon from './Icon';
 import Row from './Row';
 import Tappable from './Tappable';
 
-const MenuRow = ({icon, label, tone, leadsOn, children, ...props}) => (
-  <Tappable aria-label={label} {...props}>
+const MenuRow = ({icon, label, detail, tone, leadsOn, children, ...props}) => (
+  <Tappable aria-label={label} accessibilityHint={detail} {...props}>
     <Row style={styles.row}>
       <Icon name={icon} tone={tone} />
-      <AppText tone={tone} style={styles.label}>
-        {label}
-      </AppText>
+      <View style={styles.label}>
+        <AppText tone={tone}>{label}</AppText>
+        {Boolean(detail) && (
+          <AppText kind="detail" tone="muted">
+            {detail}
+          </AppText>
+        )}
+      </View>
       {leadsOn && <Icon name="chevron-right" />}
       {children}
     </Row>

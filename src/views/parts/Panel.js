@@ -1,13 +1,14 @@
-import {StyleSheet, View} from 'react-native';
-import {palette} from '../../assets/palette';
+import {View} from 'react-native';
 import {radius, spacing} from '../../assets/spacing';
+import {themedStyles} from '../../assets/theme';
 
 // A white, raised card.
-const Panel = ({style, ...props}) => (
-  <View style={[styles.panel, style]} {...props} />
-);
+const Panel = ({style, ...props}) => {
+  const styles = useStyles();
+  return <View style={[styles.panel, style]} {...props} />;
+};
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(palette => ({
   panel: {
     gap: spacing.medium,
     padding: spacing.large,
@@ -15,6 +16,6 @@ const styles = StyleSheet.create({
     backgroundColor: palette.surface,
     boxShadow: `0 1px 3px ${palette.shadow}`,
   },
-});
+}));
 
 export default Panel;

@@ -1,8 +1,9 @@
 import Svg, {Circle} from 'react-native-svg';
-import {palette} from '../../assets/palette';
+import {usePalette} from '../../assets/theme';
 
 // Earshot's mark: you, and someone within earshot.
-const Rings = ({size, tone = 'primary'}) => {
+const Rings = ({size, tone = 'accent'}) => {
+  const palette = usePalette();
   const colour = palette[tone];
   const ring = {cx: 50, cy: 50, fill: 'none', stroke: colour, strokeWidth: 3};
   return (

@@ -1,22 +1,25 @@
 import {Children} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {palette} from '../../assets/palette';
+import {View} from 'react-native';
+import {themedStyles} from '../../assets/theme';
 import Panel from './Panel';
 
 // A panel of rows with lines between them.
-const RowGroup = ({children}) => (
-  <Panel style={styles.group}>
-    {Children.toArray(children).map((row, index) => (
-      <View key={row.key} style={index > 0 && styles.divided}>
-        {row}
-      </View>
-    ))}
-  </Panel>
-);
+const RowGroup = ({children}) => {
+  const styles = useStyles();
+  return (
+    <Panel style={styles.group}>
+      {Children.toArray(children).map((row, index) => (
+        <View key={row.key} style={index > 0 && styles.divided}>
+          {row}
+        </View>
+      ))}
+    </Panel>
+  );
+};
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(palette => ({
   group: {gap: 0, padding: 0},
   divided: {borderTopColor: palette.line, borderTopWidth: 1},
-});
+}));
 
 export default RowGroup;

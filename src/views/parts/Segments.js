@@ -1,34 +1,37 @@
-import {StyleSheet, View} from 'react-native';
-import {palette} from '../../assets/palette';
+import {View} from 'react-native';
 import {radius, spacing} from '../../assets/spacing';
+import {themedStyles} from '../../assets/theme';
 import AppText from './AppText';
 import Tappable from './Tappable';
 
 // One choice of a few, each `{value, label}`.
-const Segments = ({options, value, onChange}) => (
-  <View role="radiogroup" style={styles.group}>
-    {options.map(option => {
-      const isChosen = option.value === value;
-      return (
-        <Tappable
-          key={option.label}
-          role="radio"
-          aria-checked={isChosen}
-          onPress={() => onChange(option.value)}
-          style={[styles.segment, isChosen && styles.chosen]}>
-          <AppText
-            kind="button"
-            tone={isChosen ? 'onPrimary' : 'text'}
-            isCentred>
-            {option.label}
-          </AppText>
-        </Tappable>
-      );
-    })}
-  </View>
-);
+const Segments = ({options, value, onChange}) => {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" style={styles.group}>
+      {options.map(option => {
+        const isChosen = option.value === value;
+        return (
+          <Tappable
+            key={option.label}
+            role="radio"
+            aria-checked={isChosen}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isChosen && styles.chosen]}>
+            <AppText
+              kind="button"
+              tone={isChosen ? 'onPrimary' : 'text'}
+              isCentred>
+              {option.label}
+            </AppText>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+};
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(palette => ({
   group: {
     flexDirection: 'row',
     overflow: 'hidden',
@@ -39,6 +42,6 @@ const styles = StyleSheet.create({
   },
   segment: {flex: 1, padding: spacing.tiny},
   chosen: {backgroundColor: palette.primary},
-});
+}));
 
 export default Segments;

@@ -1,6 +1,5 @@
-import {StyleSheet} from 'react-native';
-import {palette} from '../../assets/palette';
 import {radius, spacing} from '../../assets/spacing';
+import {themedStyles} from '../../assets/theme';
 import {copyText} from '../../redux/actions/deviceActions';
 import {useTask} from '../hooks/useTask';
 import AppText from './AppText';
@@ -9,6 +8,7 @@ import Tappable from './Tappable';
 const COPY_ACTION = [{name: 'longpress', label: 'Copy'}];
 
 const SpeechBubble = ({text, footnote, isOwn}) => {
+  const styles = useStyles();
   const {run} = useTask();
   const copy = () => run(copyText(text));
   return (
@@ -31,7 +31,7 @@ const SpeechBubble = ({text, footnote, isOwn}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(palette => ({
   bubble: {
     alignSelf: 'flex-start',
     gap: spacing.tiny,
@@ -44,6 +44,6 @@ const styles = StyleSheet.create({
   own: {alignSelf: 'flex-end', backgroundColor: palette.primary},
   text: {textAlign: 'auto'},
   footnote: {textAlign: 'right'},
-});
+}));
 
 export default SpeechBubble;

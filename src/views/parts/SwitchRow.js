@@ -1,25 +1,26 @@
 import {StyleSheet, Switch, View} from 'react-native';
-import {palette} from '../../assets/palette';
+import {usePalette} from '../../assets/theme';
 import MenuRow from './MenuRow';
 
-const TRACK_COLOURS = {false: palette.outline, true: palette.primary};
-
 // The whole row is the control, since a switch alone is too small for a thumb.
-const SwitchRow = ({isOn, onChange, ...props}) => (
-  <MenuRow
-    role="switch"
-    aria-checked={isOn}
-    onPress={() => onChange(!isOn)}
-    {...props}>
-    <View aria-hidden style={styles.picture}>
-      <Switch
-        value={isOn}
-        trackColor={TRACK_COLOURS}
-        thumbColor={palette.surface}
-      />
-    </View>
-  </MenuRow>
-);
+const SwitchRow = ({isOn, onChange, ...props}) => {
+  const palette = usePalette();
+  return (
+    <MenuRow
+      role="switch"
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+      {...props}>
+      <View aria-hidden style={styles.picture}>
+        <Switch
+          value={isOn}
+          trackColor={{false: palette.outline, true: palette.primary}}
+          thumbColor={palette.surface}
+        />
+      </View>
+    </MenuRow>
+  );
+};
 
 const styles = StyleSheet.create({
   picture: {pointerEvents: 'none'},

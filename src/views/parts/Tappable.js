@@ -1,11 +1,13 @@
 import {Pressable, StyleSheet} from 'react-native';
 import {TOUCH_SIZE} from '../../assets/spacing';
+import {ignoringDoubleTaps} from './doubleTap';
 
 // The base of every control: large enough for a thumb, and dimmed when pressed.
-const Tappable = ({role = 'button', disabled, style, ...props}) => (
+const Tappable = ({role = 'button', disabled, onPress, style, ...props}) => (
   <Pressable
     role={role}
     disabled={disabled}
+    onPress={ignoringDoubleTaps(onPress)}
     style={({pressed}) => [
       styles.target,
       style,

@@ -1,13 +1,15 @@
 import {useState} from 'react';
-import {StyleSheet, TextInput} from 'react-native';
-import {palette} from '../../assets/palette';
+import {TextInput} from 'react-native';
 import {TOUCH_SIZE, radius, spacing} from '../../assets/spacing';
+import {themedStyles, usePalette} from '../../assets/theme';
 import {type} from '../../assets/type';
 import Icon from './Icon';
 import Row from './Row';
 
 // An input in its frame. Children stand at its end.
 const TextBox = ({icon, hasError, frameStyle, style, children, ...props}) => {
+  const palette = usePalette();
+  const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Row
@@ -31,7 +33,7 @@ const TextBox = ({icon, hasError, frameStyle, style, children, ...props}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(palette => ({
   frame: {
     paddingLeft: spacing.medium,
     borderRadius: radius.control,
@@ -52,6 +54,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.medium,
     color: palette.text,
   },
-});
+}));
 
 export default TextBox;

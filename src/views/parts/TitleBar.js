@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {palette} from '../../assets/palette';
 import {spacing} from '../../assets/spacing';
+import {usePalette} from '../../assets/theme';
 import {LIMITED_FONT_SCALE} from '../../assets/type';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -14,7 +14,8 @@ const ONE_LINE = {
 };
 
 // `isRoot` is for a screen with nothing behind it. Children stand at the end.
-const TitleBar = ({title, subtitle, isRoot, tone = 'primary', children}) => {
+const TitleBar = ({title, subtitle, isRoot, tone = 'header', children}) => {
+  const palette = usePalette();
   const navigation = useNavigation();
   const {top} = useSafeAreaInsets();
   return (

@@ -1,10 +1,9 @@
 import {SECOND} from '@earshot/contract/time';
 import {useEffect} from 'react';
-import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
-import {palette} from '../../assets/palette';
 import {radius, spacing} from '../../assets/spacing';
+import {themedStyles} from '../../assets/theme';
 import {selectToast, toastHidden} from '../../redux/reducers/deviceReducer';
 import {selectIsBeingRead} from '../../redux/selectors';
 import {useAnnounced} from '../hooks/useAnnounced';
@@ -19,6 +18,7 @@ const readingTime = text =>
 
 // Under the title, where no keyboard covers it. It waits for someone to look.
 const Toast = () => {
+  const styles = useStyles();
   const dispatch = useDispatch();
   const {clock} = useServices();
   const {top} = useSafeAreaInsets();
@@ -52,7 +52,7 @@ const Toast = () => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(palette => ({
   toast: {
     position: 'absolute',
     top: 64,
@@ -60,8 +60,8 @@ const styles = StyleSheet.create({
     right: spacing.large,
     padding: spacing.large,
     borderRadius: radius.control,
-    backgroundColor: palette.stealth,
+    backgroundColor: palette.toast,
   },
-});
+}));
 
 export default Toast;

@@ -11,7 +11,7 @@ const RadarScreen = () => {
   const isStealth = useSelector(selectIsStealth);
   return (
     <ScreenFrame>
-      <TitleBar title="Radar" isRoot tone={isStealth ? 'stealth' : 'primary'}>
+      <TitleBar title="Radar" isRoot tone={isStealth ? 'stealth' : 'header'}>
         <StealthButton />
       </TitleBar>
       {isStealth ? <HiddenState /> : <NearbyList />}

@@ -28,7 +28,7 @@ const ScanStatus = ({matchCount}) => {
       <Panel>
         <Row gap="tiny" wraps>
           <Row style={styles.state}>
-            <Rings size={52} tone={obstacle ? 'faint' : 'primary'} />
+            <Rings size={52} tone={obstacle ? 'faint' : 'accent'} />
             <TitleAndDetail
               title={obstacle?.title ?? 'Scanning'}
               detail={eventNames.length > 0 && `At ${eventNames.join(', ')}`}

@@ -66,7 +66,7 @@ const SetIntentScreen = ({navigation}) => {
         <IconButton
           icon="add"
           label="Add tag"
-          tone="primary"
+          tone="accent"
           onPress={tags.addTyped}
         />
       </TextBox>

@@ -1,7 +1,6 @@
-import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {palette} from '../../assets/palette';
 import {radius, spacing} from '../../assets/spacing';
+import {themedStyles} from '../../assets/theme';
 import {LIMITED_FONT_SCALE} from '../../assets/type';
 import {setStealth} from '../../redux/actions/preferenceActions';
 import {selectIsStealth} from '../../redux/reducers/preferenceReducer';
@@ -12,6 +11,7 @@ import Row from '../parts/Row';
 import Tappable from '../parts/Tappable';
 
 const StealthButton = () => {
+  const styles = useStyles();
   const isStealth = useSelector(selectIsStealth);
   const {run} = useTask();
   const tone = isStealth ? 'stealth' : 'onPrimary';
@@ -34,7 +34,7 @@ const StealthButton = () => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(palette => ({
   pill: {
     marginRight: spacing.medium,
     paddingHorizontal: spacing.medium,
@@ -44,6 +44,6 @@ const styles = StyleSheet.create({
     borderColor: palette.onPrimary,
   },
   on: {backgroundColor: palette.onPrimary},
-});
+}));
 
 export default StealthButton;

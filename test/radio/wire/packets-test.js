@@ -1,6 +1,6 @@
+import {createChatSeal} from '../../../src/crypto/pairKeys';
 import {encodeFrame} from '../../../src/radio/link/frames';
 import {decodePacket, encodePacket} from '../../../src/radio/protocol/packets';
-import {createChatSeal} from '../../../src/radio/protocol/pairKeys';
 import {ana, ben, matchWith} from './fixedPhones';
 
 // These are the bytes that released phones send. To change them, raise the

@@ -1,4 +1,4 @@
-import {matchReceipt, meetingSign} from '../../../src/radio/protocol/pairKeys';
+import {matchReceipt, meetingSign} from '../../../src/crypto/pairKeys';
 import {ana, ben, matchWith} from './fixedPhones';
 
 // Stored matches go on using what their two keys gave them in earlier releases.

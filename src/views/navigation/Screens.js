@@ -1,0 +1,65 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import {createStackNavigator} from '@react-navigation/stack';
+import {useRef} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {themedStyles, useTheme} from '../../assets/theme';
+import {screenChanged} from '../../redux/reducers/deviceReducer';
+import {selectStage} from '../../redux/selectors';
+import {SCREENS_BY_STAGE} from './stages';
+
+const Stack = createStackNavigator();
+
+// One person's chat is never reused for another's.
+const routeId = ({params}) => params?.peerKey;
+
+// The stack of the present stage.
+const Screens = () => {
+  const dispatch = useDispatch();
+  const styles = useStyles();
+  const stage = useSelector(selectStage);
+  const navigation = useNavigationContainerRef();
+  const shownRoute = useRef(null);
+
+  const rememberRoute = () => {
+    shownRoute.current = navigation.getCurrentRoute().key;
+  };
+
+  const reportNewRoute = () => {
+    if (navigation.getCurrentRoute().key !== shownRoute.current) {
+      rememberRoute();
+      dispatch(screenChanged());
+    }
+  };
+
+  return (
+    <NavigationContainer
+      key={stage}
+      ref={navigation}
+      theme={useTheme() === 'dark' ? DarkTheme : DefaultTheme}
+      onReady={rememberRoute}
+      onStateChange={reportNewRoute}>
+      <Stack.Navigator
+        screenOptions={{headerShown: false, cardStyle: styles.card}}>
+        {Object.entries(SCREENS_BY_STAGE[stage]).map(([name, screen]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={screen}
+            getId={routeId}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+const useStyles = themedStyles(palette => ({
+  card: {flex: 1, backgroundColor: palette.background},
+}));
+
+export default Screens;

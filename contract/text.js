@@ -1,3 +1,4 @@
+import {deburr} from 'es-toolkit/string';
 import {z} from 'zod';
 
 // Marks that come along unseen with pasted text, or that reorder the text
@@ -5,14 +6,27 @@ import {z} from 'zod';
 const HIDDEN_MARKS =
   /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 const UNPRINTABLE = /(?![\n\t])\p{Cc}|\p{Cs}/u;
+// Text that draws nothing: only spaces, joiners, fillers and the blank braille cell.
+const INVISIBLE = /^[\s\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]+$/u;
 const DIGIT = /\p{Nd}/u;
+const LATIN_LETTERS = /(?:\p{Script=Latin}\p{M}*)+/gu;
 
 const countCharacters = text => [...text].length;
 
 const tidyLine = text =>
-  text.replace(HIDDEN_MARKS, '').normalize('NFC').replace(/\s+/g, ' ').trim();
+  text
+    .replace(INVISIBLE, '')
+    .replace(HIDDEN_MARKS, '')
+    .normalize('NFC')
+    .replace(/\s+/g, ' ')
+    .trim();
 
-const tidyParagraphs = text => text.replace(/\r\n?/g, '\n').trim();
+const tidyParagraphs = text =>
+  text.replace(INVISIBLE, '').replace(/\r\n?/g, '\n').trim();
+
+// "Łukasz's café" as "Lukasz's cafe". Other scripts keep their marks, since
+// there a mark usually makes another word.
+const foldLatin = text => text.replace(LATIN_LETTERS, deburr);
 
 // Unicode lays every script's digits out in runs from 0 to 9.
 const digitValue = digit => {
@@ -55,4 +69,4 @@ const lineSchema = (label, length) => typedText(label, length, tidyLine);
 const paragraphsSchema = (label, length) =>
   typedText(label, length, tidyParagraphs);
 
-export {tidyLine, compact, typedText, lineSchema, paragraphsSchema};
+export {tidyLine, compact, foldLatin, typedText, lineSchema, paragraphsSchema};

@@ -1,6 +1,7 @@
 import {questionSchema} from '@earshot/contract/assistant';
 import {messageSchema, noteSchema} from '@earshot/contract/chat';
-import {headlineSchema} from '@earshot/contract/profile';
+import {displayNameSchema, headlineSchema} from '@earshot/contract/profile';
+import {tagSchema} from '@earshot/contract/tag';
 import {tidyLine} from '@earshot/contract/text';
 import fc from 'fast-check';
 import {problemWith} from './problemWith.js';
@@ -28,8 +29,20 @@ it('keeps the joiners inside an emoji', () => {
   expect(tidyLine('👩\u200D💻')).toBe('👩\u200D💻');
 });
 
-it('refuses a blank message', () => {
-  expect(problemWith(messageSchema, ' \n ')).toBe('A message cannot be empty.');
+describe.each([
+  ['spaces', ' \n '],
+  ['two Hangul fillers', '\u3164\u3164'],
+  ['a lone joiner', '\u200D'],
+  ['blank braille cells', '\u2800 \u2800'],
+  ['variation selectors', '\uFE0F\uFE0F'],
+])('text that is only %s', (_, text) => {
+  it.each([
+    ['name', displayNameSchema, 'The name needs at least 2 characters.'],
+    ['tag', tagSchema, 'A tag cannot be empty.'],
+    ['message', messageSchema, 'A message cannot be empty.'],
+  ])('is refused as a %s', (__, schema, reason) => {
+    expect(problemWith(schema, text)).toBe(reason);
+  });
 });
 
 // The form, the server and the peer each tidy the same line in turn.

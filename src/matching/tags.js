@@ -1,6 +1,5 @@
-import {limits} from '@earshot/contract/limits';
-import {contactLeakIn} from '@earshot/contract/profile';
-import {tidyLine, typedText} from '@earshot/contract/text';
+import {splitTags, tagError, tagKey, tagSchema} from '@earshot/contract/tag';
+import {SECOND} from '@earshot/contract/time';
 
 // Few, since more of them split a room, and worded so that both sides of a
 // conversation would pick the same one.
@@ -16,37 +15,35 @@ const PRESET_TAGS = [
   'open source',
   'design',
 ];
+const PRESETS_BY_KEY = new Map(PRESET_TAGS.map(tag => [tagKey(tag), tag]));
 
 const INTENT_HOURS = [1, 2, 4, 8];
 
-const normaliseTag = text =>
-  tidyLine(text.normalize('NFKC').toLowerCase())
-    .replace(/\p{Pd}/gu, '-')
-    .replace(/^[#\s]+/, '');
+// A phone corrects its own clock by a few seconds now and then.
+const CLOCK_TOLERANCE = 10 * SECOND;
 
-const tagSchema = typedText(
-  'A tag',
-  {min: 1, max: limits.tagLength},
-  normaliseTag,
-);
+// Someone who types "cofounder" or "A.I." means the preset.
+const preferPreset = label => PRESETS_BY_KEY.get(tagKey(label)) ?? label;
 
-const withoutBreaks = label => label.replace(/[ -]/g, '');
-
-// Someone who types "cofounder" or "open-source" means the preset.
-const preferPreset = label =>
-  PRESET_TAGS.find(preset => withoutBreaks(preset) === withoutBreaks(label)) ??
-  label;
-
-// Gives `{label}` for a tag that the user typed, or `{error}`.
-const readTypedTag = (text, ownPhone) => {
-  const {data: label, error} = tagSchema.safeParse(text);
-  const refusal = error
-    ? error.issues[0].message
-    : contactLeakIn(label, ownPhone);
-  return refusal ? {error: refusal} : {label: preferPreset(label)};
+// Gives `{labels}` for the tags that the user typed, or `{error}`.
+const readTypedTags = (text, ownPhone) => {
+  const labels = splitTags(text);
+  const error =
+    labels.length === 0
+      ? 'A tag cannot be empty.'
+      : labels.map(label => tagError(label, ownPhone)).find(Boolean);
+  return error ? {error} : {labels: labels.map(preferPreset)};
 };
 
-const activeTags = (tags, now) => tags.filter(tag => now < tag.expiresAt);
+// Once the clock has been put back, no one can tell how long a tag has been on.
+// So it ends, rather than stay on air for longer than the user chose.
+const isClockPutBack = (earlierTime, now) =>
+  now < earlierTime - CLOCK_TOLERANCE;
+
+const isTagOn = ({startsAt = 0, expiresAt, hasEnded}, now) =>
+  !hasEnded && !isClockPutBack(startsAt, now) && now < expiresAt;
+
+const activeTags = (tags, now) => tags.filter(tag => isTagOn(tag, now));
 
 const lastExpiry = tags => Math.max(0, ...tags.map(tag => tag.expiresAt));
 
@@ -54,7 +51,9 @@ export {
   INTENT_HOURS,
   PRESET_TAGS,
   activeTags,
+  isClockPutBack,
+  isTagOn,
   lastExpiry,
-  readTypedTag,
+  readTypedTags,
   tagSchema,
 };

@@ -1,4 +1,7 @@
+import {tagSchema} from '@earshot/contract/tag';
+import fc from 'fast-check';
 import {scoreCards} from '../../src/matching/score';
+import {readTypedTags} from '../../src/matching/tags';
 
 const upTo = max => Array.from({length: max + 1}, (_, index) => index);
 const labels = (prefix, count) =>
@@ -87,5 +90,65 @@ it('keeps the match that floating point would lose', () => {
     band: 'Good',
     sharedTags: ['ai', 'jobs'],
     sharedInterests: ['Art'],
+  });
+});
+
+describe('with tags as people type them', () => {
+  const card = (...tags) => ({tags, interests: []});
+  // A phone scores its own tags as stored, and the peer's as it has checked them.
+  const scoreOnPhone = (own, peer) =>
+    scoreCards(
+      card(...own),
+      card(...peer.map(tag => tagSchema.parse(tag))),
+      false,
+    ).score;
+
+  // Few and awkward, so that two texts are often the same tag.
+  const awkward = fc.constantFrom(
+    ..."aAİıßéeΣ4 -.,'’´#+☕\u0301\u200D\uFE0F\u3164",
+  );
+  const typedTags = fc
+    .oneof(
+      fc.string({unit: awkward, maxLength: 4}),
+      fc.string({unit: 'binary', maxLength: 8}),
+    )
+    .map(text => readTypedTags(text).labels)
+    .filter(Boolean);
+
+  it('both phones reach the same score', () => {
+    fc.assert(
+      fc.property(typedTags, typedTags, (ana, ben) => {
+        expect(scoreOnPhone(ana, ben)).toBe(scoreOnPhone(ben, ana));
+      }),
+      {seed: 1, numRuns: 2000},
+    );
+  });
+
+  it('two who type the same text share all their tags', () => {
+    fc.assert(
+      fc.property(typedTags, tags => {
+        expect(scoreOnPhone(tags, tags)).toBe(0.6);
+      }),
+      {seed: 1, numRuns: 1000},
+    );
+  });
+
+  it("a shared tag comes in the user's own spelling", () => {
+    const {sharedTags} = scoreCards(card('café'), card('cafe ☕'), false);
+
+    expect(sharedTags).toEqual(['café']);
+  });
+
+  it('two spellings on one card count as one tag', () => {
+    expect(scoreOnPhone(['cafe'], ['café', 'cafe'])).toBe(0.6);
+  });
+
+  it.each([
+    ['women’s health', "women's health"],
+    ['a.i.', 'ai'],
+    ['ai, robotics', 'ai, robotics'],
+  ])('"%s", as version 1.0 stored it, matches "%s"', (stored, other) => {
+    expect(scoreOnPhone([stored], [other])).toBe(0.6);
+    expect(scoreOnPhone([other], [stored])).toBe(0.6);
   });
 });

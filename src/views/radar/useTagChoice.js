@@ -1,7 +1,7 @@
 import {limits} from '@earshot/contract/limits';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import {PRESET_TAGS, readTypedTag} from '../../matching/tags';
+import {PRESET_TAGS, readTypedTags} from '../../matching/tags';
 import {selectTags} from '../../redux/reducers/intentReducer';
 import {selectProfile} from '../../redux/reducers/profileReducer';
 
@@ -15,7 +15,7 @@ const useTagChoice = () => {
   // The phone number may have been added since these were checked.
   const lastChoice = useSelector(selectTags)
     .map(tag => tag.label)
-    .filter(label => !readTypedTag(label, contactPhone).error);
+    .filter(label => !readTypedTags(label, contactPhone).error);
   const [chosen, setChosen] = useState(lastChoice);
   const [options, setOptions] = useState(union(PRESET_TAGS, lastChoice));
   const [typed, setTyped] = useState('');
@@ -36,12 +36,12 @@ const useTagChoice = () => {
     if (typed.trim() === '') {
       return chosen;
     }
-    const tag = readTypedTag(typed, contactPhone);
+    const tag = readTypedTags(typed, contactPhone);
     if (tag.error) {
       setError(tag.error);
       return null;
     }
-    const labels = union(chosen, [tag.label]);
+    const labels = union(chosen, tag.labels);
     if (!choose(labels)) {
       return null;
     }

@@ -3,12 +3,20 @@ import os from 'node:os';
 import pg from 'pg';
 import {unavailable} from '../http/refusals.js';
 
-// Half of the time that the app waits, so that it hears our 503.
-const DATABASE_TIMEOUT = 5 * SECOND;
+const MAX_CONNECTIONS = 10;
 
-// SQLSTATE classes that pass: a broken connection, a deadlock, a server out of
-// resources, and one that is starting or stopping.
-const PASSING_FAULT = /^(08|40|53|57)/;
+// The app waits ten seconds. A call that waits for a connection and then for a
+// statement still gets its 503 within that time.
+const CONNECTION_TIMEOUT = 4 * SECOND;
+const STATEMENT_TIMEOUT = 4 * SECOND;
+
+// PostgreSQL itself ends a slow statement, which undoes it. Giving up on our
+// side would cancel nothing, so we do that only when no answer comes at all.
+const SILENCE_TIMEOUT = STATEMENT_TIMEOUT + SECOND;
+
+// SQLSTATEs that pass: a broken connection, a deadlock, a server that is out of
+// resources, starting or stopping, a slow statement, and a read-only database.
+const PASSING_FAULT = /^(08|40|53|57|25006)/;
 
 // The user or event was deleted during the call. A repeat gets the real reason.
 const FOREIGN_KEY_VIOLATION = '23503';
@@ -20,7 +28,7 @@ const connectionSettings = databaseUrl => {
   }
   return {
     connectionString: databaseUrl,
-    connectionTimeoutMillis: DATABASE_TIMEOUT,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT,
   };
 };
 
@@ -43,7 +51,11 @@ const queriesOn = client => {
 const openDatabase = databaseUrl => {
   const pool = new pg.Pool({
     ...connectionSettings(databaseUrl),
-    query_timeout: DATABASE_TIMEOUT,
+    max: MAX_CONNECTIONS,
+    query_timeout: SILENCE_TIMEOUT,
+    // Not pg's option of this name, since PgBouncer refuses that at start-up.
+    onConnect: client =>
+      client.query(`SET statement_timeout = ${STATEMENT_TIMEOUT}`),
   });
 
   // An error event with no listener would end the process. The pool replaces a
@@ -71,4 +83,4 @@ const openDatabase = databaseUrl => {
   return {...queriesOn(pool), inTransaction, close: () => pool.end()};
 };
 
-export {connectionSettings, openDatabase};
+export {MAX_CONNECTIONS, connectionSettings, openDatabase};

@@ -38,17 +38,24 @@ const countTry = async ({database, clock, keys}, rule, subject) => {
   }
 };
 
-// Only a guess that finds nothing stays counted. It is counted first, so that
-// guesses sent together cannot all pass before any has failed.
+const uncountTry = ({database, keys}, rule, subject) =>
+  database.query(
+    `UPDATE rate_limits SET used = used - 1
+     WHERE subject_hash = $1 AND rule = $2 AND used > 0`,
+    [keyedHash(keys.rateLimit, subject), rule],
+  );
+
+// Only a guess that finds nothing stays counted: not a right one, nor one that
+// we failed to check. It is counted first, so that guesses sent together cannot
+// all pass before any has failed.
 const limitGuesses = async (context, rule, subject, guess) => {
   await countTry(context, rule, subject);
-  const found = await guess();
+  const found = await guess().catch(async error => {
+    await uncountTry(context, rule, subject);
+    throw error;
+  });
   if (found) {
-    await context.database.query(
-      `UPDATE rate_limits SET used = used - 1
-       WHERE subject_hash = $1 AND rule = $2 AND used > 0`,
-      [keyedHash(context.keys.rateLimit, subject), rule],
-    );
+    await uncountTry(context, rule, subject);
   }
   return found;
 };
@@ -72,4 +79,4 @@ const networkOf = (ip = '') => {
 const limitByAddress = (context, rule) => request =>
   countTry(context, rule, networkOf(request.ip));
 
-export {countTry, forgetTries, limitByAddress, limitGuesses};
+export {countTry, forgetTries, limitByAddress, limitGuesses, rateLimited};

@@ -147,3 +147,19 @@ it('clears counters, codes and challenges once they have expired', async () => {
     'rate_limits',
   ]);
 });
+
+it('clears a backlog that is larger than one batch', async () => {
+  const server = await startServer();
+  await server.query(
+    `INSERT INTO rate_limits
+     SELECT int4send(n), 'signIn', 1, $1 FROM generate_series(1, 12000) AS n`,
+    [new Date(server.clock.now())],
+  );
+
+  await deleteExpiredRows({
+    database: openForThisTest(server.databaseUrl),
+    clock: server.clock,
+  });
+
+  expect(await server.query('SELECT FROM rate_limits')).toHaveLength(0);
+});

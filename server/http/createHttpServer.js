@@ -2,6 +2,7 @@ import {SECOND} from '@earshot/contract/time';
 import helmet from '@fastify/helmet';
 import Fastify, {LogController} from 'fastify';
 import {validatorCompiler} from 'fastify-type-provider-zod';
+import {pageSender} from '../pages/pageSender.js';
 import {sendJsonError} from './errorHandler.js';
 import {logCall} from './logging.js';
 import {notFound} from './refusals.js';
@@ -9,12 +10,13 @@ import {notFound} from './refusals.js';
 const BODY_LIMIT_BYTES = 16 * 1024;
 const UPLOAD_TIMEOUT = 30 * SECOND;
 
-// Our pages have one style sheet, one picture, one form and no script.
+// Our pages load only our own files, and their scripts can call no one.
 const contentSecurityPolicy = {
   useDefaults: false,
   directives: {
     defaultSrc: ["'none'"],
     styleSrc: ["'self'"],
+    scriptSrc: ["'self'"],
     imgSrc: ["'self'"],
     formAction: ["'self'"],
     baseUri: ["'none'"],
@@ -47,15 +49,26 @@ const hangUpWhenStopping = app => {
   });
 };
 
-const createHttpServer = async ({tls, trustedProxy}, logger) => {
+// A browser asks for HTML by name when it opens an address. API clients do not.
+const wantsPage = ({headers}) => headers.accept?.includes('text/html');
+
+const createHttpServer = async (settings, logger) => {
+  const sendNotFoundPage = pageSender(settings, 'notFound', 'Page not found');
+  const refuseAddress = (error, request, reply) =>
+    wantsPage(request)
+      ? sendNotFoundPage(reply.code(404))
+      : sendJsonError(error, request, reply);
+
   const app = Fastify({
-    https: tls,
-    trustProxy: trustedProxy,
+    https: settings.tls,
+    trustProxy: settings.trustedProxy,
+    // People type our pages' addresses from slides and posters.
+    routerOptions: {caseSensitive: false, ignoreTrailingSlash: true},
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: UPLOAD_TIMEOUT,
     logger,
     logController: new LogController({disableRequestLogging: true}),
-    frameworkErrors: sendJsonError,
+    frameworkErrors: refuseAddress,
     // A call that arrives during shutdown is still answered in full.
     return503OnClosing: false,
   });
@@ -64,9 +77,13 @@ const createHttpServer = async ({tls, trustedProxy}, logger) => {
   hangUpWhenStopping(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(sendJsonError);
-  app.setNotFoundHandler(async () => {
-    throw notFound('There is nothing at this address.');
-  });
+  app.setNotFoundHandler((request, reply) =>
+    refuseAddress(
+      notFound('There is nothing at this address.'),
+      request,
+      reply,
+    ),
+  );
   // A phone's HTTP cache is not encrypted, and outlasts a deleted account.
   app.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');

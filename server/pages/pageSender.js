@@ -1,26 +1,31 @@
 import {limits} from '@earshot/contract/limits';
 import Mustache from 'mustache';
-import {readFileSync} from 'node:fs';
+import {readFileSync, readdirSync} from 'node:fs';
+import path from 'node:path';
 import {serverPath} from '../serverPath.cjs';
 
-const readTemplate = name =>
-  readFileSync(serverPath('pages', 'templates', `${name}.mustache`), 'utf8');
+const folder = serverPath('pages', 'templates');
 
-const layout = readTemplate('layout');
+// By name, so that any template can include another with {{> name}}.
+const templates = Object.fromEntries(
+  readdirSync(folder).map(file => [
+    path.parse(file).name,
+    readFileSync(path.join(folder, file), 'utf8'),
+  ]),
+);
 
 // Gives `sendPage(reply, view)`. Mustache escapes every value of the view.
-const pageSender = ({supportEmail}, name, title) => {
-  const content = readTemplate(name);
-  return (reply, view) =>
+const pageSender =
+  ({supportEmail, appStoreUrl, playStoreUrl}, name, title) =>
+  (reply, view) =>
     reply
       .type('text/html; charset=utf-8')
       .send(
         Mustache.render(
-          layout,
-          {title, supportEmail, limits, ...view},
-          {content},
+          templates.layout,
+          {title, supportEmail, appStoreUrl, playStoreUrl, limits, ...view},
+          {...templates, content: templates[name]},
         ),
       );
-};
 
 export {pageSender};

@@ -1,12 +1,19 @@
-import {palette} from '../../src/assets/palette.js';
+import {palettes} from '../../src/assets/palette.js';
+import {refusal} from './support/answers.js';
 import {call} from './support/client.js';
 import {serverForFile, startServer} from './support/servers.js';
 
 const server = serverForFile({
-  settings: {supportEmail: 'help@earshot.example'},
+  settings: {
+    supportEmail: 'help@earshot.example',
+    playStoreUrl: 'https://play.example/earshot',
+  },
 });
 
 it.each([
+  ['/', 'Meet the right people in the room'],
+  ['/child-safety', 'Child safety'],
+  ['/Privacy/', 'Privacy'],
   ['/terms', 'Terms of use'],
   ['/privacy', 'Privacy'],
   ['/support', 'Support'],
@@ -19,11 +26,40 @@ it.each([
   });
 });
 
-it('links the support address', async () => {
-  const {body} = await call(server, 'GET /support');
+it.each(['/privcy', '/events/1/2/3', '/%E0%A4%A'])(
+  'gives a browser a page for the mistyped %s',
+  async path => {
+    const headers = {accept: 'text/html,application/xhtml+xml,*/*;q=0.8'};
 
-  expect(body).toContain('href="mailto:help@earshot.example"');
+    expect(
+      await call(server, `GET ${path}`, undefined, {headers}),
+    ).toMatchObject({
+      status: 404,
+      body: expect.stringContaining('<h1>Page not found</h1>'),
+    });
+  },
+);
+
+it('gives an API caller JSON for an unknown address', async () => {
+  expect(await call(server, 'GET /privcy')).toMatchObject(
+    refusal(404, 'not_found'),
+  );
 });
+
+it('links only the stores that are set', async () => {
+  const {body} = await call(server, 'GET /');
+
+  expect(body.match(/Get it on [^<]+/g)).toEqual(['Get it on Google Play']);
+});
+
+it.each(['/support', '/child-safety'])(
+  'links the support address on %s',
+  async path => {
+    const {body} = await call(server, `GET ${path}`);
+
+    expect(body).toContain('href="mailto:help@earshot.example"');
+  },
+);
 
 it('offers no support address when none is set', async () => {
   const {body} = await call(await startServer(), 'GET /support');
@@ -31,12 +67,23 @@ it('offers no support address when none is set', async () => {
   expect(body).not.toContain('mailto:');
 });
 
-it("uses only the app's colours", async () => {
-  const {body} = await call(server, 'GET /assets/style.css');
-
-  expect(Object.values(palette)).toEqual(
-    expect.arrayContaining(body.toUpperCase().match(/#[0-9A-F]{6}/g)),
+// `--on-primary: #ffffff;` gives {onPrimary: '#FFFFFF'}. A later value wins.
+const coloursIn = css =>
+  Object.fromEntries(
+    [...css.matchAll(/--([\w-]+): (.+);/g)].map(([, name, colour]) => [
+      name.replace(/-(.)/g, (_, letter) => letter.toUpperCase()),
+      colour.replace(/#.+/, hex => hex.toUpperCase()),
+    ]),
   );
+
+it("uses the app's colours in both themes", async () => {
+  const {body} = await call(server, 'GET /assets/style.css');
+  const [lightRules] = body.split('@media (prefers-color-scheme: dark)');
+
+  expect(palettes).toMatchObject({
+    light: coloursIn(lightRules),
+    dark: coloursIn(body),
+  });
 });
 
 it.each(['/terms', '/health', '/nowhere'])(

@@ -1,16 +1,39 @@
-/* The colours are those of src/assets/palette.js. */
+/* The colours, and their names, are those of src/assets/palette.js. */
 :root {
+  color-scheme: light dark;
   --primary: #c2411c;
+  --on-primary: #ffffff;
+  --header: #c2411c;
   --background: #f7f3f0;
   --surface: #ffffff;
   --text: #241c19;
   --muted: #6b605b;
   --outline: #958983;
-  --tag-text: #8f2c12;
+  --accent: #c2411c;
   --danger: #a3123f;
   --notice-text: #6b4a00;
   --notice-fill: #fff1cc;
   --shadow: rgba(36, 28, 25, 0.14);
+}
+
+@media (prefers-color-scheme: dark) {
+  :root {
+    --header: #5c2210;
+    --background: #14100f;
+    --surface: #26201d;
+    --text: #f5eeea;
+    --muted: #bdb1aa;
+    --outline: #8c807a;
+    --accent: #ff9a73;
+    --danger: #ff9cb8;
+    --notice-text: #ffdf94;
+    --notice-fill: #3d2f0c;
+    --shadow: rgba(0, 0, 0, 0.5);
+  }
+}
+
+[hidden] {
+  display: none !important;
 }
 
 * {
@@ -29,7 +52,7 @@ body {
 }
 
 a {
-  color: var(--tag-text);
+  color: var(--accent);
 }
 
 .column {
@@ -39,20 +62,23 @@ a {
 }
 
 header {
-  padding: 0.75rem 0 1.25rem;
-  background: var(--primary);
-  color: var(--surface);
+  padding: 0.5rem 0 1.25rem;
+  background: var(--header);
+  color: var(--on-primary);
 }
 
 .brand {
-  display: flex;
+  display: inline-flex;
+  min-height: 3rem;
+  color: inherit;
+  text-decoration: none;
   align-items: center;
   gap: 0.5rem;
   font-weight: 600;
 }
 
 h1 {
-  margin: 0.75rem 0 0;
+  margin: 0.25rem 0 0;
   font-size: 1.625rem;
   line-height: 1.2;
 }
@@ -80,7 +106,8 @@ li + li {
   margin-top: 0.625rem;
 }
 
-ul {
+ul,
+ol {
   padding-left: 1.25rem;
 }
 
@@ -91,29 +118,54 @@ label {
 }
 
 input,
-button {
+button,
+.button {
   width: 100%;
   min-height: 3rem;
-  padding: 0 0.75rem;
-  border: 1px solid var(--outline);
+  padding: 0.625rem 0.75rem;
   border-radius: 0.5rem;
   font: inherit;
+}
+
+input {
+  border: 1px solid var(--outline);
+  background: var(--surface);
+  color: inherit;
 }
 
 input[aria-invalid] {
   border: 2px solid var(--danger);
 }
 
-button {
+button,
+.button {
+  display: grid;
+  place-content: center;
   border: 0;
-  background: var(--danger);
-  color: var(--surface);
+  background: var(--primary);
+  color: var(--on-primary);
   font-weight: 600;
+  text-align: center;
+  text-decoration: none;
   cursor: pointer;
 }
 
-button:active {
+button.danger {
+  background: var(--danger);
+  color: var(--surface);
+}
+
+button:active,
+.button:active {
   opacity: 0.8;
+}
+
+.event-code {
+  font:
+    700 2rem/1.2 ui-monospace,
+    monospace;
+  letter-spacing: 0.12em;
+  user-select: all;
 }
 
 .field {
@@ -132,6 +184,10 @@ button:active {
   border-radius: 0.5rem;
   background: var(--notice-fill);
   color: var(--notice-text);
+}
+
+.notice a {
+  color: inherit;
 }
 
 nav {

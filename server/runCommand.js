@@ -1,3 +1,6 @@
+import {openDatabase} from './database/database.js';
+import {readDatabaseUrl} from './settings.js';
+
 // A failed connection to "localhost" is one error for each of its addresses.
 const explain = error => {
   const inner = error.cause ?? error.errors?.[0];
@@ -11,4 +14,12 @@ const runCommand = (failure, command) =>
     process.exit(1);
   });
 
-export {runCommand};
+// For a command that needs only DATABASE_URL. It gives the text to print.
+const runDatabaseCommand = (failure, command) =>
+  runCommand(failure, async () => {
+    const database = openDatabase(readDatabaseUrl(process.env));
+    console.log(await command({database, clock: {now: Date.now}}));
+    await database.close();
+  });
+
+export {runCommand, runDatabaseCommand};

@@ -1,4 +1,5 @@
 import {REPORT_REASONS} from '@earshot/contract/report';
+import {utcDay} from '@earshot/contract/time';
 
 const STEERS_A_TERMINAL = /[\p{Cc}\p{Zl}\p{Zp}\p{Bidi_Control}]/gu;
 
@@ -8,19 +9,57 @@ const asEscape = character =>
 // On one line and in quotes, so that no one's text can pass for ours.
 const quote = text => JSON.stringify(text).replace(STEERS_A_TERMINAL, asEscape);
 
-const formatMessage = ({fromSelf, body}) =>
+const line = (label, value) => `  ${`${label}:`.padEnd(9)} ${value}`;
+
+const accountLine = ({accountEmail, accountName, suspendedAt}, whyNone) =>
+  line(
+    'Account',
+    [
+      accountEmail ? quote(accountEmail) : `none (${whyNone})`,
+      accountName && `now named ${quote(accountName)}`,
+      suspendedAt && `suspended on ${utcDay(suspendedAt)}`,
+    ]
+      .filter(Boolean)
+      .join(', '),
+  );
+
+const messageLine = ({fromSelf, body}) =>
   `    ${fromSelf ? 'reporter' : 'reported'}: ${quote(body)}`;
+
+const LINES_BY_KIND = {
+  person: report => [
+    line('About', `${quote(report.peerName)}, ${quote(report.peerHeadline)}`),
+    line('Key', report.peerKey),
+    accountLine(report, 'deleted, or the key is not registered yet'),
+    line('Messages', report.messages.length),
+    ...report.messages.map(messageLine),
+  ],
+  event: ({eventId, eventName, ...report}) => [
+    line('About', `the event ${quote(report.text)}`),
+    line(
+      'Event',
+      `${eventId}, ${eventName ? `now named ${quote(eventName)}` : 'gone'}`,
+    ),
+    accountLine(report, 'deleted, or the event was gone when this arrived'),
+  ],
+  assistantReply: ({text}) => [
+    line('About', `the assistant's reply ${quote(text)}`),
+  ],
+};
 
 const formatReport = report =>
   [
     `${report.receivedAt.toISOString()}  ${REPORT_REASONS[report.reason]}`,
-    `  Report:   ${report.id}`,
-    `  From:     ${quote(report.reporter)}`,
-    `  About:    ${quote(report.peerName)}, ${quote(report.peerHeadline)}`,
-    `  Key:      ${report.peerKey}`,
-    `  Details:  ${quote(report.details)}`,
-    `  Messages: ${report.messages.length}`,
-    ...report.messages.map(formatMessage),
+    line('Report', report.id),
+    line(
+      'Status',
+      report.expiresAt
+        ? `resolved, kept until ${utcDay(report.expiresAt)}`
+        : 'open',
+    ),
+    line('From', quote(report.reporter)),
+    line('Details', quote(report.details)),
+    ...LINES_BY_KIND[report.kind](report),
   ].join('\n');
 
-export {formatReport};
+export {formatReport, quote};

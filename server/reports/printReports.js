@@ -1,25 +1,23 @@
 import {parseArgs} from 'node:util';
 import {z} from 'zod';
-import {openDatabase} from '../database/database.js';
-import {runCommand} from '../runCommand.js';
-import {readDatabaseUrl} from '../settings.js';
+import {runDatabaseCommand} from '../runCommand.js';
 import {formatReport} from './formatReport.js';
-import {listReportsSince} from './reports.js';
+import {listReports} from './reports.js';
 
-const readSince = () => {
+const readFilter = () => {
   const {values} = parseArgs({
-    options: {since: {type: 'string', default: '1970-01-01'}},
+    options: {
+      since: {type: 'string', default: '1970-01-01'},
+      all: {type: 'boolean', default: false},
+    },
   });
   if (!z.iso.date().safeParse(values.since).success) {
     throw new Error('--since takes a date, such as 2027-01-31.');
   }
-  return new Date(values.since);
+  return {since: new Date(values.since), withResolved: values.all};
 };
 
-runCommand('The reports cannot be read.', async () => {
-  const since = readSince();
-  const database = openDatabase(readDatabaseUrl(process.env));
-  const reports = await listReportsSince({database}, since);
-  await database.close();
-  console.log(reports.map(formatReport).join('\n\n') || 'No reports.');
+runDatabaseCommand('The reports cannot be read.', async context => {
+  const reports = await listReports(context, readFilter());
+  return reports.map(formatReport).join('\n\n') || 'No reports.';
 });

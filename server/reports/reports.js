@@ -1,29 +1,71 @@
-const saveReport = ({database, clock}, user, report) =>
-  database.query(
-    `INSERT INTO reports (reporter_id, id, reason, details, peer_key, peer_name,
-       peer_headline, messages, received_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9) ON CONFLICT DO NOTHING`,
+import {limits} from '@earshot/contract/limits';
+import {DAY} from '@earshot/contract/time';
+
+const findReport = ({database}, user, id) =>
+  database.queryOne(
+    'SELECT id FROM reports WHERE reporter_id = $1 AND id = $2',
+    [user.id, id],
+  );
+
+// Says whether the report is new. An event's organiser is noted now, so that
+// they can still be found once the event is gone.
+const saveReport = async ({database, clock}, user, report) => {
+  const saved = await database.queryOne(
+    `INSERT INTO reports (reporter_id, received_at, id, kind, reason, details,
+       peer_key, peer_name, peer_headline, messages, reported_text, event_id,
+       organiser_id)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12,
+       (SELECT organiser_id FROM events WHERE id = $12))
+     ON CONFLICT DO NOTHING RETURNING id`,
     [
       user.id,
+      new Date(clock.now()),
       report.id,
+      report.kind ?? 'person',
       report.reason,
       report.details,
-      report.peerKey.toLowerCase(),
+      report.peerKey,
       report.peerName,
       report.peerHeadline,
       JSON.stringify(report.messages),
-      new Date(clock.now()),
+      report.text,
+      report.eventId,
     ],
   );
+  return Boolean(saved);
+};
 
-const listReportsSince = ({database}, since) =>
+// A person's account is found by their key alone, since anyone can take any
+// name. It is looked up now, as a phone may register after it was reported.
+const listReports = ({database}, {since, withResolved}) =>
   database.query(
-    `SELECT reports.id, email AS reporter, reason, details, messages,
+    `SELECT reports.id, kind, reason, details, messages,
+       received_at AS "receivedAt", reports.expires_at AS "expiresAt",
        peer_key AS "peerKey", peer_name AS "peerName",
-       peer_headline AS "peerHeadline", received_at AS "receivedAt"
-     FROM reports JOIN users ON users.id = reporter_id
-     WHERE received_at >= $1 ORDER BY received_at, reports.id`,
-    [since],
+       peer_headline AS "peerHeadline", reported_text AS text,
+       event_id AS "eventId", events.name AS "eventName",
+       reporter.email AS reporter, account.email AS "accountEmail",
+       account.suspended_at AS "suspendedAt", display_name AS "accountName"
+     FROM reports
+       JOIN users AS reporter ON reporter.id = reporter_id
+       LEFT JOIN events ON events.id = event_id
+       LEFT JOIN peer_keys USING (peer_key)
+       LEFT JOIN users AS account
+         ON account.id = coalesce(peer_keys.user_id, reports.organiser_id)
+       LEFT JOIN profiles ON profiles.user_id = account.id
+     WHERE received_at >= $1 AND ($2 OR reports.expires_at IS NULL)
+     ORDER BY received_at, reports.id`,
+    [since, withResolved],
   );
 
-export {listReportsSince, saveReport};
+// Gives when the report will be deleted, or nothing if there is no such report.
+const resolveReport = async ({database, clock}, id) => {
+  const report = await database.queryOne(
+    `UPDATE reports SET expires_at = coalesce(expires_at, $2) WHERE id = $1
+     RETURNING expires_at`,
+    [id, new Date(clock.now() + limits.resolvedReportDays * DAY)],
+  );
+  return report?.expires_at;
+};
+
+export {findReport, listReports, resolveReport, saveReport};

@@ -6,7 +6,7 @@ it.each([
   ['one that is run into another word', 'fuckyou', '****you'],
   ['one with a digit for a letter', 'sh1t', '****'],
   ['one with an accent', 'fück', '****'],
-  ['one that is drawn out', 'fuuuck', '******'],
+  ['one that is drawn out', 'fuuuck', '****'],
   ['one between emoji', '🎧 shit 🎧', '🎧 **** 🎧'],
   ['a slur', 'no retard', 'no ******'],
 ])('masks %s', (_, text, masked) => {

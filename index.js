@@ -1,6 +1,6 @@
-import {AppRegistry} from 'react-native';
 import {launchApp} from './App';
-import {name, serverUrl} from './app.json';
+import {bluetoothCompanyId, name, serverUrl} from './app.json';
+import {registerApp} from './src/native/registerApp';
 import {createPhoneServices} from './src/native/services';
 
 // Every call and socket takes its address from this one, so all of them use TLS.
@@ -8,6 +8,7 @@ if (!serverUrl.startsWith('https://')) {
   throw new Error('serverUrl in app.json must start with https://');
 }
 
-const Root = launchApp(createPhoneServices(serverUrl));
+const services = createPhoneServices({serverUrl, bluetoothCompanyId});
+const Root = launchApp(services);
 
-AppRegistry.registerComponent(name, () => Root);
+registerApp({name, Root, links: services.links, log: services.log});

@@ -1,3 +1,4 @@
+import {useSyncExternalStore} from 'react';
 import {AppState, Platform} from 'react-native';
 import {changesOnly} from './changesOnly';
 
@@ -20,15 +21,25 @@ const duringSystemPrompt = async prompt => {
   }
 };
 
+const watchChanges = listener => {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+};
+
+// On screen, with neither a prompt nor the app switcher over it.
+const isInFront = () => AppState.currentState === 'active';
+
+const useIsInFront = () => useSyncExternalStore(watchChanges, isInFront);
+
 const whenInFront = () =>
   new Promise(resolve => {
     const check = () => {
-      if (AppState.currentState === 'active') {
-        subscription.remove();
+      if (isInFront()) {
+        stopWatching();
         resolve();
       }
     };
-    const subscription = AppState.addEventListener('change', check);
+    const stopWatching = watchChanges(check);
     check();
   });
 
@@ -36,14 +47,14 @@ const appState = {
   watch: listener => {
     const reportChange = changesOnly(listener);
     const report = () => reportChange(isOnScreen());
-    const subscription = AppState.addEventListener('change', report);
+    const stopWatching = watchChanges(report);
     reporters.add(report);
     report();
     return () => {
-      subscription.remove();
+      stopWatching();
       reporters.delete(report);
     };
   },
 };
 
-export {appState, duringSystemPrompt, whenInFront};
+export {appState, duringSystemPrompt, isInFront, useIsInFront, whenInFront};

@@ -1,16 +1,7 @@
-import {Buffer} from 'buffer';
-import {BleErrorCode, BleManager, ScanMode, State} from 'react-native-ble-plx';
-import {
-  EDDYSTONE_UUID,
-  NOTIFY_UUID,
-  SERVICE_UUID,
-  WRITE_UUID,
-} from '../radio/uuids';
+import {BleManager, State} from 'react-native-ble-plx';
 import {changesOnly} from './changesOnly';
-import {capPayload} from './payload';
-
-const LARGEST_MTU = 517;
-const ATT_HEADER_BYTES = 3;
+import {createConnections} from './connections';
+import {createScan} from './scan';
 
 // Android reports Resetting while the adapter turns on or off.
 const STATES = {
@@ -21,42 +12,27 @@ const STATES = {
   [State.Unsupported]: 'unsupported',
 };
 
-const SCAN_ERRORS = {
-  [BleErrorCode.LocationServicesDisabled]: 'locationOff',
-  [BleErrorCode.BluetoothUnauthorized]: 'unauthorized',
-};
+// iOS keeps the scan and the links up under this name after it has evicted the
+// app, and starts the app again at the next Bluetooth event.
+const RESTORE_IDENTIFIER = 'app.earshot.central';
 
-// ble-plx rejects a call to end something that has ended already.
-const ignoreAlreadyEnded = () => {};
-
-// Runs up to a thousand times a second in a crowd.
-const toAdvert = device => {
-  const serviceData = {};
-  for (const uuid in device.serviceData) {
-    serviceData[uuid] = Buffer.from(device.serviceData[uuid], 'base64');
-  }
-  const listed = device.serviceUUIDs ?? [];
-  // A backgrounded iPhone moves its UUIDs here, where only iPhones see them.
-  const overflow = device.overflowServiceUUIDs;
-  return {
-    deviceId: device.id,
-    rssi: device.rssi,
-    serviceUuids: overflow ? listed.concat(overflow) : listed,
-    serviceData,
-    localName: device.localName,
-  };
-};
-
-const createCentral = () => {
-  const links = new Map();
+const createCentral = ({companyId, log}) => {
   let manager;
 
-  // Creating the manager raises the permission prompt on iOS.
-  const ble = () => (manager ??= new BleManager());
+  // Creating the manager raises the permission prompt on iOS, so it waits for
+  // the first call that needs it.
+  const getManager = () =>
+    (manager ??= new BleManager({
+      restoreStateIdentifier: RESTORE_IDENTIFIER,
+      restoreStateFunction: restored => restored && clearRestored(restored),
+    }));
+
+  const scan = createScan({getManager, companyId, log});
+  const connections = createConnections({getManager, log});
 
   const watchState = listener => {
     const report = changesOnly(listener);
-    const subscription = ble().onStateChange(state => {
+    const subscription = getManager().onStateChange(state => {
       if (state !== State.Unknown) {
         report(STATES[state]);
       }
@@ -64,101 +40,26 @@ const createCentral = () => {
     return () => subscription.remove();
   };
 
-  const stopScan = async () => {
-    await manager?.stopDeviceScan().catch(ignoreAlreadyEnded);
+  // The radio starts afresh after a relaunch, so what the old process left
+  // running is ended. iOS takes no such call until Bluetooth is on.
+  const clearRestored = ({connectedPeripherals}) => {
+    log.info('iOS restored Bluetooth after evicting the app');
+    const stopWatching = watchState(state => {
+      if (state === 'on') {
+        stopWatching();
+        scan.stopRestored();
+        connections.endRestored(connectedPeripherals.map(({id}) => id));
+      }
+    });
   };
 
-  const startScan = ({lowLatency, onAdvert, onError}) => {
-    const fail = error => {
-      stopScan();
-      onError(SCAN_ERRORS[error.errorCode] ?? 'failed');
-    };
-    // ble-plx would leave an earlier scan running, with no way to stop it.
-    stopScan();
-    return ble()
-      .startDeviceScan(
-        [SERVICE_UUID, EDDYSTONE_UUID],
-        {
-          allowDuplicates: true,
-          scanMode: lowLatency ? ScanMode.LowLatency : ScanMode.Balanced,
-        },
-        (error, device) => (error ? fail(error) : onAdvert(toAdvert(device))),
-      )
-      .catch(fail);
+  return {
+    watchState,
+    startScan: scan.start,
+    stopScan: scan.stop,
+    connect: connections.connect,
+    disconnect: connections.disconnect,
   };
-
-  const disconnect = async deviceId => {
-    const link = links.get(deviceId);
-    links.delete(deviceId);
-    // Unsubscribing tells the peer, since the connection itself may linger.
-    link?.subscriptions.forEach(subscription => subscription.remove());
-    await manager?.cancelDeviceConnection(deviceId).catch(ignoreAlreadyEnded);
-  };
-
-  const connect = async (deviceId, {onBytes, onClose}) => {
-    const link = {subscriptions: []};
-    links.set(deviceId, link);
-
-    // ble-plx knows only devices, so an old link must not act on a newer one.
-    const isCurrent = () => links.get(deviceId) === link;
-    const assertCurrent = () => {
-      if (!isCurrent()) {
-        throw new Error('The link has closed.');
-      }
-    };
-    const lose = () => {
-      if (isCurrent()) {
-        disconnect(deviceId);
-        onClose();
-      }
-    };
-    const receive = (error, characteristic) => {
-      if (error) {
-        lose();
-      } else if (isCurrent() && characteristic.value) {
-        onBytes(Buffer.from(characteristic.value, 'base64'));
-      }
-    };
-
-    try {
-      const device = await ble().connectToDevice(deviceId, {
-        requestMTU: LARGEST_MTU,
-      });
-      assertCurrent();
-      // iOS picks its own MTU, and knows it only by the end of discovery.
-      const {mtu} = await device.discoverAllServicesAndCharacteristics();
-      assertCurrent();
-      link.subscriptions = [
-        device.onDisconnected(lose),
-        device.monitorCharacteristicForService(
-          SERVICE_UUID,
-          NOTIFY_UUID,
-          receive,
-        ),
-      ];
-      return {
-        maxPayload: capPayload(mtu - ATT_HEADER_BYTES),
-        write: async bytes => {
-          assertCurrent();
-          await device.writeCharacteristicWithResponseForService(
-            SERVICE_UUID,
-            WRITE_UUID,
-            bytes.toString('base64'),
-          );
-        },
-        readRssi: async () => (await device.readRSSI()).rssi,
-      };
-    } catch (error) {
-      // A cancel can reach Android before the dial that it was meant for, so
-      // hang up again, unless a newer dial has taken the device over.
-      if (isCurrent() || !links.has(deviceId)) {
-        disconnect(deviceId);
-      }
-      throw error;
-    }
-  };
-
-  return {watchState, startScan, stopScan, connect, disconnect};
 };
 
 export {createCentral};

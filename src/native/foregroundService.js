@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import {AppState, Platform} from 'react-native';
 import notifee, {EventType} from 'react-native-notify-kit';
+import {isInFront} from './appState';
 import {androidOptionsFor} from './notificationChannels';
 import {permissions} from './permissions';
 
@@ -10,7 +11,7 @@ const showServiceNotification = async () =>
   notifee.displayNotification({
     id: 'foregroundService',
     title: 'Earshot is on',
-    body: 'Listening for matches and messages nearby.',
+    body: 'It runs in the background for matches and messages.',
     android: {
       ...(await androidOptionsFor('service')),
       asForegroundService: true,
@@ -19,14 +20,10 @@ const showServiceNotification = async () =>
     },
   });
 
-// Android 14 ends an app that starts this kind of service from the
-// background, or without the permissions that go with it.
-const mayStart = async () =>
-  Platform.OS === 'android' &&
-  (await permissions.check('bluetooth')) === 'granted' &&
-  AppState.currentState === 'active';
+const isGranted = async subject =>
+  (await permissions.check(subject)) === 'granted';
 
-const createForegroundService = notificationEvents => {
+const createForegroundService = ({notificationEvents, log}) => {
   const serially = pLimit(1);
   let isWanted = false;
   let isRunning = false;
@@ -36,9 +33,13 @@ const createForegroundService = notificationEvents => {
   // The service can start before notifications are allowed. Android then drops
   // its notification, and does not bring it back.
   const keepRunning = async () => {
-    const mayShow = (await permissions.check('notifications')) === 'granted';
+    const [mayShow, mayScan] = await Promise.all(
+      ['notifications', 'bluetooth'].map(isGranted),
+    );
     const needsStart = !isRunning || (mayShow && !isShowing);
-    if (needsStart && (await mayStart())) {
+    // Android 14 ends an app that starts this kind of service from the
+    // background, or without the permissions that go with it.
+    if (needsStart && mayScan && isInFront()) {
       await showServiceNotification();
       isRunning = true;
       isShowing = mayShow;
@@ -46,7 +47,7 @@ const createForegroundService = notificationEvents => {
   };
 
   const update = async () => {
-    if (isWanted) {
+    if (isWanted && Platform.OS === 'android') {
       await keepRunning();
     } else if (isRunning) {
       await notifee.stopForegroundService();
@@ -67,7 +68,11 @@ const createForegroundService = notificationEvents => {
   );
 
   // A start that had to wait goes ahead when the app is next on screen.
-  AppState.addEventListener('change', () => serially(update));
+  AppState.addEventListener('change', () =>
+    serially(update).catch(error =>
+      log.error('Starting the foreground service failed', error),
+    ),
+  );
 
   return {
     start: () => {

@@ -5,6 +5,7 @@ import notifee, {
   EventType,
   TriggerType,
 } from 'react-native-notify-kit';
+import {createBufferedEvent} from './bufferedEvent';
 import {androidOptionsFor} from './notificationChannels';
 
 // On Android, notify-kit reads a title and a body as HTML.
@@ -23,25 +24,16 @@ const toNotification = async ({id, title, body, target, isQuiet}) => ({
   ios: isQuiet ? {interruptionLevel: 'passive'} : {sound: 'default'},
 });
 
-// Keeps a press for the next watcher when it comes before there is one.
-const createPressWatcher = notificationEvents => {
-  const listeners = new Set();
-  let unheardTarget = null;
+const createPressWatcher = ({notificationEvents, log}) => {
+  const pressed = createBufferedEvent();
   let hasBeenPressed = false;
-
-  const deliver = () => {
-    const target = unheardTarget;
-    if (target && listeners.size > 0) {
-      unheardTarget = null;
-      listeners.forEach(listener => listener(target));
-    }
-  };
 
   const press = ({data}) => {
     hasBeenPressed = true;
     // The foreground service's notification has no target.
-    unheardTarget = data?.target ? JSON.parse(data.target) : null;
-    deliver();
+    if (data?.target) {
+      pressed.emit(JSON.parse(data.target));
+    }
   };
 
   notificationEvents.watch(({type, detail}) => {
@@ -50,22 +42,19 @@ const createPressWatcher = notificationEvents => {
     }
   });
   // The press that launched the app may have come as an event already.
-  notifee.getInitialNotification().then(initial => {
-    if (initial && !hasBeenPressed) {
-      press(initial.notification);
-    }
-  });
+  notifee
+    .getInitialNotification()
+    .then(initial => {
+      if (initial && !hasBeenPressed) {
+        press(initial.notification);
+      }
+    })
+    .catch(error => log.error('Reading the launching press failed', error));
 
-  return listener => {
-    listeners.add(listener);
-    deliver();
-    return () => {
-      listeners.delete(listener);
-    };
-  };
+  return pressed.watch;
 };
 
-const createNotifications = notificationEvents => {
+const createNotifications = ({notificationEvents, log}) => {
   // notify-kit runs calls on a pool of threads, so a cancel could overtake the
   // call that it undoes.
   const serially = pLimit(1);
@@ -89,7 +78,7 @@ const createNotifications = notificationEvents => {
 
     cancelAll: () => serially(() => notifee.cancelAllNotifications()),
 
-    watchPresses: createPressWatcher(notificationEvents),
+    watchPresses: createPressWatcher({notificationEvents, log}),
   };
 };
 

@@ -18,6 +18,8 @@ const runCeremony = async ceremony => {
 };
 
 const passkeys = {
+  // Android 8 has none.
+  isSupported: () => Passkey.isSupported(),
   create: options => runCeremony(() => Passkey.create(options)),
   get: options => runCeremony(() => Passkey.get(options)),
 };

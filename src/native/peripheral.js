@@ -3,10 +3,10 @@ import {NativeEventEmitter, NativeModules} from 'react-native';
 import {NOTIFY_UUID, SERVICE_UUID, WRITE_UUID} from '../radio/uuids';
 import {capPayload} from './payload';
 
-const createPeripheral = () => {
+const createPeripheral = ({companyId}) => {
   const {EarshotPeripheral} = NativeModules;
-  // The run that was asked for last, and the run whose service is up. Events
-  // that arrive between two runs belong to the old service, and are dropped.
+  // The listeners of the latest `open`, and those of the service that is up.
+  // Events that arrive while a service opens are the old one's, and are dropped.
   let wanted = null;
   let running = null;
 
@@ -24,20 +24,28 @@ const createPeripheral = () => {
 
   return {
     open: async listeners => {
-      const run = {...listeners};
-      wanted = run;
+      const opening = {...listeners};
+      wanted = opening;
       running = null;
       await EarshotPeripheral.openService(
         SERVICE_UUID,
         WRITE_UUID,
         NOTIFY_UUID,
       );
-      if (wanted === run) {
-        running = run;
+      if (wanted === opening) {
+        running = opening;
       }
     },
 
-    advertise: id => EarshotPeripheral.advertise(SERVICE_UUID, id),
+    // Android puts the id's text in the scan response, which a backgrounded
+    // iPhone does not hear. So its 6 bytes go in the first packet too.
+    advertise: id =>
+      EarshotPeripheral.advertise({
+        serviceUuid: SERVICE_UUID,
+        id,
+        companyId,
+        manufacturerData: Buffer.from(id, 'base64').toString('base64'),
+      }),
 
     notify: (centralId, bytes) =>
       EarshotPeripheral.notifyCentral(centralId, bytes.toString('base64')),

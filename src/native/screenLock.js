@@ -9,6 +9,7 @@ import {
   setGenericPassword,
 } from 'react-native-keychain';
 import {duringSystemPrompt, whenInFront} from './appState';
+import {hideFromAppSwitcher} from './appSwitcher';
 
 // Before this, Android has no prompt that takes a fingerprint or the passcode.
 const ANDROID_11 = 30;
@@ -38,19 +39,27 @@ const openGuardedItem = async () => {
   return Boolean(await getGenericPassword(GUARDED_ITEM));
 };
 
-// Android ignores a prompt from the background. keychain would wait for its
-// answer for good, and hold up every other call to the keystore.
-const askForOwner = async () => {
-  await whenInFront();
-  return duringSystemPrompt(openGuardedItem).catch(() => false);
+const createScreenLock = ({log}) => {
+  const askForOwner = async () => {
+    // Android ignores a prompt from the background. keychain would wait for its
+    // answer for good, and hold up every other call to the keystore.
+    await whenInFront();
+    try {
+      return await duringSystemPrompt(openGuardedItem);
+    } catch (error) {
+      log.error('The unlock prompt was cancelled or failed', error);
+      return false;
+    }
+  };
+
+  return {
+    isAvailable,
+    enable: async () => (await isAvailable()) && askForOwner(),
+    // Only the owner can remove the passcode, and then there is nothing to ask.
+    unlock: async () => !(await isAvailable()) || askForOwner(),
+    disable,
+    hideFromAppSwitcher,
+  };
 };
 
-const screenLock = {
-  isAvailable,
-  enable: async () => (await isAvailable()) && askForOwner(),
-  // Only the owner can remove the passcode, and then there is nothing to ask.
-  unlock: async () => !(await isAvailable()) || askForOwner(),
-  disable,
-};
-
-export {screenLock};
+export {createScreenLock};

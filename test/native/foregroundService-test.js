@@ -3,6 +3,7 @@ import {Platform} from 'react-native';
 import notifee, {EventType} from 'react-native-notify-kit';
 import {createForegroundService} from '../../src/native/foregroundService';
 import {createNotificationEvents} from '../../src/native/notificationEvents';
+import {createFakeLog} from './fakes/log';
 import {moveAppTo, native, settle} from './fakes/nativeModules';
 
 const {displayNotification, stopForegroundService} = native.NotifeeApiModule;
@@ -17,7 +18,10 @@ const allowNotifications = () =>
 let service;
 beforeEach(() => {
   Platform.OS = 'android';
-  service = createForegroundService(createNotificationEvents());
+  service = createForegroundService({
+    notificationEvents: createNotificationEvents(),
+    log: createFakeLog(),
+  });
 });
 
 it('starts once, however often it is asked', async () => {

@@ -3,6 +3,7 @@ import {Platform} from 'react-native';
 import {AlarmType, AndroidImportance, EventType} from 'react-native-notify-kit';
 import {createNotificationEvents} from '../../src/native/notificationEvents';
 import {createNotifications} from '../../src/native/notifications';
+import {createFakeLog} from './fakes/log';
 import {emit, holdNextCall, native, settle} from './fakes/nativeModules';
 
 const notifee = native.NotifeeApiModule;
@@ -10,7 +11,11 @@ const target = {screen: 'chat', matchId: 'one'};
 const content = {id: 'chat', title: 'Ana', body: 'Hello', target};
 const pressed = {notification: {data: {target: JSON.stringify(target)}}};
 
-const launch = () => createNotifications(createNotificationEvents());
+const launch = () =>
+  createNotifications({
+    notificationEvents: createNotificationEvents(),
+    log: createFakeLog(),
+  });
 const send = (type, detail) =>
   emit('app.notifee.notification-event', {type, detail});
 

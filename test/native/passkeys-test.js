@@ -4,7 +4,21 @@ import {native} from './fakes/nativeModules';
 
 const options = {challenge: 'Y2hhbGxlbmdl'};
 
-jest.spyOn(Platform, 'Version', 'get').mockReturnValue('18.0');
+const runOn = (system, version) => {
+  Platform.OS = system;
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+};
+
+beforeEach(() => runOn('ios', '18.0'));
+
+it.each([
+  [27, false],
+  [28, true],
+])('on Android API %i, support is %s', (version, isSupported) => {
+  runOn('android', version);
+
+  expect(passkeys.isSupported()).toBe(isSupported);
+});
 
 describe.each(['create', 'get'])('%s', method => {
   const ceremony = native.Passkey[method];

@@ -8,7 +8,7 @@ const {EarshotPeripheral} = native;
 let peripheral;
 let listeners;
 beforeEach(async () => {
-  peripheral = createPeripheral();
+  peripheral = createPeripheral({companyId: 0xffff});
   listeners = {
     onSubscribe: jest.fn(),
     onBytes: jest.fn(),
@@ -26,13 +26,15 @@ it('opens the service with our UUIDs', () => {
   );
 });
 
-it('advertises the id under our service', async () => {
-  await peripheral.advertise('abcd1234');
+it('advertises the id as text, and as 6 bytes for the first packet', async () => {
+  await peripheral.advertise('ab-_1234');
 
-  expect(EarshotPeripheral.advertise).toHaveBeenCalledWith(
-    SERVICE_UUID,
-    'abcd1234',
-  );
+  expect(EarshotPeripheral.advertise).toHaveBeenCalledWith({
+    serviceUuid: SERVICE_UUID,
+    id: 'ab-_1234',
+    companyId: 0xffff,
+    manufacturerData: 'ab+/1234',
+  });
 });
 
 it('rejects on a phone that cannot advertise', async () => {

@@ -1,5 +1,6 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {AppRegistry} from 'react-native';
+import {bluetoothCompanyId} from '../../app.json';
 import {SERVICE_UUID} from '../../src/radio/uuids';
 import {emit, native} from './fakes/nativeModules';
 
@@ -74,10 +75,11 @@ beforeAll(async () => {
 
 describe('the release entry, on the real services', () => {
   it('advertises an id', () => {
-    expect(asked.advertise[0]).toEqual([
-      SERVICE_UUID,
-      expect.stringMatching(/^[\w-]{8}$/),
-    ]);
+    expect(asked.advertise[0][0]).toMatchObject({
+      serviceUuid: SERVICE_UUID,
+      id: expect.stringMatching(/^[\w-]{8}$/),
+      companyId: Number(bluetoothCompanyId),
+    });
   });
 
   it('dials a phone that it has heard for ten seconds', () => {

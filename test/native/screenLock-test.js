@@ -1,5 +1,6 @@
 import {Platform} from 'react-native';
-import {screenLock} from '../../src/native/screenLock';
+import {createScreenLock} from '../../src/native/screenLock';
+import {createFakeLog} from './fakes/log';
 import {moveAppTo, native, settle} from './fakes/nativeModules';
 
 const {
@@ -8,7 +9,11 @@ const {
   isPasscodeAuthAvailable: hasPasscode,
 } = native.RNKeychainManager;
 
-afterEach(() => {
+let log;
+let screenLock;
+beforeEach(() => {
+  log = createFakeLog();
+  screenLock = createScreenLock({log});
   Platform.OS = 'ios';
 });
 
@@ -36,6 +41,15 @@ describe.each(['enable', 'unlock'])('%s', method => {
 
     expect(await screenLock[method]()).toBe(false);
   });
+});
+
+it('logs why a prompt failed', async () => {
+  const failure = new Error('Too many attempts');
+  read.mockRejectedValue(failure);
+
+  await screenLock.unlock();
+
+  expect(log.errors).toEqual([failure]);
 });
 
 it('puts off its prompt until the app is in front', async () => {

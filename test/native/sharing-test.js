@@ -20,10 +20,10 @@ it('shares text', async () => {
   expect(shared().message).toBe('AB3DEF7H');
 });
 
-it('takes a dismissed share sheet as no failure', async () => {
+it('gives false when the share sheet is dismissed', async () => {
   native.RNShare.open.mockResolvedValue({success: false});
 
-  await expect(sharing.shareText('AB3DEF7H')).resolves.toBeUndefined();
+  await expect(sharing.shareText('AB3DEF7H')).resolves.toBe(false);
 });
 
 it('shares a vCard in UTF-8', async () => {
@@ -41,6 +41,15 @@ it.each([
   await sharing.shareVCard('FN:Ana');
 
   expect(shared().filename).toBe(filename);
+});
+
+it('shares a picture as a PNG file', async () => {
+  await sharing.shareImage('iVBORw0KGgo=');
+
+  expect(shared()).toMatchObject({
+    urls: ['data:image/png;base64,iVBORw0KGgo='],
+    filename: 'Earshot.png',
+  });
 });
 
 it('opens a link', async () => {

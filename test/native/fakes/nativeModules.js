@@ -1,6 +1,7 @@
 // The libraries' native sides. Jest loads this before the code under test, whose
 // libraries then run their real JavaScript.
 import {AppState, DeviceEventEmitter, NativeModules} from 'react-native';
+import {SERVICE_UUID} from '../../../src/radio/uuids';
 
 jest.mock('react-native-nitro-modules', () => require('./nitro'));
 
@@ -16,6 +17,9 @@ const defaults = {
     notifyCentral: done,
     closeService: done,
   },
+  EarshotScanner: {...emitter, startScan: done, stopScan: done},
+  EarshotWakeLock: {acquireLock: () => {}, releaseLock: () => {}},
+  CaptureProtection: {...emitter, allow: done, prevent: done},
   BlePlx: {
     ...emitter,
     createClient: () => {},
@@ -29,7 +33,7 @@ const defaults = {
       id,
       mtu: 185,
     }),
-    servicesForDevice: gives([]),
+    servicesForDevice: gives([{uuid: SERVICE_UUID}]),
     monitorCharacteristicForDevice: () => new Promise(() => {}),
     writeCharacteristicForDevice: gives({}),
     readRSSIForDevice: async id => ({id, rssi: -61}),
@@ -108,7 +112,13 @@ const restoreDefaults = () => {
 restoreDefaults();
 afterEach(restoreDefaults);
 
-for (const event of ['Scan', 'Read', 'StateChange', 'Disconnection']) {
+for (const event of [
+  'Scan',
+  'Read',
+  'StateChange',
+  'Disconnection',
+  'RestoreState',
+]) {
   native.BlePlx[`${event}Event`] = `${event}Event`;
 }
 Object.assign(NativeModules, native);

@@ -7,6 +7,7 @@ const launchHeadless = async (phone, {crypto, serverUrl, internet}) => {
   const store = createStore({
     ...phone.launch(),
     crypto,
+    passkeys: {isSupported: () => false},
     server: reachServer(serverUrl, phone, internet),
   });
   await store.dispatch(startApp());

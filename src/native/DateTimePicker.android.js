@@ -1,7 +1,7 @@
 import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
-import {Pressable, StyleSheet, Text, View} from 'react-native';
-import {palette} from '../assets/palette';
+import {Pressable, Text, View} from 'react-native';
+import {themedStyles} from '../assets/theme';
 
 // Android has one dialog for the date and another for the time.
 const PARTS = [
@@ -10,6 +10,8 @@ const PARTS = [
 ];
 
 const DateTimePicker = ({label, value, onChange}) => {
+  const styles = useStyles();
+
   const openDialog = mode =>
     DateTimePickerAndroid.open({
       mode,
@@ -38,7 +40,7 @@ const DateTimePicker = ({label, value, onChange}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(palette => ({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
   part: {
     flexGrow: 1,
@@ -52,6 +54,6 @@ const styles = StyleSheet.create({
   },
   pressed: {backgroundColor: palette.sunken},
   text: {fontSize: 16, color: palette.text},
-});
+}));
 
 export default DateTimePicker;

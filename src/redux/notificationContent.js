@@ -87,10 +87,17 @@ const SIGNED_OUT = {
   body: 'Earshot has stopped looking. Sign in to go on.',
 };
 
+const SUSPENDED = {
+  ...SIGNED_OUT,
+  title: 'Your account is suspended',
+  body: 'Earshot has stopped looking. Open it to see why.',
+};
+
 export {
   INTENT_ENDED,
   RADIO_STOPPED,
   SIGNED_OUT,
+  SUSPENDED,
   newMatchNotification,
   peerNotification,
 };

@@ -1,5 +1,5 @@
 import {XMLParser, XMLValidator} from 'fast-xml-parser';
-import {palette} from '../../src/assets/palette';
+import {palettes} from '../../src/assets/palette';
 import {filesIn, findAll, libraryFiles, read} from './projectFiles';
 
 const MAIN = 'android/app/src/main';
@@ -91,11 +91,15 @@ it('can see each settings page that the app opens', () => {
   );
 });
 
-it('takes its colours from the palette', () => {
-  const {resources} = parseXml('res/values/colors.xml');
-
-  expect(resources.color.map(colour => colour['#text'])).toEqual([
-    palette.primary,
-    palette.onPrimary,
+it.each([
+  ['light', 'values'],
+  ['dark', 'values-night'],
+])('takes its %s colours from the palette', (theme, folder) => {
+  const {resources} = parseXml(`res/${folder}/colors.xml`);
+  const colours = resources.color.map(({name, '#text': value}) => [
+    name.replace(/_(\w)/, (_, letter) => letter.toUpperCase()),
+    value,
   ]);
+
+  expect(palettes[theme]).toMatchObject(Object.fromEntries(colours));
 });

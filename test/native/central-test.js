@@ -7,7 +7,6 @@ import {createFakeLog} from './fakes/log';
 import {emit, native, settle} from './fakes/nativeModules';
 
 const {BlePlx} = native;
-const discover = BlePlx.discoverAllServicesAndCharacteristicsForDevice;
 const bleError = errorCode => new Error(JSON.stringify({errorCode}));
 
 let central;

@@ -3,7 +3,7 @@ import plist from 'plist';
 import xcode from 'xcode';
 import {serverUrl} from '../../app.json';
 import {version} from '../../package.json';
-import {palette} from '../../src/assets/palette';
+import {palettes} from '../../src/assets/palette';
 import {filesIn, libraryFiles, pathOf, read} from './projectFiles';
 
 const readPlist = file => plist.parse(read(`ios/Earshot/${file}`));
@@ -92,9 +92,10 @@ it.each(['AppIcon.appiconset', 'Mark.imageset'])(
   },
 );
 
-it('takes its launch colour from the palette', () => {
-  const {red, green, blue} =
-    readAsset('Brand.colorset').colors[0].color.components;
+it('takes its light and dark launch colours from the palette', () => {
+  const colours = readAsset('Brand.colorset')
+    .colors.map(({color}) => color.components)
+    .map(({red, green, blue}) => `#${red}${green}${blue}`.replaceAll('0x', ''));
 
-  expect(`#${red}${green}${blue}`.replaceAll('0x', '')).toBe(palette.primary);
+  expect(colours).toEqual([palettes.light.header, palettes.dark.header]);
 });

@@ -22,13 +22,13 @@ const checkPhoneSettings =
 
 const watchDevice =
   () =>
-  (dispatch, getState, {network, appState}) => {
+  (dispatch, getState, {platform, passkeys, network, appState}) => {
+    dispatch(deviceChanged({platform, hasPasskeys: passkeys.isSupported()}));
     network.watch(isOnline => dispatch(deviceChanged({isOnline})));
     appState.watch(isOnScreen => {
       dispatch(deviceChanged({isOnScreen}));
-      if (isOnScreen) {
-        dispatch(attempt(checkPhoneSettings()));
-      }
+      // Off screen too, since iOS can launch the app there for the radio.
+      dispatch(attempt(checkPhoneSettings()));
     });
   };
 
@@ -61,8 +61,8 @@ const shareText =
 const openUrl =
   url =>
   (dispatch, getState, {sharing}) =>
-    sharing.openUrl(url).catch(() => {
-      throw new UserFacingError('No app on this phone can open that.');
+    sharing.openUrl(url).catch(cause => {
+      throw new UserFacingError('No app on this phone can open that.', {cause});
     });
 
 const openServerPage =

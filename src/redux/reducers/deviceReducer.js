@@ -4,10 +4,12 @@ import {createSlice} from '@reduxjs/toolkit';
 const deviceSlice = createSlice({
   name: 'device',
   initialState: {
+    platform: null,
     isOnline: true,
     isOnScreen: false,
     wasEverOnScreen: false,
     hasPasscode: false,
+    hasPasskeys: false,
     mayUseBluetooth: false,
     mayNotify: false,
     toast: null,
@@ -34,7 +36,13 @@ const deviceSlice = createSlice({
     selectIsOnline: state => state.isOnline,
     selectIsOnScreen: state => state.isOnScreen,
     selectWasEverOnScreen: state => state.wasEverOnScreen,
+    // Android may start the app only to show a notification. No foreground
+    // service can start then, so our timers would stop and leave one id on air
+    // for good. iOS starts it unseen for a Bluetooth event, which needs the radio.
+    selectMayStartRadio: state =>
+      state.platform === 'ios' || state.wasEverOnScreen,
     selectHasPasscode: state => state.hasPasscode,
+    selectHasPasskeys: state => state.hasPasskeys,
     selectMayUseBluetooth: state => state.mayUseBluetooth,
     selectMayNotify: state => state.mayNotify,
     selectToast: state => state.toast,
@@ -52,7 +60,9 @@ const {
   selectIsOnline,
   selectIsOnScreen,
   selectWasEverOnScreen,
+  selectMayStartRadio,
   selectHasPasscode,
+  selectHasPasskeys,
   selectMayUseBluetooth,
   selectMayNotify,
   selectToast,
@@ -68,7 +78,9 @@ export {
   selectIsOnline,
   selectIsOnScreen,
   selectWasEverOnScreen,
+  selectMayStartRadio,
   selectHasPasscode,
+  selectHasPasskeys,
   selectMayUseBluetooth,
   selectMayNotify,
   selectToast,

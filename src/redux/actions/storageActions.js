@@ -1,3 +1,4 @@
+import {isEqual} from 'es-toolkit/predicate';
 import {toastShown} from '../reducers/deviceReducer';
 import {storedSlices} from '../reducers/rootReducer';
 
@@ -25,6 +26,14 @@ const save =
     });
   };
 
+// For a sync, which mostly brings nothing new.
+const saveIfChanged = (slice, action) => async (dispatch, getState) => {
+  const current = slice.selectSlice(getState());
+  if (!isEqual(slice.reducer(current, action), current)) {
+    await dispatch(save(slice, action));
+  }
+};
+
 // For a change that must not wait for the disk, or depend on it.
 const applyThenSave =
   (slice, action) =>
@@ -51,4 +60,4 @@ const reportDamage =
     );
   };
 
-export {applyThenSave, loadStoredSlices, reportDamage, save};
+export {applyThenSave, loadStoredSlices, reportDamage, save, saveIfChanged};

@@ -5,6 +5,7 @@ import {assistantRoutes} from './assistant/assistantRoutes.js';
 import {authRoutes} from './auth/authRoutes.js';
 import {openDatabase} from './database/database.js';
 import {deleteExpiredRows} from './database/deleteExpiredRows.js';
+import {healthRoutes} from './database/healthRoutes.js';
 import {attendeeRoutes} from './events/attendeeRoutes.js';
 import {organiserRoutes} from './events/organiserRoutes.js';
 import {createHttpServer} from './http/createHttpServer.js';
@@ -12,17 +13,11 @@ import {logFault} from './http/logging.js';
 import {deriveKeys} from './keys.js';
 import {pageRoutes} from './pages/pageRoutes.js';
 import {passkeyRoutes} from './passkeys/passkeyRoutes.js';
+import {peerKeyRoutes} from './peerKeys/peerKeyRoutes.js';
 import {profileRoutes} from './profile/profileRoutes.js';
 import {reportRoutes} from './reports/reportRoutes.js';
 
 const CLEAN_UP_INTERVAL = 10 * MINUTE;
-
-const healthRoutes = async (app, {database}) => {
-  app.get('/health', async () => {
-    await database.query('SELECT 1');
-    return {status: 'ok'};
-  });
-};
 
 const features = [
   healthRoutes,
@@ -33,6 +28,7 @@ const features = [
   profileRoutes,
   organiserRoutes,
   attendeeRoutes,
+  peerKeyRoutes,
   reportRoutes,
   pageRoutes,
 ];

@@ -1,13 +1,12 @@
 import {haveBothOffered} from '../matching/matchState';
-import {requireChat} from './messages';
-import {enqueue} from './outbox';
+import {enqueue, isWaiting, requireChat} from './outbox';
 
 const hasContactDetails = profile =>
   Boolean(profile.contactEmail ?? profile.contactPhone);
 
-const isOwedOurDetails = ({contact, outbox}) =>
-  contact.selfOffered &&
-  (!contact.peerOffered || outbox.some(({kind}) => kind === 'details'));
+const isOwedOurDetails = match =>
+  match.contact.selfOffered &&
+  (!match.contact.peerOffered || isWaiting(match, 'details'));
 
 const swapStage = ({contact: {selfOffered, peerOffered, revealedAt}}) => {
   if (selfOffered !== peerOffered) {
@@ -20,20 +19,23 @@ const swapStage = ({contact: {selfOffered, peerOffered, revealedAt}}) => {
 };
 
 // The details are queued in the same write as the second flag, so they cannot
-// leave the phone before both flags are stored.
+// leave the phone before both flags are stored. They are read from the profile
+// as they go on air, so an item that has yet to go already has any correction.
 const queueDetailsIfAgreed = (match, now) => {
-  if (haveBothOffered(match)) {
+  const yetToGo = match.outbox.slice(1);
+  if (haveBothOffered(match) && !yetToGo.some(({kind}) => kind === 'details')) {
     enqueue(match, {kind: 'details'}, now);
   }
 };
 
+// After a swap, this sends our details again.
 const offerContact = (match, now) => {
   requireChat(match);
   if (!match.contact.selfOffered) {
     match.contact.selfOffered = true;
     enqueue(match, {kind: 'offer'}, now);
-    queueDetailsIfAgreed(match, now);
   }
+  queueDetailsIfAgreed(match, now);
 };
 
 const receiveOffer = (match, item, now) => {
@@ -44,10 +46,13 @@ const receiveOffer = (match, item, now) => {
 };
 
 const receiveDetails = (match, {email, phone}, now) => {
-  if (haveBothOffered(match)) {
-    match.contact.peerEmail = email;
-    match.contact.peerPhone = phone;
-    match.contact.revealedAt = now;
+  const {contact} = match;
+  const isNew = email !== contact.peerEmail || phone !== contact.peerPhone;
+  if (haveBothOffered(match) && isNew) {
+    contact.isCorrected = contact.revealedAt !== null;
+    contact.peerEmail = email;
+    contact.peerPhone = phone;
+    contact.revealedAt = now;
   }
 };
 

@@ -2,8 +2,8 @@ import {DAY, HOUR} from '@earshot/contract/time';
 
 // How long a match, a pending request and a queued message last.
 const LIFETIME = DAY;
-// How long after a message or an acceptance an answer is still expected.
-const CHAT_WARM_TIME = HOUR;
+// How long a phone in a pocket listens for more after a chat was last used.
+const CHAT_LISTENING_TIME = 8 * HOUR;
 
 const matchState = (match, isInRange, now) => {
   if (isInRange) {
@@ -39,23 +39,28 @@ const canRequest = (match, now) =>
 const haveBothOffered = ({contact}) =>
   contact.selfOffered && contact.peerOffered;
 
-const deliveryState = (match, message) =>
-  match.undelivered[message.position] ?? 'delivered';
+const deliveryState = ({recoveredCount, undelivered}, {position}) =>
+  position < recoveredCount
+    ? 'unknown'
+    : (undelivered[position] ?? 'delivered');
 
 const countWaitingMessages = match =>
   Object.values(match.undelivered).filter(state => state !== 'failed').length;
 
 const lastActivity = match => match.lastMessage?.passedAt ?? match.createdAt;
 
+// Both phones reach about the same time, so this is also how long the peer listens.
+const listensUntil = match =>
+  canChat(match) ? match.lastDeliveryAt + CHAT_LISTENING_TIME : 0;
+
 // Until when this match keeps the radio running in the background.
 const needsRadioUntil = match => {
-  const {outbox, request, lastMessage} = match;
+  const {outbox, request} = match;
   return Math.max(
     // Answers and offers never expire, and must not drain the battery for good.
     outbox.length > 0 ? outbox.at(-1).queuedAt + LIFETIME : 0,
-    canChat(match) ? request.acceptedAt + CHAT_WARM_TIME : 0,
     request?.state === 'pending' ? request.createdAt + LIFETIME : 0,
-    lastMessage ? lastMessage.passedAt + CHAT_WARM_TIME : 0,
+    listensUntil(match),
   );
 };
 
@@ -70,6 +75,7 @@ export {
   isPaired,
   isPending,
   lastActivity,
+  listensUntil,
   matchState,
   needsRadioUntil,
   requestState,

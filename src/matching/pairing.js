@@ -1,62 +1,65 @@
 import {giveUpAll} from '../chat/outbox';
+import {noPairing} from '../shapes';
 import {LIFETIME} from './matchState';
+import {cardsStillMatch} from './matchStatus';
 
-// What holds only while both phones keep the same match id.
-const unpaired = () => ({
-  id: null,
-  peerIds: [],
-  hasAsked: false,
-  outbox: [],
-  queuedCount: 0,
-  receivedCount: 0,
-});
+// The oldest go, so that a peer cannot grow the record without end.
+const MAX_NAME_CHANGES = 10;
 
-const newMatch = ({peerKey, publicKey}, now) => ({
-  ...unpaired(),
-  peerKey,
-  publicKey,
-  createdAt: now,
-  lastInRange: now,
-  event: null,
-  countedEventIds: [],
-  request: null,
-  contact: {
-    selfOffered: false,
-    peerOffered: false,
-    peerEmail: null,
-    peerPhone: null,
-    revealedAt: null,
-  },
-  messageCount: 0,
-  unreadCount: 0,
-  lastMessage: null,
-  undelivered: {},
-  note: '',
-  isBlocked: false,
-});
-
-// A lower score later on takes nothing away from a match that was made.
-const applyExchange = (match, {card, result, sharedEvents, ownEvents}, now) => {
-  match.peerName = card.name;
-  match.peerHeadline = card.headline;
-  if (result.band) {
-    Object.assign(match, result);
+const applyCard = (match, {name, headline}) => {
+  if (match.peerName && match.peerName !== name) {
+    match.nameChanges = [
+      ...match.nameChanges,
+      {from: match.peerName, to: name, position: match.messageCount},
+    ].slice(-MAX_NAME_CHANGES);
   }
+  match.peerName = name;
+  match.peerHeadline = headline;
+};
 
+// Two who no longer match keep their last score, as an earlier match.
+const applyScore = (match, result, now) => {
+  if (!result.band) {
+    match.matchedAt = null;
+    return;
+  }
+  const isSameMatch =
+    cardsStillMatch(match, now) &&
+    result.sharedTags.some(tag => match.sharedTags.includes(tag));
+  if (!isSameMatch) {
+    match.matchedAt = now;
+    match.lastInRange = now;
+  }
+  if (match.metOnTags.length === 0) {
+    match.metOnTags = result.sharedTags;
+  }
+  Object.assign(match, result);
+};
+
+const applyEvents = (match, {sharedEvents, ownEvents}, now) => {
   const event = sharedEvents[0] ?? ownEvents[0];
-  match.currentEvent = event
-    ? {name: event.name, isShared: sharedEvents.length > 0}
-    : null;
-  // Where they met is set once. A code entered later that day can still name it.
-  if (event && now - match.createdAt < LIFETIME) {
-    match.event ??= {eventId: event.eventId, name: event.name};
+  if (!event) {
+    match.currentEvent = null;
+    return;
   }
+  const {eventId, name} = event;
+  match.currentEvent = {eventId, name, isShared: sharedEvents.length > 0};
+  // Where they met is set once. A code entered later that day can still name it.
+  if (now - match.createdAt < LIFETIME) {
+    match.event ??= {eventId, name};
+  }
+};
+
+const applyExchange = (match, {card, result, sharedEvents, ownEvents}, now) => {
+  applyCard(match, card);
+  applyScore(match, result, now);
+  applyEvents(match, {sharedEvents, ownEvents}, now);
 };
 
 // History, revealed contacts and a decline stay.
 const unpair = match => {
   giveUpAll(match);
-  Object.assign(match, unpaired());
+  Object.assign(match, noPairing());
   match.contact.selfOffered = false;
   match.contact.peerOffered = false;
   if (match.request?.state !== 'declined') {
@@ -73,4 +76,4 @@ const unblock = match => {
   match.isBlocked = false;
 };
 
-export {applyExchange, block, newMatch, unblock, unpair};
+export {applyExchange, block, unblock, unpair};

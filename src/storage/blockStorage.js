@@ -1,41 +1,43 @@
-import {DAY} from '@earshot/contract/time';
-import {singleRecord} from './records';
+import {DAY, SECOND} from '@earshot/contract/time';
 
 // Without this, someone who was removed would match again within seconds.
 const REMOVAL_BLOCK_TIME = DAY;
+const RETRY_SAVE_AFTER = 10 * SECOND;
 
-// A block is on its match and here too, so that a damaged match lifts no block.
-const BLOCKS_NAME = 'blocks';
-const storedRemovals = singleRecord('removals', []);
-
-// The keys that this phone refuses: the blocked, and those removed in the last day.
-const openBlockStorage = async (records, clock) => {
-  let blocks = (await records.read(BLOCKS_NAME)) ?? [];
-  let removals = await storedRemovals.read(records);
+// The keys that this phone refuses: the blocked, and those removed in the last
+// day. A change is in force at once, and `save` makes it outlast a restart.
+const openBlockList = async ({records, clock}) => {
+  const blocks = new Set(await records.read('blocks'));
+  let removals = (await records.read('removals')) ?? [];
+  let retryTimer = null;
 
   const currentRemovals = () =>
     removals.filter(({until}) => clock.now() < until);
 
-  const blocksWith = ({peerKey, isBlocked}) => {
-    const others = blocks.filter(key => key !== peerKey);
-    return isBlocked ? [...others, peerKey] : others;
+  // Never rejects. After a failure it gives the error, and keeps trying to
+  // store the list.
+  const save = async (otherRecords = {}) => {
+    clock.clearTimeout(retryTimer);
+    try {
+      await records.write({...otherRecords, blocks: [...blocks], removals});
+      return {saveError: null};
+    } catch (saveError) {
+      retryTimer = clock.setTimeout(() => save(), RETRY_SAVE_AFTER);
+      return {saveError};
+    }
   };
 
   return {
-    // What to write along with this match, and what to call once that is stored.
-    recordsFor: match =>
-      match.isBlocked === blocks.includes(match.peerKey)
-        ? {}
-        : {[BLOCKS_NAME]: blocksWith(match)},
-    noteStored: match => {
-      blocks = blocksWith(match);
-    },
+    save,
+    close: () => clock.clearTimeout(retryTimer),
 
-    addRemoval: async ({peerKey, createdAt}) => {
+    addBlock: peerKey => blocks.add(peerKey),
+    deleteBlock: peerKey => blocks.delete(peerKey),
+    hasBlock: peerKey => blocks.has(peerKey),
+
+    addRemoval: ({peerKey, createdAt}) => {
       const until = clock.now() + REMOVAL_BLOCK_TIME;
-      const withThisOne = [...currentRemovals(), {peerKey, createdAt, until}];
-      await storedRemovals.write(records, withThisOne);
-      removals = withThisOne;
+      removals = [...currentRemovals(), {peerKey, createdAt, until}];
     },
 
     wasRemoved: match =>
@@ -45,9 +47,9 @@ const openBlockStorage = async (records, clock) => {
       ),
 
     refuses: peerKey =>
-      blocks.includes(peerKey) ||
+      blocks.has(peerKey) ||
       currentRemovals().some(removal => removal.peerKey === peerKey),
   };
 };
 
-export {openBlockStorage};
+export {openBlockList};

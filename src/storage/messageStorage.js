@@ -1,6 +1,9 @@
 // Each message is a record of its own and is written once. Its delivery state
 // is on the match.
 
+// So many unreadable messages in a row mark the end of a chat.
+const SEARCH_STEP = 10;
+
 const chatPrefix = peerKey => `chat/${peerKey}/`;
 const messageName = (peerKey, position) =>
   `${chatPrefix(peerKey)}message/${position}`;
@@ -26,6 +29,19 @@ const readMessages = async (records, peerKey, {from, to}) => {
   return (await records.readMany(names)).filter(Boolean);
 };
 
+// For a chat whose match, and with it the count of its messages, was lost.
+const findLastMessage = async (records, peerKey) => {
+  let last = null;
+  for (let from = 0; ; from += SEARCH_STEP) {
+    const to = from + SEARCH_STEP;
+    const messages = await readMessages(records, peerKey, {from, to});
+    if (messages.length === 0) {
+      return last;
+    }
+    last = messages.at(-1);
+  }
+};
+
 const readDraft = async (records, peerKey) =>
   (await records.read(draftName(peerKey))) ?? '';
 
@@ -36,6 +52,7 @@ const removeChat = (records, peerKey) =>
   records.removeUnder(chatPrefix(peerKey));
 
 export {
+  findLastMessage,
   hasReceived,
   messageRecords,
   readDraft,

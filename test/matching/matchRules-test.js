@@ -2,7 +2,7 @@ import {DAY} from '@earshot/contract/time';
 import {receiveDetails} from '../../src/chat/contacts';
 import {receiveAccept, receiveRequest} from '../../src/chat/requests';
 import {canChat, matchState} from '../../src/matching/matchState';
-import {newMatch} from '../../src/matching/pairing';
+import {newMatch} from '../../src/shapes';
 
 const freshMatch = () => ({
   ...newMatch({peerKey: 'key', publicKey: ''}, 0),

@@ -1,11 +1,12 @@
 import * as contacts from '../../chat/contacts';
-import * as messages from '../../chat/messages';
+import * as outbox from '../../chat/outbox';
 import * as requests from '../../chat/requests';
 import {toVCards} from '../../chat/vCards';
 import {newUuid} from '../../crypto/keys';
 import {meetingSign} from '../../crypto/pairKeys';
-import {block, unblock} from '../../matching/pairing';
+import {ownMessage} from '../../shapes';
 import {conversationSlice} from '../reducers/conversationReducer';
+import {toastShownOnNextScreen} from '../reducers/deviceReducer';
 import {matchSlice} from '../reducers/matchReducer';
 import {openUrl} from './deviceActions';
 
@@ -50,29 +51,57 @@ const declineRequest = peerKey =>
     requests.answerRequest(match, false, now),
   );
 const offerContact = peerKey => changeMatch(peerKey, contacts.offerContact);
-const blockPeer = peerKey => changeMatch(peerKey, block);
-const unblockPeer = peerKey => changeMatch(peerKey, unblock);
 const markRead = peerKey => setFields(peerKey, {unreadCount: 0});
 const saveNote = (peerKey, note) => setFields(peerKey, {note});
 
 const sendMessage =
   (peerKey, body) =>
-  (dispatch, getState, {crypto}) =>
-    dispatch(
-      changeMatch(peerKey, (match, now) =>
-        messages.sendMessage(match, {id: newUuid(crypto), body}, now),
-      ),
-    );
+  (dispatch, getState, {account, clock, crypto}) => {
+    const message = ownMessage({id: newUuid(crypto), body}, clock.now());
+    return account.matches().addMessage(peerKey, message);
+  };
 
 const sendAgain = (peerKey, {position}) =>
-  changeMatch(peerKey, (match, now) =>
-    messages.sendAgain(match, position, now),
-  );
+  changeMatch(peerKey, (match, now) => outbox.sendAgain(match, position, now));
+
+// Block and Remove both lead away from the match's screens.
+const warnIfUnsaved =
+  (text, saveError) =>
+  (dispatch, getState, {log}) => {
+    if (saveError) {
+      log.error('The block list was not saved', saveError);
+      dispatch(toastShownOnNextScreen(text));
+    }
+  };
+
+const blockPeer =
+  peerKey =>
+  async (dispatch, getState, {account}) => {
+    const {saveError} = await account.matches().block(peerKey);
+    dispatch(
+      warnIfUnsaved(
+        'Blocked, but not saved yet. Free some space, or the block ends when Earshot restarts.',
+        saveError,
+      ),
+    );
+  };
+
+const unblockPeer =
+  peerKey =>
+  (dispatch, getState, {account}) =>
+    account.matches().unblock(peerKey);
 
 const removeMatch =
   peerKey =>
-  (dispatch, getState, {account}) =>
-    account.matches().remove(peerKey);
+  async (dispatch, getState, {account}) => {
+    const {saveError} = await account.matches().remove(peerKey);
+    dispatch(
+      warnIfUnsaved(
+        'Removed. Free some more space, or you may match again when Earshot restarts.',
+        saveError,
+      ),
+    );
+  };
 
 const getMeetingSign =
   peerKey =>

@@ -20,18 +20,19 @@ const initialsOf = name =>
     .join('')
     .toUpperCase();
 
-const colourOf = name =>
+const colourOf = key =>
   COLOURS[
-    [...name].reduce((sum, letter) => sum + letter.codePointAt(0), 0) %
+    [...key].reduce((sum, letter) => sum + letter.codePointAt(0), 0) %
       COLOURS.length
   ];
 
-const Avatar = ({name, size = 48}) => (
+// A peer's colour comes from their key, which they cannot copy from someone else.
+const Avatar = ({name, colourKey = name, size = 48}) => (
   <View
     aria-hidden
     style={[
       styles.circle,
-      {width: size, height: size, backgroundColor: colourOf(name)},
+      {width: size, height: size, backgroundColor: colourOf(colourKey)},
     ]}>
     <AppText
       kind="title"

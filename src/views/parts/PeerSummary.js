@@ -1,15 +1,20 @@
 import {useWindowDimensions} from 'react-native';
 import {LIMITED_FONT_SCALE} from '../../assets/type';
+import {maskObscenity} from '../../utils/maskObscenity';
 import Avatar from './Avatar';
 import Row from './Row';
 import TitleAndDetail from './TitleAndDetail';
 
-const PeerSummary = ({match, detail = match.peerHeadline, children}) => {
+const PeerSummary = ({
+  match,
+  detail = maskObscenity(match.peerHeadline),
+  children,
+}) => {
   // With large text, a name needs a line to itself.
   const hasLargeText = useWindowDimensions().fontScale > LIMITED_FONT_SCALE;
   return (
     <Row wraps={hasLargeText}>
-      <Avatar name={match.peerName} />
+      <Avatar name={match.peerName} colourKey={match.peerKey} />
       <TitleAndDetail title={match.peerName} detail={detail} maxLines={2} />
       {children}
     </Row>

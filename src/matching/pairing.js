@@ -77,3 +77,4 @@ const unblock = match => {
 };
 
 export {applyExchange, block, unblock, unpair};
+export {newMatch} from '../shapes';

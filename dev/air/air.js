@@ -1,46 +1,60 @@
-import {SECOND} from '@earshot/contract/time';
-import {Buffer} from 'buffer';
-import {EDDYSTONE_UUID} from '../../src/radio/uuids';
+import {OTHER_APP_ADVERT, eddystoneAdvert} from './adverts';
 import {createChance} from './chance';
+import {conditions} from './conditions';
+import {addDevice} from './device';
 import {createHandset} from './handset';
-import {placeInRoom} from './signal';
-
-const eddystoneUid = ({namespace, beaconId}) => ({
-  serviceUuids: [EDDYSTONE_UUID],
-  serviceData: {
-    [EDDYSTONE_UUID]: Buffer.from(`00e7${namespace}${beaconId}`, 'hex'),
-  },
-  localName: null,
-});
 
 // The simulated air of the preview, the tests and the benchmarks. It stands in
 // below `src/radio/` and moves only bytes. `record` is given every one of them.
-const createAir = ({clock, seed, reportEvery = SECOND, record = () => {}}) => {
+// Clocks agree unless `doClocksDiffer`, so that a test can name exact times.
+const createAir = ({
+  clock,
+  seed,
+  doClocksDiffer = false,
+  record = () => {},
+}) => {
+  const chance = createChance(seed);
   let addressCount = 0;
+  let phoneCount = 0;
   const air = {
     clock,
-    reportEvery,
+    chance,
     record,
-    chance: createChance(seed),
     devices: [],
     newAddress: () => `address-${(addressCount += 1)}`,
   };
 
+  // A locked iPhone without Earshot, on which some service hashes to our bit.
+  const addOtherApp = options =>
+    addDevice(air, {
+      ...options,
+      platform: 'ios',
+      isOnScreen: false,
+      advert: OTHER_APP_ADVERT,
+    });
+
   return {
-    addHandset: options => createHandset(air, options),
+    addHandset: options => {
+      const clockOffset = doClocksDiffer
+        ? chance.wholeNumber(0, conditions.clocksDifferBy)
+        : 0;
+      const device = addDevice(air, {clockOffset, ...options});
+      phoneCount += 1;
+      if (phoneCount % conditions.phonesPerOtherApp === 0) {
+        addOtherApp({room: device.room});
+      }
+      return createHandset(air, device);
+    },
 
     // Switch it with its `isOn`.
-    addBeacon: identity => {
-      const beacon = {
-        ...placeInRoom(air.chance),
-        isOn: true,
-        isInRoom: true,
-        address: air.newAddress(),
-        advert: eddystoneUid(identity),
-      };
-      air.devices.push(beacon);
-      return beacon;
-    },
+    addBeacon: ({namespace, beaconId, ...options}) =>
+      addDevice(air, {
+        ...options,
+        platform: 'beacon',
+        advert: eddystoneAdvert({namespace, beaconId}),
+      }),
+
+    addOtherApp,
 
     remove: device => {
       air.devices = air.devices.filter(other => other !== device);

@@ -1,6 +1,6 @@
 import {Buffer} from 'buffer';
-import {SERVICE_UUID} from '../../src/radio/uuids';
-import {dial, hasRoom} from './connection';
+import {earshotAdvert} from './adverts';
+import {bluetoothError, dial, hasRoom} from './connection';
 import {startScan} from './scan';
 
 const dialledBy = device =>
@@ -10,6 +10,7 @@ const createCentral = (air, device) => {
   const stopScan = () => {
     device.stopScan?.();
     device.stopScan = null;
+    device.scanMode = null;
   };
 
   const scanError = () =>
@@ -30,13 +31,15 @@ const createCentral = (air, device) => {
       };
     },
 
-    startScan: options => {
+    startScan: ({mode, lowLatency, onAdvert, onError}) => {
       stopScan();
       const error = scanError();
       if (error) {
-        device.timers.setTimeout(() => options.onError(error), 0);
+        device.timers.setTimeout(() => onError(error), 0);
       } else {
-        device.stopScan = startScan(air, device, options);
+        device.scanMode = mode;
+        device.onAdvert = onAdvert;
+        device.stopScan = startScan(air, device, mode, lowLatency);
       }
     },
 
@@ -45,8 +48,11 @@ const createCentral = (air, device) => {
       const isBusy = dialledBy(device).some(connection =>
         connection.isAttempt(),
       );
-      if (!device.isOn || isBusy || !hasRoom(device)) {
-        throw new Error('The phone cannot dial now');
+      if (!device.isOn) {
+        throw bluetoothError('bluetoothOff');
+      }
+      if (isBusy || !hasRoom(device)) {
+        throw bluetoothError('failed');
       }
       const connection = dial(air, device, address, listeners);
       device.connections.add(connection);
@@ -60,12 +66,6 @@ const createCentral = (air, device) => {
   };
 };
 
-const advertOf = (platform, id) => ({
-  serviceUuids: [SERVICE_UUID],
-  serviceData: platform === 'android' ? {[SERVICE_UUID]: Buffer.from(id)} : {},
-  localName: platform === 'ios' ? id : null,
-});
-
 const createPeripheral = (air, device) => ({
   open: async listeners => {
     if (!device.isOn) {
@@ -78,14 +78,17 @@ const createPeripheral = (air, device) => ({
     if (!device.service || !device.canAdvertise) {
       throw new Error('The phone cannot advertise');
     }
-    device.address = air.newAddress();
-    device.advert = {...advertOf(device.platform, id), id};
+    // Android takes a new address for each advert.
+    if (device.platform === 'android') {
+      device.address = air.newAddress();
+    }
+    device.advert = earshotAdvert(device.platform, id);
     air.record(Buffer.from(id));
   },
 
   notify: async (centralId, bytes) => {
     const connection = [...device.connections].find(
-      open => open.centralId === centralId,
+      open => open.dialler !== device && open.centralId === centralId,
     );
     if (!connection) {
       throw new Error('That central is not subscribed');

@@ -4,15 +4,14 @@ import {canReach, readSignal} from './signal';
 
 const LARGEST_VALUE = 512;
 
+const bluetoothError = code =>
+  Object.assign(new Error(`Bluetooth error: ${code}`), {code});
+
+const drawByShare = (chance, rows) => chance.weighted(rows, ({share}) => share);
+
 const connectTime = chance => {
-  const {from, to} = chance.weighted(
-    conditions.connectTimes,
-    ({share}) => share,
-  );
-  return (
-    chance.wholeNumber(from, to) +
-    2 * conditions.setUpRoundTrips * conditions.packetTime
-  );
+  const {from, to} = drawByShare(chance, conditions.connectTimes);
+  return chance.wholeNumber(from, to);
 };
 
 const hasRoom = device => device.connections.size < conditions.maxLinks;
@@ -20,8 +19,9 @@ const hasRoom = device => device.connections.size < conditions.maxLinks;
 // One dial and, if it succeeds, the link that follows.
 const dial = (air, dialler, address, {onBytes, onClose}) => {
   const {chance, clock} = air;
-  const centralId = air.newAddress();
+  // Set once the two are connected.
   let answerer = null;
+  // Set once the dialler has subscribed.
   let service = null;
   let isCut = false;
   let hasEnded = false;
@@ -34,7 +34,7 @@ const dial = (air, dialler, address, {onBytes, onClose}) => {
     new Promise(resolve => clock.setTimeout(resolve, delay));
 
   // Closing a service does not end its links. They just stop being served.
-  const isServed = () => answerer?.service === service;
+  const isServed = () => service !== null && answerer.service === service;
 
   const end = () => {
     if (hasEnded) {
@@ -42,16 +42,21 @@ const dial = (air, dialler, address, {onBytes, onClose}) => {
     }
     hasEnded = true;
     markEnded();
-    for (const device of [dialler, answerer].filter(Boolean)) {
-      device.connections.delete(connection);
-      device.timers.wake();
-    }
-    if (answerer) {
+    dialler.connections.delete(connection);
+    answerer?.connections.delete(connection);
+    dialler.timers.wake();
+    if (service) {
       onClose();
     }
     if (isServed()) {
-      service.onUnsubscribe(centralId);
+      answerer.timers.wake();
+      service.onUnsubscribe(connection.centralId);
     }
+  };
+
+  const fail = code => {
+    end();
+    throw bluetoothError(code);
   };
 
   const cut = (noticedAfter = conditions.supervisionTimeout) => {
@@ -59,12 +64,16 @@ const dial = (air, dialler, address, {onBytes, onClose}) => {
     clock.setTimeout(end, noticedAfter);
   };
 
-  const cross = async receiver => {
-    await wait(conditions.packetTime);
+  const stayConnectedFor = async duration => {
+    await wait(duration);
     if (isCut || hasEnded) {
       await ended;
-      throw new Error('The device disconnected');
+      fail('disconnected');
     }
+  };
+
+  const cross = async receiver => {
+    await stayConnectedFor(conditions.packetTime);
     receiver.timers.wake();
   };
 
@@ -79,9 +88,9 @@ const dial = (air, dialler, address, {onBytes, onClose}) => {
   const write = async bytes => {
     const value = await carry(answerer, bytes);
     if (!isServed()) {
-      throw new Error('The characteristic is gone');
+      throw bluetoothError('serviceMissing');
     }
-    service.onBytes(centralId, value);
+    service.onBytes(connection.centralId, value);
     await cross(dialler);
   };
 
@@ -90,44 +99,59 @@ const dial = (air, dialler, address, {onBytes, onClose}) => {
     return readSignal(chance, dialler, answerer);
   };
 
-  const connect = async () => {
+  const reachAnswerer = async () => {
     await wait(connectTime(chance));
     const target = air.devices.find(device => device.address === address);
     // A dial to someone who has gone never ends by itself.
     if (isCut || !target?.advert || !canReach(dialler, target)) {
       await ended;
     }
-    if (
-      hasEnded ||
-      !hasRoom(target) ||
-      chance.happens(conditions.dialFailure)
-    ) {
-      end();
-      throw new Error('The connection failed');
+    if (hasEnded) {
+      fail('cancelled');
+    }
+    if (!hasRoom(target) || chance.happens(conditions.dialFailure)) {
+      fail('failed');
+    }
+    // A chip holds one link from each central.
+    [...target.connections].find(old => old.dialler === dialler)?.end();
+    answerer = target;
+    answerer.connections.add(connection);
+  };
+
+  const connect = async () => {
+    await reachAnswerer();
+    await stayConnectedFor(conditions.setUpTime);
+    if (!answerer.service) {
+      fail('serviceMissing');
     }
     const mtu =
-      dialler.fixedMtu ?? target.fixedMtu ?? chance.oneOf(conditions.mtus);
+      dialler.fixedMtu ??
+      answerer.fixedMtu ??
+      drawByShare(chance, conditions.mtus).mtu;
     connection.maxPayload = Math.min(mtu - 3, LARGEST_VALUE);
-    answerer = target;
-    service = target.service;
-    target.connections.add(connection);
-    target.timers.wake();
+    // iOS gives a phone one identifier, whether it is scanned or dials in.
+    connection.centralId =
+      answerer.platform === 'ios' ? dialler.address : air.newAddress();
+    service = answerer.service;
+    answerer.timers.wake();
     dialler.timers.wake();
-    service.onSubscribe(centralId, connection.maxPayload);
+    service.onSubscribe(connection.centralId, connection.maxPayload);
     return {maxPayload: connection.maxPayload, write, readRssi};
   };
 
   const connection = {
     dialler,
     address,
-    centralId,
+    centralId: null,
+    maxPayload: null,
     connect,
     cut,
-    isAttempt: () => answerer === null,
-    hangUp: () => (answerer ? cut(conditions.packetTime) : end()),
+    end,
+    isAttempt: () => service === null,
+    hangUp: () => (service ? cut(conditions.packetTime) : end()),
     notify: async bytes => onBytes(await carry(dialler, bytes)),
   };
   return connection;
 };
 
-export {dial, hasRoom};
+export {bluetoothError, dial, hasRoom};

@@ -1,49 +1,46 @@
 import {createCentral, createPeripheral, dialledBy} from './bluetooth';
-import {createTimers} from './dozing';
-import {placeInRoom} from './signal';
+import {conditions} from './conditions';
 
-// A phone's radio hardware: the two Bluetooth services, its timers, and the
-// switches that a person or a test can flip.
-const createHandset = (air, options) => {
-  const device = {
-    platform: 'android',
-    canAdvertise: true,
-    isInRoom: true,
-    fixedRssi: null,
-    fixedMtu: null,
-    ...options,
-    ...placeInRoom(air.chance),
-    isOn: true,
-    isLocationOn: true,
-    isOnScreen: true,
-    scanError: null,
-    scanStarts: [],
-    stopScan: null,
-    address: null,
-    advert: null,
-    service: null,
-    dials: 0,
-    connections: new Set(),
-    stateListeners: new Set(),
-  };
-  device.timers = createTimers(air.clock, device);
-  air.devices.push(device);
+const ignore = () => {};
 
+// A phone's radio hardware: the two Bluetooth services, and the switches that a
+// person, a test or the system can flip.
+const createHandset = (air, device) => {
   const central = createCentral(air, device);
   const peripheral = createPeripheral(air, device);
+  let relaunchTimer = null;
+
   const cutLinks = () =>
     device.connections.forEach(connection => connection.cut());
+
+  // Phones that had dialled the app are not told.
+  const endProcess = () => {
+    dialledBy(device).forEach(connection => connection.hangUp());
+    device.stateListeners.clear();
+    device.isServiceRunning = false;
+    device.timers.clearAll();
+    device.timers.wakeLock.release();
+    air.clock.clearTimeout(relaunchTimer);
+    relaunchTimer = null;
+  };
 
   return {
     device,
     central,
     peripheral,
+    wakeLock: device.timers.wakeLock,
 
     setInRoom: isInRoom => {
       device.isInRoom = isInRoom;
       if (!isInRoom) {
         cutLinks();
       }
+    },
+
+    // No signal passes from one room to another.
+    walkTo: room => {
+      device.room = room;
+      cutLinks();
     },
 
     setBluetooth: isOn => {
@@ -63,13 +60,30 @@ const createHandset = (air, options) => {
       device.timers.wake();
     },
 
-    // What the system does when the app dies. Phones that had dialled it are not told.
+    // What the system does when the app crashes or the user ends it.
     releaseApp: () => {
       central.stopScan();
       peripheral.close();
-      dialledBy(device).forEach(connection => connection.hangUp());
-      device.stateListeners.clear();
-      device.timers.clearAll();
+      endProcess();
+    },
+
+    // iOS ends a background app to free memory, but carries on its scan and its
+    // advert. The next discovery or subscription starts the app again.
+    evictApp: relaunch => {
+      endProcess();
+      const onEvent = () => {
+        relaunchTimer ??= air.clock.setTimeout(
+          relaunch,
+          conditions.iosRelaunchTime,
+        );
+      };
+      device.onAdvert = onEvent;
+      device.service &&= {
+        onSubscribe: onEvent,
+        onBytes: onEvent,
+        onUnsubscribe: ignore,
+        onLost: ignore,
+      };
     },
   };
 };

@@ -1,89 +1,107 @@
+import {SECOND} from '@earshot/contract/time';
+import {advertAsSeen, chanceOfHearing, isIosBackground} from './adverts';
 import {conditions} from './conditions';
-import {isDozing} from './dozing';
 import {canReach, readSignal} from './signal';
 
 const NO_READING = 127;
 
-// Android gives a scan that starts too often nothing, and says nothing.
-const isThrottled = ({clock}, device) => {
+// Counts one start, and gives the time at which that scan goes deaf. Android
+// gives a scan that starts too often nothing, and says nothing.
+const countStart = (device, now) => {
   const {max, within} = conditions.androidScanStarts;
-  device.scanStarts = [
-    ...device.scanStarts.filter(time => clock.now() - time < within),
-    clock.now(),
-  ];
-  return device.platform === 'android' && device.scanStarts.length > max;
+  const recent = device.scanStarts.filter(time => now - time < within);
+  device.scanStarts = [...recent, now];
+  if (device.platform === 'ios') {
+    return Infinity;
+  }
+  return recent.length < max ? now + conditions.androidScanLife : now;
 };
 
-const withoutId = advert => ({...advert, serviceData: {}, localName: null});
-
-// A backgrounded iPhone's advert has no id, and only an iPhone on screen sees it.
-// Nor does it hear ids, which are in the scan responses that it does not ask for.
-const advertAsSeen = (scanner, sender) => {
-  const {advert} = sender;
-  if (!advert?.id) {
-    return advert;
-  }
-  if (isDozing(sender)) {
-    const canSee = scanner.platform === 'ios' && scanner.isOnScreen;
-    return canSee ? withoutId(advert) : null;
-  }
-  return isDozing(scanner) ? withoutId(advert) : advert;
-};
-
-// Reports what the device hears until the returned function is called.
-const startScan = (air, device, {lowLatency, onAdvert}) => {
+// Tells the device's `onAdvert` of each sender that it hears, at most once a
+// second, until the returned function is called.
+const startScan = (air, device, mode, lowLatency) => {
   const {chance, clock} = air;
   const isAndroid = device.platform === 'android';
-  const life = isAndroid ? conditions.androidScanLife : Infinity;
-  const deafFrom = isThrottled(air, device) ? 0 : clock.now() + life;
-  const interval = lowLatency ? air.reportEvery : 2 * air.reportEvery;
-  const reportedWhileDozing = new Set();
-  let timer;
+  const androidMode = mode ?? (lowLatency ? 'lowLatency' : 'balanced');
+  // iOS has no scan modes.
+  const duty = conditions.scanDuty[isAndroid ? androidMode : 'lowLatency'];
+  const deafAt = countStart(device, clock.now());
+  // Android hears the overflow area through a second scan.
+  const deafToOverflowAt = isAndroid
+    ? mode
+      ? countStart(device, clock.now())
+      : 0
+    : deafAt;
+  const heardInBackground = new Set();
+  let isRunning = true;
 
-  const hear = sender => {
-    const advert = advertAsSeen(device, sender);
-    if (
-      !advert ||
-      !canReach(device, sender) ||
-      chance.happens(conditions.advertLoss)
-    ) {
+  const report = (deviceId, advert, rssi) => {
+    if (!isRunning) {
       return;
-    }
-    const rssi = readSignal(chance, device, sender);
-    if (rssi < conditions.quietestRssi) {
-      return;
-    }
-    if (isDozing(device)) {
-      if (reportedWhileDozing.has(sender.address)) {
-        return;
-      }
-      reportedWhileDozing.add(sender.address);
-      device.timers.wake();
     }
     const isMissing = !isAndroid && chance.happens(conditions.missingRssi);
-    onAdvert({
-      deviceId: sender.address,
+    device.timers.wake();
+    device.onAdvert({
+      deviceId,
       rssi: isMissing ? NO_READING : rssi,
       serviceUuids: advert.serviceUuids,
       serviceData: advert.serviceData,
       localName: advert.localName,
+      manufacturerData: advert.manufacturerData,
+      isOverflow: advert.isOverflow,
     });
   };
 
-  const listen = () => {
-    timer = clock.setTimeout(listen, interval);
-    if (clock.now() >= deafFrom || (isAndroid && !device.isLocationOn)) {
-      return;
-    }
-    for (const sender of air.devices) {
-      if (sender !== device) {
-        hear(sender);
+  const reportOnceAndLate = (deviceId, advert, rssi) => {
+    const {from, to} = conditions.iosBackgroundScanDelay;
+    heardInBackground.add(deviceId);
+    clock.setTimeout(
+      () => report(deviceId, advert, rssi),
+      chance.wholeNumber(from, to),
+    );
+  };
+
+  const hearRoom = () => {
+    const now = clock.now();
+    const isInBackground = isIosBackground(device);
+    const senders = air.devices.filter(
+      sender => sender.advert && canReach(device, sender),
+    );
+    const hearingChance = chanceOfHearing(
+      senders.length,
+      device.isOnScreen ? duty.onScreen : duty.offScreen,
+    );
+    const deliver = isInBackground ? reportOnceAndLate : report;
+
+    for (const sender of senders) {
+      const advert = sender !== device && advertAsSeen(device, sender);
+      const isListenedFor =
+        advert &&
+        now < (advert.isOverflow ? deafToOverflowAt : deafAt) &&
+        !(isInBackground && heardInBackground.has(sender.address));
+      if (isListenedFor && chance.happens(hearingChance)) {
+        const rssi = readSignal(chance, device, sender);
+        if (rssi >= conditions.quietestRssi) {
+          deliver(sender.address, advert, rssi);
+        }
       }
     }
   };
 
-  timer = clock.setTimeout(listen, chance.wholeNumber(1, interval));
-  return () => clock.clearTimeout(timer);
+  const listen = () => {
+    if (!isRunning) {
+      return;
+    }
+    clock.setTimeout(listen, SECOND);
+    if (!isAndroid || device.isLocationOn) {
+      hearRoom();
+    }
+  };
+
+  clock.setTimeout(listen, chance.wholeNumber(1, SECOND));
+  return () => {
+    isRunning = false;
+  };
 };
 
 export {startScan};

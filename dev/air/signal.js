@@ -7,7 +7,11 @@ const placeInRoom = chance => {
 };
 
 const canReach = (one, other) =>
-  one.isInRoom && other.isInRoom && one.isOn && other.isOn;
+  one.room === other.room &&
+  one.isInRoom &&
+  other.isInRoom &&
+  one.isOn &&
+  other.isOn;
 
 const meanRssi = (one, other) => {
   const squareMetres = (one.x - other.x) ** 2 + (one.y - other.y) ** 2;

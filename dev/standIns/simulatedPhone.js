@@ -1,6 +1,7 @@
 import {createLog} from '../../src/utils/log';
 import {createDisk} from './disk';
 import {createLinks} from './links';
+import {createForegroundService} from './foregroundService';
 import {createNotificationTray} from './notificationTray';
 import {createWatched} from './watched';
 
@@ -42,15 +43,6 @@ const createSharing = ({log}) => ({
   openUrl: async url => log.push({openedUrl: url}),
 });
 
-const createForegroundService = system => ({
-  start: async () => (system.isServiceRunning = true),
-  stop: async () => (system.isServiceRunning = false),
-  watchStealthPresses: listener => {
-    system.pressStealthAction = listener;
-    return () => (system.pressStealthAction = null);
-  },
-});
-
 // A whole phone in the simulated air. It outlives the app: `launch` gives one
 // run of the app its services, and `kill` ends that run without warning.
 const createSimulatedPhone = ({
@@ -77,21 +69,32 @@ const createSimulatedPhone = ({
     },
     // What the app has handed to the rest of the phone.
     log,
-    isServiceRunning: false,
     isHiddenFromAppSwitcher: false,
     vibrations: 0,
-    clockOffset: 0,
+    get isServiceRunning() {
+      return device.isServiceRunning;
+    },
+    clockOffset: device.clockOffset,
   };
   let run = {isAlive: false};
 
-  const kill = () => {
+  const endRun = () => {
     run.isAlive = false;
-    system.isServiceRunning = false;
-    handset.releaseApp();
     tray.releaseApp();
     links.releaseApp();
     online.dropWatchers();
     onScreen.dropWatchers();
+  };
+
+  const kill = () => {
+    endRun();
+    handset.releaseApp();
+  };
+
+  // iOS only. `relaunch` is called after the next Bluetooth event.
+  const evict = relaunch => {
+    endRun();
+    handset.evictApp(relaunch);
   };
 
   const launch = () => {
@@ -113,7 +116,10 @@ const createSimulatedPhone = ({
       network: {watch: online.watch},
       appState: {watch: onScreen.watch},
       notifications: guard(tray.service),
-      foregroundService: guard(createForegroundService(system)),
+      foregroundService: guard(
+        createForegroundService({device, system, onScreen}),
+      ),
+      wakeLock: guard(handset.wakeLock),
       permissions: createPermissions(system),
       screenLock: createScreenLock(system),
       sharing: createSharing(system),
@@ -132,9 +138,11 @@ const createSimulatedPhone = ({
     kill,
     openLink: links.open,
     readLog: () => run.log.read(),
+    evict,
     isOnline: online.get,
     setOnline: online.set,
     setInRoom: handset.setInRoom,
+    walkTo: handset.walkTo,
     setBluetooth: handset.setBluetooth,
     setOnScreen: isOnScreen => {
       handset.setOnScreen(isOnScreen);

@@ -16,6 +16,8 @@ const createAir = ({
   const chance = createChance(seed);
   let addressCount = 0;
   let phoneCount = 0;
+  // Each comes and goes with a phone, so that their share stays the same.
+  const otherAppWith = new Map();
   const air = {
     clock,
     chance,
@@ -41,7 +43,7 @@ const createAir = ({
       const device = addDevice(air, {clockOffset, ...options});
       phoneCount += 1;
       if (phoneCount % conditions.phonesPerOtherApp === 0) {
-        addOtherApp({room: device.room});
+        otherAppWith.set(device, addOtherApp({room: device.room}));
       }
       return createHandset(air, device);
     },
@@ -57,7 +59,9 @@ const createAir = ({
     addOtherApp,
 
     remove: device => {
-      air.devices = air.devices.filter(other => other !== device);
+      const leaving = [device, otherAppWith.get(device)];
+      otherAppWith.delete(device);
+      air.devices = air.devices.filter(other => !leaving.includes(other));
     },
   };
 };

@@ -38,6 +38,8 @@ const createCentral = (air, device) => {
         device.timers.setTimeout(() => onError(error), 0);
       } else {
         device.scanMode = mode;
+        // Until the radio names a mode, and holds a wake lock.
+        device.neverSleeps = !mode && device.platform === 'android';
         device.onAdvert = onAdvert;
         device.stopScan = startScan(air, device, mode, lowLatency);
       }

@@ -15,10 +15,15 @@ const DEFAULT_TIMEOUTS = {
 };
 
 const assistantRoutes = async (app, context) => {
-  const {helpPages = readHelpPages(), timeouts} = context.assistant;
+  const {helpPages, timeouts} = context.assistant;
+  // Built at the first question, so that the server starts sooner.
+  let search;
   const assistantContext = {
     ...context,
-    searchHelp: createHelpSearch(helpPages),
+    searchHelp: question => {
+      search ??= createHelpSearch(helpPages ?? readHelpPages());
+      return search(question);
+    },
     timeouts: {...DEFAULT_TIMEOUTS, ...timeouts},
   };
   const conversations = new Set();

@@ -22,6 +22,8 @@ const createCentral = (air, device) => {
     stopScan,
 
     watchState: listener => {
+      // Until the radio names a scan mode, and holds a wake lock.
+      device.neverSleeps = device.platform === 'android';
       const report = () => listener(device.isOn ? 'on' : 'off');
       device.stateListeners.add(report);
       const first = device.timers.setTimeout(report, 0);
@@ -38,8 +40,7 @@ const createCentral = (air, device) => {
         device.timers.setTimeout(() => onError(error), 0);
       } else {
         device.scanMode = mode;
-        // Until the radio names a mode, and holds a wake lock.
-        device.neverSleeps = !mode && device.platform === 'android';
+        device.neverSleeps &&= !mode;
         device.onAdvert = onAdvert;
         device.stopScan = startScan(air, device, mode, lowLatency);
       }

@@ -1,7 +1,7 @@
 import {createLog} from '../../src/utils/log';
 import {createDisk} from './disk';
-import {createLinks} from './links';
 import {createForegroundService} from './foregroundService';
+import {createLinks} from './links';
 import {createNotificationTray} from './notificationTray';
 import {createWatched} from './watched';
 

@@ -20,6 +20,8 @@ const project = (displayName, folders, settings) => ({
   testMatch: folders.map(folder => `<rootDir>/test/${folder}/**/*-test.js`),
   transformIgnorePatterns: [`node_modules/(?!${esModules.join('|')})`],
   modulePathIgnorePatterns: ['<rootDir>/build/'],
+  // Reading a global is slow in Jest's sandbox, and the simulation reads these most.
+  sandboxInjectedGlobals: ['Math', 'Object', 'Array', 'Promise'],
   ...settings,
 });
 
@@ -30,6 +32,8 @@ const withDatabase = {
 
 module.exports = {
   testTimeout: 60000,
+  // Jest would leave one core unused, which is half of a small machine.
+  maxWorkers: '100%',
   projects: [
     project('core', [
       'contract',

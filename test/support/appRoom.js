@@ -7,6 +7,7 @@ import {
 import {Text, View} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {launchApp} from '../../App';
+import {launchHeadless} from '../../dev/standIns/headlessApp';
 import {reachServer} from '../../dev/standIns/internet';
 import {createSimulatedPhone} from '../../dev/standIns/simulatedPhone';
 import {phoneScreen} from './phoneScreen';
@@ -14,6 +15,10 @@ import {createRadioRoom} from './radioRoom';
 import {createTestCrypto} from './testCrypto';
 import {createTestInternet} from './testInternet';
 import {startTestServer} from './testServer';
+
+// In development React takes a stack trace for every element, and Jest asks for
+// a hundred frames of each.
+Error.stackTraceLimit = 10;
 
 const SCREEN = {
   frame: {x: 0, y: 0, width: 390, height: 780},
@@ -66,7 +71,8 @@ const openAppRoom = async serverOptions => {
     }
   };
 
-  const addPhone = async (name, {passkeys, ...hardware} = {}) => {
+  // `prepare(store)` runs first, in a launch of the app that has no screens.
+  const addPhone = async (name, {passkeys, prepare, ...hardware} = {}) => {
     const phone = createSimulatedPhone({air, clock, ...hardware});
     const decrypted = [];
     const crypto = createTestCrypto(name, plaintext =>
@@ -86,6 +92,12 @@ const openAppRoom = async serverOptions => {
         roots.set(name, launchApp({...phoneServices, ...services}));
         rerender(<Phones roots={roots} />);
       });
+    if (prepare) {
+      await prepare(
+        await launchHeadless(phone, {crypto, internet, serverUrl: server.url}),
+      );
+      await settle();
+    }
     await restart();
 
     const switches = [

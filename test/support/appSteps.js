@@ -1,7 +1,12 @@
+import {profileSchema} from '@earshot/contract/profile';
 import {SECOND} from '@earshot/contract/time';
+import {turnOffLock} from '../../src/redux/actions/lockActions';
+import {askForBluetooth} from '../../src/redux/actions/preferenceActions';
+import {saveProfile} from '../../src/redux/actions/profileActions';
+import {signUp as signUpAction} from '../../src/redux/actions/sessionActions';
 import {LIKE_MINDED, TIME_TO_MEET} from './radioRoom';
 
-// The steps that most tests start from, all taken on the real screens.
+// The steps that most tests start from.
 
 const PASSWORD = 'a long password';
 const TIME_TO_DELIVER = 20 * SECOND;
@@ -42,8 +47,30 @@ const signUp = async (
   return phone;
 };
 
-const signedIn = async (room, name, {hardware, ...profile} = {}) =>
-  signUp(await room.addPhone(name, hardware), profile);
+// A phone on Radar. It signs up through the store, which is far quicker than
+// through the screens.
+const signedIn = (
+  room,
+  name,
+  {hardware, interests = LIKE_MINDED.interests, fields = {}} = {},
+) => {
+  const {'E-mail': email, Password: password} = loginOf(name);
+  const profile = profileSchema.parse({
+    displayName: name,
+    interests,
+    headline: fields.Headline ?? '',
+    contactEmail:
+      fields['Contact e-mail'] ?? `${name.toLowerCase()}@example.com`,
+    contactPhone: fields.Phone ?? '',
+  });
+  const prepare = async ({dispatch}) => {
+    await dispatch(signUpAction({email, password, birthDate: '1990-02-01'}));
+    await dispatch(saveProfile(profile));
+    await dispatch(askForBluetooth());
+    await dispatch(turnOffLock());
+  };
+  return room.addPhone(name, {...hardware, prepare});
+};
 
 const setIntent = (phone, choices = LIKE_MINDED.tags) =>
   phone.press('Set intent', ...choices, 'Save');

@@ -31,7 +31,7 @@ const importZones = [
   forbid('./src/redux', './src/views'),
   forbid(inSrc('radio', 'storage', 'api'), inSrc('views', 'redux')),
   forbid(
-    inSrc('matching', 'chat', 'crypto', 'utils'),
+    inSrc('matching', 'chat', 'crypto', 'utils', 'shapes.js'),
     inSrc('views', 'redux', 'radio', 'storage', 'api'),
   ),
 ];

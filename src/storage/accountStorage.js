@@ -22,7 +22,7 @@ const createAccountStorage = ({keystore, openKeyValue, crypto, clock}) => {
     cleanUps.push(records.close);
     identity = await loadIdentity(records, crypto);
     matches = await openMatchStorage({records, clock});
-    cleanUps.push(matches.settle);
+    cleanUps.push(matches.close);
   };
 
   // Stops everything that was started for the account, the latest first.

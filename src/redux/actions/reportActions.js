@@ -15,17 +15,18 @@ const readReportableMessages =
     return messages.map(({fromSelf, body}) => ({fromSelf, body}));
   };
 
-const reportPeer =
-  (report, {alsoBlocks}) =>
+const sendReport =
+  (report, {alsoBlocks = false} = {}) =>
   async (dispatch, getState) => {
-    await dispatch(queueReport(report));
+    // First, so that the block holds even if the report cannot be stored.
     if (alsoBlocks) {
       await dispatch(blockPeer(report.peerKey));
     }
+    await dispatch(queueReport(report));
     const when = selectIsOnline(getState())
       ? 'is on its way'
       : 'will go when you are online';
     dispatch(toastShownOnNextScreen(`Thank you. Your report ${when}.`));
   };
 
-export {readReportableMessages, reportPeer};
+export {readReportableMessages, sendReport};

@@ -1,7 +1,8 @@
-import {nullOn} from '../../api/apiErrors';
+import {hasStatus} from '../../api/apiErrors';
 import {newUuid} from '../../crypto/keys';
 import {UserFacingError} from '../../utils/userFacingError';
 import {selectUploads, uploadSlice} from '../reducers/uploadReducer';
+import {startPeerKeyRegistration} from './peerKeyActions';
 import {save} from './storageActions';
 import {keepSynced} from './watchActions';
 
@@ -26,10 +27,17 @@ const queueReport =
 
 const keepUploading = (queue, send) => {
   const selectNext = state => selectUploads(state, queue)[0];
-  const upload = async (dispatch, getState) => {
+  const upload = async (dispatch, getState, {log}) => {
     while (selectNext(getState())) {
-      // What the server will never take, such as a count for a deleted event, is dropped.
-      await send(selectNext(getState())).catch(nullOn(400, 404));
+      try {
+        await send(selectNext(getState()));
+      } catch (error) {
+        if (!hasStatus(error, 400, 404)) {
+          throw error;
+        }
+        // The server will never take it, as with a count for a deleted event.
+        log.error('An upload was dropped', error);
+      }
       await dispatch(save(uploadSlice, sent(queue)));
     }
   };
@@ -39,6 +47,7 @@ const keepUploading = (queue, send) => {
 const startUploads =
   () =>
   (dispatch, getState, {api}) => {
+    dispatch(startPeerKeyRegistration());
     dispatch(keepUploading('receipts', api.countMatch));
     dispatch(keepUploading('reports', api.sendReport));
   };

@@ -4,6 +4,7 @@ import {unblockPeer} from '../../redux/actions/matchActions';
 import {selectBlocked} from '../../redux/reducers/matchReducer';
 import {useTask} from '../hooks/useTask';
 import ActionButton from '../parts/ActionButton';
+import ButtonRow from '../parts/ButtonRow';
 import EmptyState from '../parts/EmptyState';
 import Panel from '../parts/Panel';
 import PeerSummary from '../parts/PeerSummary';
@@ -11,19 +12,29 @@ import ScreenFrame from '../parts/ScreenFrame';
 import {scrolling} from '../parts/scrolling';
 import TitleBar from '../parts/TitleBar';
 
-const BlockedScreen = () => {
+const BlockedScreen = ({navigation}) => {
   const blocked = useSelector(selectBlocked);
   const {run} = useTask();
 
   const renderPerson = ({item: match}) => (
     <Panel>
       <PeerSummary match={match} />
-      <ActionButton
-        kind="outline"
-        label="Unblock"
-        aria-label={`Unblock ${match.peerName}`}
-        onPress={() => run(unblockPeer(match.peerKey))}
-      />
+      <ButtonRow>
+        <ActionButton
+          kind="outline"
+          label="Report"
+          aria-label={`Report ${match.peerName}`}
+          onPress={() =>
+            navigation.navigate('report', {peerKey: match.peerKey})
+          }
+        />
+        <ActionButton
+          kind="outline"
+          label="Unblock"
+          aria-label={`Unblock ${match.peerName}`}
+          onPress={() => run(unblockPeer(match.peerKey))}
+        />
+      </ButtonRow>
     </Panel>
   );
 

@@ -4,23 +4,34 @@ import AppText from '../parts/AppText';
 import Panel from '../parts/Panel';
 import TitleAndDetail from '../parts/TitleAndDetail';
 
+const EVIDENCE_BY_KIND = {
+  person: ({peerName, peerHeadline, peerKey, messages}) => [
+    ['Their name', peerName],
+    ['Their headline', peerHeadline],
+    ["Their phone's key", peerKey.match(/.{8}/g).join(' ')],
+    ...(messages ?? []).map(({fromSelf, body}) => [
+      fromSelf ? 'You wrote' : 'They wrote',
+      body,
+    ]),
+  ],
+  event: ({text, eventId}) => [
+    ['The event', text],
+    ['Its ID', eventId],
+  ],
+  assistantReply: ({text}) => [['The reply', text]],
+};
+
 const entriesOf = report => [
   ['Reason', REPORT_REASONS[report.reason]],
   ['Your description', report.details],
-  ['Their name', report.peerName],
-  ['Their headline', report.peerHeadline],
-  ["Their phone's key", report.peerKey.match(/.{8}/g).join(' ')],
-  ...report.messages.map(({fromSelf, body}) => [
-    fromSelf ? 'You wrote' : 'They wrote',
-    body,
-  ]),
+  ...EVIDENCE_BY_KIND[report.kind](report),
 ];
 
 const ReportPreview = ({report}) => (
   <Panel>
     <TitleAndDetail
       title="What will be sent"
-      detail="Exactly this goes to the Earshot team, from your account. The person is not told."
+      detail="Exactly this goes to the Earshot team, from your account. No one else is told who sent it."
     />
     {entriesOf(report)
       .filter(([, value]) => value)

@@ -1,0 +1,44 @@
+import {useFormState} from 'react-hook-form';
+import ErrorText from '../parts/ErrorText';
+import FormField from '../parts/FormField';
+import FormPage from '../parts/FormPage';
+import Panel from '../parts/Panel';
+import ReasonField from './ReasonField';
+import ReportPreview from './ReportPreview';
+
+// What every report asks. `subject` is the report's kind and what it is about,
+// and `children` are any further questions.
+const ReportForm = ({form, subject, title, footer, children}) => {
+  const {errors} = useFormState({control: form.control});
+  // The question itself may be scrolled out of view.
+  const isUnanswered = Boolean(errors.reason || errors.messages);
+
+  return (
+    <FormPage
+      form={form}
+      title={title}
+      submitLabel="Send report"
+      footer={
+        <>
+          {footer}
+          {isUnanswered && (
+            <ErrorText text="A question above needs an answer." />
+          )}
+        </>
+      }>
+      <ReasonField form={form} kind={subject.kind} />
+      {children}
+      <Panel>
+        <FormField
+          form={form}
+          name="details"
+          label="What happened? (optional)"
+          multiline
+        />
+      </Panel>
+      <ReportPreview report={{...subject, ...form.watch()}} />
+    </FormPage>
+  );
+};
+
+export default ReportForm;

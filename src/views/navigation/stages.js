@@ -4,7 +4,6 @@ import FindEachOtherScreen from '../chat/FindEachOtherScreen';
 import OwnContactScreen from '../chat/OwnContactScreen';
 import MatchScreen from '../connections/MatchScreen';
 import NoteScreen from '../connections/NoteScreen';
-import ReportScreen from '../connections/ReportScreen';
 import EventFormScreen from '../events/EventFormScreen';
 import NewAnchorScreen from '../events/NewAnchorScreen';
 import OrganiserScreen from '../events/OrganiserScreen';
@@ -19,6 +18,8 @@ import SignInScreen from '../onboarding/SignInScreen';
 import WelcomeScreen from '../onboarding/WelcomeScreen';
 import BrandPage from '../parts/BrandPage';
 import SetIntentScreen from '../radar/SetIntentScreen';
+import ReportContentScreen from '../reports/ReportContentScreen';
+import ReportPersonScreen from '../reports/ReportPersonScreen';
 import BlockedScreen from '../settings/BlockedScreen';
 import DeleteAccountScreen from '../settings/DeleteAccountScreen';
 import DiagnosticsScreen from '../settings/DiagnosticsScreen';
@@ -44,7 +45,8 @@ const SCREENS_BY_STAGE = {
     setIntent: SetIntentScreen,
     match: MatchScreen,
     note: NoteScreen,
-    report: ReportScreen,
+    report: ReportPersonScreen,
+    reportContent: ReportContentScreen,
     chat: ChatScreen,
     ownContact: OwnContactScreen,
     findEachOther: FindEachOtherScreen,

@@ -1,6 +1,15 @@
 import {singleRecord} from './records';
 
-// Tags stay after they expire, since Set intent opens with the last choice.
-const storedIntent = singleRecord('intent', {tags: [], hours: 2});
+// `tags` are `{label, startsAt, expiresAt, hasEnded}`. They stay after they end,
+// since Set intent opens with the last choice. `checkedAt` is the time at which
+// they were last seen to be on.
+const DEFAULTS = {tags: [], hours: 2, checkedAt: 0};
+
+const record = singleRecord('intent', DEFAULTS);
+
+const storedIntent = {
+  ...record,
+  read: async records => ({...DEFAULTS, ...(await record.read(records))}),
+};
 
 export {storedIntent};

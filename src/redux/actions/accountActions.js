@@ -8,6 +8,7 @@ import {
   openingFailed,
 } from '../reducers/sessionReducer';
 import {startEventSync} from './eventActions';
+import {watchTagExpiry} from './intentActions';
 import {startAppLock} from './lockActions';
 import {followMatches} from './matchActions';
 import {startNotifications} from './notificationActions';
@@ -42,6 +43,7 @@ const openAccount =
       if (!selectProfile(getState())) {
         await dispatch(adoptServerProfile(serverProfile));
       }
+      dispatch(watchTagExpiry());
       dispatch(followMatches());
       await dispatch(startRadio());
 

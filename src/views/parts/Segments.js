@@ -9,7 +9,7 @@ const Segments = ({options, value, onChange}) => {
   const styles = useStyles();
   return (
     <View role="radiogroup" style={styles.group}>
-      {options.map(option => {
+      {options.map((option, index) => {
         const isChosen = option.value === value;
         return (
           <Tappable
@@ -17,7 +17,11 @@ const Segments = ({options, value, onChange}) => {
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isChosen && styles.chosen]}>
+            style={[
+              styles.segment,
+              index > 0 && styles.divided,
+              isChosen && styles.chosen,
+            ]}>
             <AppText
               kind="button"
               tone={isChosen ? 'onPrimary' : 'text'}
@@ -37,10 +41,11 @@ const useStyles = themedStyles(palette => ({
     overflow: 'hidden',
     borderRadius: radius.control,
     borderWidth: 1,
-    borderColor: palette.line,
+    borderColor: palette.outline,
     backgroundColor: palette.surface,
   },
   segment: {flex: 1, padding: spacing.tiny},
+  divided: {borderLeftWidth: 1, borderLeftColor: palette.outline},
   chosen: {backgroundColor: palette.primary},
 }));
 

@@ -1,11 +1,11 @@
 import {offerContact} from '../../src/chat/contacts';
-import {sendAgain, sendMessage} from '../../src/chat/messages';
+import {sendAgain} from '../../src/chat/outbox';
 import {answerRequest, sendRequest} from '../../src/chat/requests';
 import {newUuid} from '../../src/crypto/keys';
 import {meetingSign} from '../../src/crypto/pairKeys';
-import {block, unblock} from '../../src/matching/pairing';
 import {chooseDial as ourPolicy} from '../../src/radio/dialling/dialPolicy';
 import {openRadio} from '../../src/radio/radio';
+import {ownMessage} from '../../src/shapes';
 import {createAccountStorage} from '../../src/storage/accountStorage';
 
 const ignore = () => {};
@@ -45,11 +45,11 @@ const radioSettings = ({
 });
 
 // What the app's screens let a person do.
-const userActions = ({matches, identity, crypto}) => ({
+const userActions = ({matches, identity, crypto, clock}) => ({
   matches: matches.all,
   remove: matches.remove,
-  block: peerKey => matches.change(peerKey, block),
-  unblock: peerKey => matches.change(peerKey, unblock),
+  block: matches.block,
+  unblock: matches.unblock,
   sendRequest: peerKey => matches.change(peerKey, sendRequest),
   offerContact: peerKey => matches.change(peerKey, offerContact),
   answerRequest: (peerKey, isAccepted) =>
@@ -57,8 +57,9 @@ const userActions = ({matches, identity, crypto}) => ({
       answerRequest(match, isAccepted, now),
     ),
   sendMessage: (peerKey, body) =>
-    matches.change(peerKey, (match, now) =>
-      sendMessage(match, {id: newUuid(crypto), body}, now),
+    matches.addMessage(
+      peerKey,
+      ownMessage({id: newUuid(crypto), body}, clock.now()),
     ),
   sendAgain: (peerKey, position) =>
     matches.change(peerKey, (match, now) => sendAgain(match, position, now)),
@@ -72,6 +73,7 @@ const openBareRadio = async ({
   chooseDial = ourPolicy,
   userId = 'simulated',
 }) => {
+  const {clock, crypto} = services;
   const listener = {...QUIET_LISTENER, ...handlers};
   const account = createAccountStorage(services);
   await account.open(userId, ignore);
@@ -94,7 +96,7 @@ const openBareRadio = async ({
     records,
     radio: {
       ...radio,
-      ...userActions({matches, identity, crypto: services.crypto}),
+      ...userActions({matches, identity, crypto, clock}),
     },
   };
 };

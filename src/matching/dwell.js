@@ -7,12 +7,15 @@ const READING_GAP = SECOND / 2;
 
 const createTrace = () => ({heardSince: null, times: [], levels: []});
 
-const hasReadings = (trace, now) => now - trace.times.at(-1) <= DWELL_TIME;
+const silenceOf = ({times}, now) =>
+  times.length === 0 ? Infinity : now - times.at(-1);
+
+const hasReadings = (trace, now) => silenceOf(trace, now) <= DWELL_TIME;
 
 // Changes the trace in place, since this runs for every advert in the room.
 const addReading = (trace, rssi, now) => {
   // iOS reports 127 when it has no reading.
-  if (rssi >= 0 || now - trace.times.at(-1) < READING_GAP) {
+  if (rssi >= 0 || silenceOf(trace, now) < READING_GAP) {
     return;
   }
   if (!hasReadings(trace, now)) {

@@ -52,14 +52,14 @@ const DIAL = {
   retry: {first: SECOND, longest: MINUTE},
   // How long a phone leaves a dial to the peer whose turn it is.
   stepInAfter: 5 * SECOND,
-  // How often a phone that no one can dial calls on its matches.
+  // How often a phone that no one can dial polls its matches.
   pollEvery: 45 * SECOND,
-  // It keeps this many of those links open. Their ending wakes a dozing iPhone.
+  // It keeps this many of those links open. Their ending wakes a backgrounded iPhone.
   pollsKeptOpen: 2,
 };
 
 const LINK = {
-  // More than a phone's chip holds. Further callers get no answer.
+  // More than a phone's chip holds. Further centrals get no answer.
   maxOpen: 12,
   // Fits a message of 1,000 four-byte characters.
   maxFrameBytes: 4608,
@@ -70,7 +70,7 @@ const LINK = {
 };
 
 // How long each stage of a link may stay silent, and how long it may last.
-const PATIENCE = {
+const TIMEOUTS = {
   handshake: {silence: 5 * SECOND, total: 5 * SECOND},
   meeting: {silence: 5 * SECOND, total: 40 * SECOND},
   acknowledgement: {silence: 5 * SECOND, total: MINUTE},
@@ -94,8 +94,8 @@ export {
   IDS,
   LINK,
   MAX_REFERRALS,
-  PATIENCE,
   RANGE,
   SCAN,
   TICK,
+  TIMEOUTS,
 };

@@ -1,19 +1,23 @@
-// What the radio does when something is queued for a match, or the user blocks,
-// unblocks or removes one.
+// Keeps the radio in step with the matches: the ids that they have told us, what
+// is queued for them, and whom the user blocks, unblocks or removes.
 const followMatchChanges = ({
   matches,
+  delivery,
   dialler,
   ownIds,
+  pool,
+  presence,
   sightings,
-  switchboard,
 }) => {
   // They were told our next ids, so those must never go on air.
   const cutOff = peerKey => {
-    switchboard.callWith(peerKey)?.link.sayGoodbye();
+    presence.forget(peerKey);
+    pool.sessionWith(peerKey)?.link.sayGoodbye();
     ownIds.discardAll();
   };
 
   const onChange = ({before, match}) => {
+    presence.learnIds(match.peerKey, match.peerIds);
     if (!before) {
       return;
     }
@@ -25,11 +29,12 @@ const followMatchChanges = ({
       ownIds.retireCurrent();
       sightings.forgetMeetings();
     } else if (match.queuedCount > before.queuedCount) {
-      switchboard.callWith(match.peerKey)?.sendQueued?.();
+      delivery.sendQueued(match.peerKey);
       dialler.dialNext();
     }
   };
 
+  matches.all().forEach(match => onChange({match}));
   matches.subscribe({onChange, onRemove: cutOff});
 };
 

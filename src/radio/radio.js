@@ -1,21 +1,23 @@
 import {giveUpOverdue, overdueItems} from '../chat/outbox';
 import {needsRadioUntil} from '../matching/matchState';
-import {assembleRadio} from './assembly';
+import {createConnections} from './connections';
 import {TICK} from './constants';
+import {createDiscovery} from './discovery/discovery';
+import {openOwnIds} from './discovery/ownIds';
 import {followMatchChanges} from './matchChanges';
+import {createMonotonicClock} from './monotonicClock';
 import {buildCard, isSameCard} from './ownCard';
 
-// One account's radio. It stays silent until `configure` has told it how things
-// stand, and tells `listener` what happens. See docs/architecture.md.
+// One account's radio. It stays silent until `configure` has given it the
+// settings, and tells `listener` what happens. See docs/architecture.md.
 const openRadio = async ({
-  services,
+  services: {central, peripheral, crypto, clock: wallClock, log, platform},
   records,
   identity,
   matches,
   listener,
   chooseDial,
 }) => {
-  const {central, clock, platform} = services;
   let settings = null;
   let card = null;
   let bluetooth = 'unknown';
@@ -24,33 +26,75 @@ const openRadio = async ({
   let reportedStatus = null;
   let timer = null;
 
-  const radio = await assembleRadio(
-    {services, records, identity, matches, listener, chooseDial},
-    {
-      card: () => card,
-      contact: () => ({
-        email: settings.profile.contactEmail,
-        phone: settings.profile.contactPhone,
-      }),
-      isOnAir: () => isOnAir,
-      // A backgrounded iPhone shows no id, and runs only when Bluetooth wakes it.
-      isDozing: () => platform === 'ios' && !settings.isOnScreen,
-    },
-  );
-  const {advertiser, anchors, dialler, ownIds} = radio;
-  const {presence, scanner, sightings, switchboard} = radio;
+  // Time-outs run on `clock`. Times that are stored come from `wallClock`.
+  const clock = createMonotonicClock(wallClock);
+  const isIosBackground = () => platform === 'ios' && !settings.isOnScreen;
+
+  const ownIds = await openOwnIds({
+    records,
+    crypto,
+    wallClock,
+    onError: listener.failed,
+  });
+  const {anchors, presence, scanner, sightings, heardNow} = createDiscovery({
+    central,
+    clock,
+    wallClock,
+    crypto,
+    log,
+    matches,
+    isOnAir: () => isOnAir,
+    isIosBackground,
+    onRangeChanged: listener.rangeChanged,
+    onBeaconHeard: listener.beaconHeard,
+    onError: listener.failed,
+  });
+  const {advertiser, delivery, dialler, pool} = createConnections({
+    central,
+    peripheral,
+    clock,
+    wallClock,
+    crypto,
+    log,
+    identity,
+    matches,
+    ownIds,
+    presence,
+    sightings,
+    heardNow,
+    chooseDial,
+    ownCard: () => card,
+    ownContact: () => ({
+      email: settings.profile.contactEmail,
+      phone: settings.profile.contactPhone,
+    }),
+    isOnAir: () => isOnAir,
+    isIosBackground,
+    onPairCounted: listener.pairCounted,
+    onError: listener.failed,
+  });
+  followMatchChanges({
+    matches,
+    delivery,
+    dialler,
+    ownIds,
+    pool,
+    presence,
+    sightings,
+  });
 
   const expire = now => {
     anchors.dropLapsed();
     sightings.dropLapsed();
     presence.dropLost();
-    switchboard.sweep();
+    pool.endOverdue();
+    delivery.freeASlot();
     const hasOverdue = match => overdueItems(match, now).length > 0;
     for (const {peerKey} of matches.all().filter(hasOverdue)) {
       matches
         .change(peerKey, match => giveUpOverdue(match, now))
-        // Nothing is lost if this write fails, and the next tick tries again.
-        .catch(() => {});
+        // Nothing is lost, and the next tick tries again.
+        .catch(error => log.error('Expiring queued items failed', error));
     }
   };
 
@@ -62,7 +106,7 @@ const openRadio = async ({
     sightings.forgetMeetings();
     // A new id makes everyone meet us afresh. One that no one has met yet can
     // stay, so hearing the anchor on the way in does not restart our dwell.
-    if (ownIds.wasCalled()) {
+    if (ownIds.wasUsedOnLink()) {
       ownIds.retireCurrent();
     }
   };
@@ -77,7 +121,7 @@ const openRadio = async ({
     isOnAir = false;
     advertiser.update(null);
     dialler.stop();
-    switchboard.dropAll();
+    pool.dropAll();
     presence.dropAll();
     sightings.clear();
     ownIds.retireCurrent();
@@ -93,7 +137,7 @@ const openRadio = async ({
   // Brings everything in line with the settings and the time.
   const tick = () => {
     const {isPermitted, isStealth, isOnScreen} = settings;
-    const now = clock.now();
+    const now = wallClock.now();
     expire(now);
     const seenEvents = anchors.eventsOnAt(now);
     updateCard(buildCard(settings, seenEvents, now));
@@ -120,6 +164,7 @@ const openRadio = async ({
       needsBackground,
       scanError: scanner.error(),
       cannotAdvertise: advertiser.hasFailed(),
+      eventIds: seenEvents.map(event => event.eventId),
       eventNames: seenEvents.map(event => event.name),
     });
   };
@@ -130,6 +175,7 @@ const openRadio = async ({
     // On iOS the first use of Bluetooth raises the permission prompt.
     if (settings.isPermitted && !stopWatchingBluetooth) {
       stopWatchingBluetooth = central.watchState(state => {
+        log.info(`Bluetooth is ${state}`);
         bluetooth = state;
         tick();
       });
@@ -137,16 +183,13 @@ const openRadio = async ({
     tick();
   };
 
-  // Resolves once the changes under way are stored.
-  const close = async () => {
+  const close = () => {
     clock.clearTimeout(timer);
     stopWatchingBluetooth?.();
     scanner.update(null);
     goOffAir();
-    await matches.settle();
   };
 
-  followMatchChanges(radio);
   return {configure, close};
 };
 

@@ -6,15 +6,15 @@ const [OUR_TURN, THEIR_TURN] = ['BAAAAAAA', 'BBAAAAAA'];
 
 const candidate = (id, reason = 'meet', traits = {}) => ({
   reason,
-  sighting: {id, lot: 0, dialledAt: 0, firstSeen: 0, ...traits},
+  sighting: {id, tieBreaker: 0, dialledAt: 0, firstSeen: 0, ...traits},
 });
 
 const choose = (candidates, situation) =>
   chooseDial({
     candidates,
-    calls: [],
+    sessions: [],
     ownId: OWN_ID,
-    isUnseen: false,
+    isUndiscoverable: false,
     now: 10000,
     ...situation,
   })?.sighting.id;
@@ -36,7 +36,9 @@ it('steps in when the peer has not dialled for a while', () => {
 });
 
 it('does not wait for a peer who cannot see us', () => {
-  expect(choose([candidate(THEIR_TURN)], {isUnseen: true})).toBe(THEIR_TURN);
+  expect(choose([candidate(THEIR_TURN)], {isUndiscoverable: true})).toBe(
+    THEIR_TURN,
+  );
 });
 
 it('dials a referral before the rest', () => {
@@ -70,13 +72,13 @@ it.each([
 );
 
 describe('with four links open', () => {
-  const calls = [{}, {}, {}, {}];
+  const sessions = [{}, {}, {}, {}];
 
   it('dials no stranger', () => {
-    expect(choose([candidate(OUR_TURN)], {calls})).toBeUndefined();
+    expect(choose([candidate(OUR_TURN)], {sessions})).toBeUndefined();
   });
 
   it('still dials to deliver', () => {
-    expect(choose([candidate('queued', 'deliver')], {calls})).toBe('queued');
+    expect(choose([candidate('queued', 'deliver')], {sessions})).toBe('queued');
   });
 });

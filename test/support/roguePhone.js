@@ -64,7 +64,7 @@ const meetAsRogue = async (room, person, {cardFor, referrals = []}) => {
   const {channel} = rogue;
   const meet = async () => {
     await channel.swap('hello', {id: 'rogue-id', matchId: null});
-    await channel.swap('stance', {dwell: 'passed', hasMet: false});
+    await channel.swap('status', {dwell: 'passed', hasMet: false});
     rogue.cardReceived = await channel.receive('card');
     channel.send('card', cardFor(rogue.cardReceived));
     rogue.referralsReceived = await channel.swap('referrals', referrals);

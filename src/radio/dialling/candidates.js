@@ -4,7 +4,7 @@ import {DIAL} from '../constants';
 const reasonToDialMatch = (
   sighting,
   match,
-  {isUnseen, knowsOurNextId, now},
+  {isUndiscoverable, knowsOurNextId, now},
 ) => {
   if (match.outbox.length > 0) {
     return 'deliver';
@@ -17,7 +17,7 @@ const reasonToDialMatch = (
   if (!knowsOurNextId(match.peerKey) || (isLastId && hasRested)) {
     return 'swapIds';
   }
-  if (isUnseen && hasRested) {
+  if (isUndiscoverable && hasRested) {
     return 'poll';
   }
   return sighting.hasMet ? null : 'meet';
@@ -25,65 +25,76 @@ const reasonToDialMatch = (
 
 const reasonToDialUnknown = (
   sighting,
-  {hasTags, isDozing, isSearching, now},
+  {hasTags, isIosBackground, isSearching, now},
 ) => {
   if (
     hasTags &&
     !sighting.hasMet &&
-    (isDozing || hasDwelt(sighting.trace, now))
+    (isIosBackground || hasDwelt(sighting.trace, now))
   ) {
     return 'meet';
   }
   return isSearching && !sighting.isStranger ? 'search' : null;
 };
 
-// Something is queued for a peer that we hear under none of its told ids.
-const isSearching = ({matches, presence, switchboard}, heard) =>
-  matches
-    .all()
-    .filter(({outbox}) => outbox.some(item => !item.isGivenUp))
-    .some(
-      ({peerKey}) =>
-        !switchboard.callWith(peerKey) &&
-        !heard.some(({id}) => presence.ownerOf(id) === peerKey),
-    );
+// Gives a function that lists everyone worth dialling now, as `{sighting, reason}`.
+const createCandidateFinder = ({
+  clock,
+  matches,
+  ownIds,
+  pool,
+  presence,
+  heardNow,
+  ownCard,
+  isIosBackground,
+  isUndiscoverable,
+}) => {
+  // Something is queued for a peer that we hear under none of its told ids.
+  const isSearching = heard =>
+    matches
+      .all()
+      .filter(({outbox}) => outbox.some(item => !item.isGivenUp))
+      .some(
+        ({peerKey}) =>
+          !pool.sessionWith(peerKey) &&
+          !heard.some(({id}) => presence.ownerOf(id) === peerKey),
+      );
 
-// Everyone worth dialling now, as `{sighting, reason}`.
-const findCandidates = radio => {
-  const {matches, presence, switchboard} = radio;
-  const heard = radio.heardNow();
-  const calls = switchboard.calls();
-  const situation = {
-    now: radio.steadyClock.now(),
-    hasTags: radio.card().tags.length > 0,
-    isDozing: radio.isDozing(),
-    isUnseen: radio.isUnseen(),
-    isSearching: isSearching(radio, heard),
-    knowsOurNextId: radio.ownIds.knowsNext,
+  return () => {
+    const heard = heardNow();
+    const sessions = pool.sessions();
+    const situation = {
+      now: clock.now(),
+      hasTags: ownCard().tags.length > 0,
+      isIosBackground: isIosBackground(),
+      isUndiscoverable: isUndiscoverable(),
+      isSearching: isSearching(heard),
+      knowsOurNextId: ownIds.knowsNext,
+    };
+
+    const isConnected = (sighting, match) =>
+      sessions.some(
+        session =>
+          session.sighting === sighting ||
+          session.deviceId === sighting.deviceId ||
+          session.peerKey === match?.peerKey,
+      );
+
+    const candidates = [];
+    for (const sighting of heard) {
+      if (sighting.isGivenUp || situation.now < sighting.retryAt) {
+        continue;
+      }
+      const match = matches.get(presence.ownerOf(sighting.id));
+      const reason = match
+        ? reasonToDialMatch(sighting, match, situation)
+        : reasonToDialUnknown(sighting, situation);
+      if (reason && !isConnected(sighting, match)) {
+        candidates.push({sighting, reason});
+      }
+    }
+    return candidates;
   };
-
-  const isOnACall = (sighting, match) =>
-    calls.some(
-      call =>
-        call.sighting === sighting ||
-        call.deviceId === sighting.deviceId ||
-        call.peerKey === match?.peerKey,
-    );
-
-  const candidates = [];
-  for (const sighting of heard) {
-    if (sighting.isGivenUp || situation.now < sighting.retryAt) {
-      continue;
-    }
-    const match = matches.get(presence.ownerOf(sighting.id));
-    const reason = match
-      ? reasonToDialMatch(sighting, match, situation)
-      : reasonToDialUnknown(sighting, situation);
-    if (reason && !isOnACall(sighting, match)) {
-      candidates.push({sighting, reason});
-    }
-  }
-  return candidates;
 };
 
-export {findCandidates};
+export {createCandidateFinder};

@@ -3,12 +3,12 @@ import {DIAL} from '../constants';
 
 // The most pressing first, each with the number of open links that stops it.
 const ORDER = [
-  {standing: 'deliver', maxLinks: DIAL.maxLinks + 2},
-  {standing: 'keepInTouch', maxLinks: DIAL.maxLinks + 1},
-  {standing: 'referred', maxLinks: DIAL.maxLinks + 1},
-  {standing: 'ourTurn', maxLinks: DIAL.maxLinks},
-  {standing: 'steppingIn', maxLinks: DIAL.maxLinks},
-  {standing: 'pollAgain', maxLinks: DIAL.maxLinks + 1},
+  {priority: 'deliver', maxLinks: DIAL.maxLinks + 2},
+  {priority: 'keepInTouch', maxLinks: DIAL.maxLinks + 1},
+  {priority: 'referred', maxLinks: DIAL.maxLinks + 1},
+  {priority: 'ourTurn', maxLinks: DIAL.maxLinks},
+  {priority: 'steppingIn', maxLinks: DIAL.maxLinks},
+  {priority: 'pollAgain', maxLinks: DIAL.maxLinks + 1},
 ];
 
 // Picks one dialler for a pair. Both phones get the same answer, and each has
@@ -19,8 +19,11 @@ const isOurTurn = (ownId, peerId) => {
   return isEven ? ownId < peerId : ownId > peerId;
 };
 
-// A standing in ORDER, or null to leave the dial to the peer for now.
-const standingOf = ({sighting, reason}, {ownId, isUnseen, lastReason, now}) => {
+// A priority in ORDER, or null to leave the dial to the peer for now.
+const priorityOf = (
+  {sighting, reason},
+  {ownId, isUndiscoverable, lastReason, now},
+) => {
   if (reason === 'deliver') {
     return 'deliver';
   }
@@ -34,29 +37,33 @@ const standingOf = ({sighting, reason}, {ownId, isUnseen, lastReason, now}) => {
   if (sighting.isReferred) {
     return 'referred';
   }
-  if (reason === 'search' || isUnseen || isOurTurn(ownId, sighting.id)) {
+  if (
+    reason === 'search' ||
+    isUndiscoverable ||
+    isOurTurn(ownId, sighting.id)
+  ) {
     return 'ourTurn';
   }
   const waited = now - sighting.firstSeen - DWELL_TIME;
   return waited >= DIAL.stepInAfter ? 'steppingIn' : null;
 };
 
-// Whoever was dialled longest ago, and then by lot. Not by signal: phones that
+// Whoever was dialled longest ago, and then by chance. Not by signal: phones that
 // dial their nearest first all meet the same few neighbours, who then have no
 // one new to refer them to.
 const sooner = (one, other) => {
   const lead =
     one.sighting.dialledAt - other.sighting.dialledAt ||
-    one.sighting.lot - other.sighting.lot;
+    one.sighting.tieBreaker - other.sighting.tieBreaker;
   return lead <= 0 ? one : other;
 };
 
 // Who to dial next: one of the candidates, or null for no one.
-const chooseDial = ({candidates, calls, ...situation}) => {
-  const withRoom = ORDER.filter(({maxLinks}) => calls.length < maxLinks);
-  for (const {standing} of withRoom) {
+const chooseDial = ({candidates, sessions, ...situation}) => {
+  const withRoom = ORDER.filter(({maxLinks}) => sessions.length < maxLinks);
+  for (const {priority} of withRoom) {
     const equals = candidates.filter(
-      each => standingOf(each, situation) === standing,
+      each => priorityOf(each, situation) === priority,
     );
     if (equals.length > 0) {
       return equals.reduce(sooner);

@@ -1,74 +1,87 @@
 import {DIAL} from '../constants';
-import {LinkError} from '../link/linkErrors';
-import {backOff} from './backOff';
-import {findCandidates} from './candidates';
+
+const dialError = code =>
+  Object.assign(new Error('The dial was abandoned'), {code});
 
 // Dials whoever `chooseDial` picks, one attempt at a time. The next attempt
 // starts while the last exchange runs.
-const createDialler = (radio, chooseDial) => {
-  const {central, ownIds, steadyClock, switchboard} = radio;
+const createDialler = ({
+  central,
+  clock,
+  log,
+  ownIds,
+  pool,
+  sightings,
+  findCandidates,
+  chooseDial,
+  startSession,
+  isOnAir,
+  isUndiscoverable,
+}) => {
   let abandonAttempt = null;
   let lastReason = null;
 
-  // Resolves to the connection, or to null if the dial fails or is abandoned.
   const connect = async (deviceId, listeners) => {
-    const abandoned = new Promise(resolve => {
-      abandonAttempt = () => resolve(null);
+    const abandoned = new Promise((resolve, reject) => {
+      abandonAttempt = code => reject(dialError(code));
     });
-    const timer = steadyClock.setTimeout(abandonAttempt, DIAL.timeout);
-    const connected = central.connect(deviceId, listeners).catch(() => null);
-    const connection = await Promise.race([connected, abandoned]);
-    steadyClock.clearTimeout(timer);
+    const timer = clock.setTimeout(
+      () => abandonAttempt('timedOut'),
+      DIAL.timeout,
+    );
+    const connection = await Promise.race([
+      central.connect(deviceId, listeners),
+      abandoned,
+    ]).finally(() => clock.clearTimeout(timer));
+    if (!isOnAir()) {
+      throw dialError('cancelled');
+    }
     return connection;
   };
 
-  const startCall = (sighting, deviceId, {maxPayload, write, readRssi}) =>
-    switchboard.start(
-      {maxPayload, send: write, hangUp: () => central.disconnect(deviceId)},
-      {
-        isDialler: true,
-        sighting,
-        deviceId,
-        readRssi: () =>
-          readRssi().catch(() => {
-            throw new LinkError('The signal could not be read');
-          }),
-      },
-    );
-
-  const dial = async sighting => {
-    const {deviceId} = sighting;
-    sighting.dialledAt = steadyClock.now();
+  const openSession = async (sighting, deviceId) => {
     // The peer speaks first, and may do so before `connect` has resolved.
     const earlyChunks = [];
     let link = null;
-    const connection = await connect(deviceId, {
+    const {maxPayload, write, readRssi} = await connect(deviceId, {
       onBytes: chunk => (link ? link.receive(chunk) : earlyChunks.push(chunk)),
       onClose: () => link?.drop(),
     });
+    const hangUp = () => central.disconnect(deviceId);
+    link = startSession(
+      {maxPayload, send: write, hangUp, readRssi},
+      {isDialler: true, deviceId, sighting},
+    );
+    earlyChunks.forEach(link.receive);
+  };
 
-    if (connection && radio.isOnAir()) {
-      link = startCall(sighting, deviceId, connection);
-      earlyChunks.forEach(link.receive);
-    } else {
+  const dial = async sighting => {
+    const {deviceId} = sighting;
+    sightings.markDialled(sighting);
+    log.count('Dials');
+    try {
+      await openSession(sighting, deviceId);
+    } catch (error) {
+      log.count(`Dials that failed: ${error.code ?? 'failed'}`);
+      log.error('A dial failed', error);
       central.disconnect(deviceId);
-      backOff(radio, sighting);
+      sightings.backOff(sighting);
     }
     abandonAttempt = null;
     dialNext();
   };
 
   const dialNext = () => {
-    if (abandonAttempt || !radio.isOnAir()) {
+    if (abandonAttempt || !isOnAir()) {
       return;
     }
     const chosen = chooseDial({
       lastReason,
-      candidates: findCandidates(radio),
-      calls: switchboard.calls(),
+      candidates: findCandidates(),
+      sessions: pool.sessions(),
       ownId: ownIds.current(),
-      isUnseen: radio.isUnseen(),
-      now: steadyClock.now(),
+      isUndiscoverable: isUndiscoverable(),
+      now: clock.now(),
     });
     if (chosen) {
       lastReason = chosen.reason;
@@ -76,7 +89,7 @@ const createDialler = (radio, chooseDial) => {
     }
   };
 
-  return {dialNext, stop: () => abandonAttempt?.()};
+  return {dialNext, stop: () => abandonAttempt?.('cancelled')};
 };
 
 export {createDialler};

@@ -3,7 +3,7 @@ import {ADVERT_RETRY} from '../constants';
 
 // Keeps our service open and our id on air. `update` is called on every tick
 // with the id to show, or null for none.
-const createAdvertiser = ({peripheral, clock, listeners}) => {
+const createAdvertiser = ({peripheral, clock, log, listeners}) => {
   const serially = pLimit(1);
   let wantedId = null;
   let isOpen = false;
@@ -38,7 +38,8 @@ const createAdvertiser = ({peripheral, clock, listeners}) => {
     try {
       await serially(showWantedId);
       hasFailed = false;
-    } catch {
+    } catch (error) {
+      log.error('Advertising failed', error);
       hasFailed = true;
       retryAt = clock.now() + ADVERT_RETRY;
     }

@@ -2,7 +2,7 @@ import {SCAN} from '../constants';
 
 // Keeps the app's one scan running. `update` is called on every tick with
 // 'screen', 'background' or null.
-const createScanner = ({central, clock, onAdvert}) => {
+const createScanner = ({central, clock, log, onAdvert}) => {
   let runningMode = null;
   let startedAt = -Infinity;
   let heardAt = -Infinity;
@@ -26,9 +26,13 @@ const createScanner = ({central, clock, onAdvert}) => {
         heardAt = clock.now();
         onAdvert(advert);
       },
-      onError: cause => {
+      onError: (code, cause) => {
+        // It is tried again every few seconds, so the same failure is logged once.
+        if (code !== error) {
+          log.error('The scan failed', cause ?? code);
+        }
         runningMode = null;
-        error = cause;
+        error = code;
       },
     });
   };

@@ -1,52 +1,47 @@
 import {addReading, createTrace} from '../../matching/dwell';
-import {IDS, RANGE} from '../constants';
+import {backoffDelay} from '../../utils/backoff';
+import {DIAL, IDS, RANGE} from '../constants';
 
-const newSighting = (id, lot, now) => ({
-  id,
-  // Its place in this phone's own random order of the room.
-  lot,
-  deviceId: null,
-  firstSeen: now,
-  lastSeen: now,
-  trace: createTrace(),
-  // What links to this id have shown.
-  isStranger: false,
-  hasMet: false,
-  // Never to be dialled again, as after a goodbye.
-  isGivenUp: false,
-  traits: null,
-  isReferred: false,
-  // How dialling it has gone.
-  dialledAt: 0,
-  failures: 0,
-  retryAt: 0,
-});
-
-// Every id heard lately. All of it is in memory only, and goes when the id lapses.
-const createSightings = ({clock, crypto}) => {
+// Every id heard lately. All of it is in memory only, and goes when the id
+// lapses. Others read a sighting, but only this module changes one.
+const createSightings = ({clock, crypto, log}) => {
   const sightings = new Map();
 
-  const unkept = id =>
-    newSighting(id, crypto.randomBytes(2).readUInt16BE(0), clock.now());
+  const newSighting = id => ({
+    id,
+    // Its place in this phone's own random order of the room.
+    tieBreaker: crypto.randomBytes(2).readUInt16BE(0),
+    deviceId: null,
+    firstSeen: clock.now(),
+    lastSeen: clock.now(),
+    trace: createTrace(),
+    // What links to this id have shown.
+    isStranger: false,
+    hasMet: false,
+    traits: null,
+    isReferred: false,
+    // How dialling it has gone.
+    isGivenUp: false,
+    dialledAt: 0,
+    failures: 0,
+    retryAt: 0,
+  });
 
   // Past the limit, a new id gets a sighting that is not kept.
-  const of = id => {
-    let sighting = sightings.get(id);
-    if (!sighting) {
-      sighting = unkept(id);
-      if (sightings.size < RANGE.maxSightings) {
-        sightings.set(id, sighting);
-      }
+  const findOrAdd = id => {
+    if (sightings.has(id)) {
+      return sightings.get(id);
+    }
+    log.count('Phones heard');
+    const sighting = newSighting(id);
+    if (sightings.size < RANGE.maxSightings) {
+      sightings.set(id, sighting);
     }
     return sighting;
   };
 
   return {
-    of,
-    unkept,
-    find: id => sightings.get(id),
-
-    // The id last known at this address. Until a call tells one, the address is the id.
+    // The id last known at this address. Until a link tells one, the address is the id.
     idAt: deviceId =>
       [...sightings.values()]
         .filter(
@@ -56,7 +51,7 @@ const createSightings = ({clock, crypto}) => {
         .at(-1)?.id ?? deviceId,
 
     hear: (id, {deviceId, rssi}) => {
-      const sighting = of(id);
+      const sighting = findOrAdd(id);
       sighting.deviceId = deviceId;
       sighting.lastSeen = clock.now();
       addReading(sighting.trace, rssi, sighting.lastSeen);
@@ -66,6 +61,58 @@ const createSightings = ({clock, crypto}) => {
       [...sightings.values()].filter(
         ({deviceId, lastSeen}) => deviceId && lastSeen >= time,
       ),
+
+    // Gives the sighting of the id in a hello. An id that belongs to another
+    // key gets one that is not kept, so that nothing counts against its owner.
+    identify: ({id, isDisputed, dialled}) => {
+      const claimed = isDisputed ? newSighting(id) : findOrAdd(id);
+      // We dialled an address whose id we had not heard.
+      if (dialled && dialled.id === dialled.deviceId) {
+        claimed.deviceId = dialled.deviceId;
+        claimed.lastSeen = dialled.lastSeen;
+      }
+      // The id that we dialled has gone out of use, or led to the wrong phone.
+      if (dialled && dialled !== claimed) {
+        dialled.isGivenUp = true;
+      }
+      return claimed;
+    },
+
+    setIsStranger: (sighting, isStranger) => {
+      sighting.isStranger = isStranger;
+    },
+
+    setTraits: (sighting, {tags, interests}) => {
+      sighting.traits = {tags, interests};
+    },
+
+    setHasMet: (sighting, hasMet) => {
+      sighting.hasMet = hasMet;
+    },
+
+    markReferred: id => {
+      if (sightings.has(id)) {
+        sightings.get(id).isReferred = true;
+      }
+    },
+
+    markDialled: sighting => {
+      sighting.dialledAt = clock.now();
+    },
+
+    backOff: sighting => {
+      sighting.failures += 1;
+      sighting.retryAt =
+        clock.now() + backoffDelay(crypto, sighting.failures, DIAL.retry);
+    },
+
+    resetBackOff: sighting => {
+      sighting.failures = 0;
+    },
+
+    giveUp: sighting => {
+      sighting.isGivenUp = true;
+    },
 
     forgetMeetings: () =>
       sightings.forEach(sighting => {

@@ -1,17 +1,17 @@
-import {LINK, PATIENCE} from '../constants';
+import {LINK, TIMEOUTS} from '../constants';
 import {encodeFrame} from './frames';
 import {createInbox} from './inbox';
 import {LinkError} from './linkErrors';
 
 // Frames over one Bluetooth connection, from either end. The pipe is
-// `{maxPayload, send(chunk), hangUp()}`.
+// `{maxPayload, send(chunk), hangUp()}`, and a dialler's has `readRssi()` too.
 const createLink = (pipe, clock) => {
   const inbox = createInbox();
   let sending = Promise.resolve();
   let unsentFrames = 0;
   let isDropped = false;
   let activeAt = clock.now();
-  let stage = {...PATIENCE.handshake, startedAt: activeAt};
+  let stage = {...TIMEOUTS.handshake, startedAt: activeAt};
   let markDropped;
   const dropped = new Promise(resolve => {
     markDropped = resolve;
@@ -24,6 +24,11 @@ const createLink = (pipe, clock) => {
       pipe.hangUp();
       markDropped();
     }
+  };
+
+  const dropAfterFailedWrite = cause => {
+    inbox.end(new LinkError('A write failed', {cause}));
+    drop();
   };
 
   const sendChunks = async frame => {
@@ -39,22 +44,23 @@ const createLink = (pipe, clock) => {
     if (unsentFrames > LINK.maxWaitingFrames) {
       drop();
     }
-    sending = sending.then(() => sendChunks(frame)).catch(drop);
+    sending = sending.then(() => sendChunks(frame)).catch(dropAfterFailedWrite);
   };
 
-  const expect = patience => {
+  const setTimeouts = timeouts => {
     if (!inbox.hasEnded()) {
       activeAt = clock.now();
-      stage = {...patience, startedAt: activeAt};
+      stage = {...timeouts, startedAt: activeAt};
     }
   };
 
-  // Stops listening at once, and hangs up when the last frame has gone.
-  const endWith = kind => {
+  // Stops listening at once, and hangs up when the last frame has gone. A read
+  // that is waiting rejects with `reason`.
+  const endWith = (kind, reason = new LinkError('We closed the link')) => {
     inbox.discard();
     if (!inbox.hasEnded()) {
-      expect(PATIENCE.lastFrame);
-      inbox.end(new LinkError('The link was closed'));
+      setTimeouts(TIMEOUTS.lastFrame);
+      inbox.end(reason);
       send(encodeFrame(kind));
       sending.then(drop);
     }
@@ -63,7 +69,7 @@ const createLink = (pipe, clock) => {
   const quietFor = () => clock.now() - activeAt;
 
   return {
-    expect,
+    setTimeouts,
     quietFor,
     dropped,
     read: inbox.read,
@@ -71,6 +77,11 @@ const createLink = (pipe, clock) => {
     sayGoodbye: () => endWith('goodbye'),
     hangUp: () => endWith('hangUp'),
     drop,
+
+    readRssi: () =>
+      pipe.readRssi().catch(cause => {
+        throw new LinkError('The signal could not be read', {cause});
+      }),
 
     receive: chunk => {
       if (inbox.hasEnded()) {
@@ -82,8 +93,8 @@ const createLink = (pipe, clock) => {
         if (inbox.hasEnded()) {
           drop();
         }
-      } catch {
-        endWith('hangUp');
+      } catch (error) {
+        endWith('hangUp', error);
       }
     },
 
@@ -94,7 +105,7 @@ const createLink = (pipe, clock) => {
       if (isOverdue && inbox.hasEnded()) {
         drop();
       } else if (isOverdue) {
-        endWith('hangUp');
+        endWith('hangUp', new LinkError('The link timed out'));
       }
     },
   };

@@ -10,25 +10,6 @@ import {LinkError} from '../link/linkErrors';
 
 const judge = (trace, now) => (hasDwelt(trace, now) ? 'passed' : 'notYet');
 
-// What this phone's own readings say. A dozing iPhone hears each peer only once.
-const ownDwell = ({steadyClock, isDozing}, {trace}) => {
-  const now = steadyClock.now();
-  return hasReadings(trace, now) && !isDozing() ? judge(trace, now) : 'unheard';
-};
-
-const measureLink = async ({steadyClock}, call, channel) => {
-  const trace = createTrace();
-  for (let waited = 0; waited <= DWELL_TIME; waited += TICK) {
-    await new Promise(resolve => steadyClock.setTimeout(resolve, TICK));
-    addReading(trace, await call.readRssi(), steadyClock.now());
-    // Or the peer would take the silence for a dead link.
-    channel.send('measured', 'measuring');
-  }
-  const verdict = judge(trace, steadyClock.now());
-  channel.send('measured', verdict);
-  return verdict;
-};
-
 const awaitMeasurement = async channel => {
   let verdict = 'measuring';
   while (verdict === 'measuring') {
@@ -37,18 +18,42 @@ const awaitMeasurement = async channel => {
   return verdict;
 };
 
-// Either phone can say "not yet", and one with no readings takes the other's
-// word. If neither has any, the dialler measures the open link.
-const passDwellGate = async (radio, call, channel, dwells) => {
-  let verdict = dwells.includes('notYet') ? 'notYet' : 'passed';
-  if (dwells.every(dwell => dwell === 'unheard')) {
-    verdict = call.isDialler
-      ? await measureLink(radio, call, channel)
-      : await awaitMeasurement(channel);
-  }
-  if (verdict === 'notYet') {
-    throw new LinkError('Not near for long enough yet');
-  }
+// Keeps two strangers from swapping cards before they have met the dwell rule.
+const createDwellGate = ({clock, isIosBackground}) => {
+  // A backgrounded iPhone hears each peer only once, which says nothing.
+  const ownVerdict = trace =>
+    hasReadings(trace, clock.now()) && !isIosBackground()
+      ? judge(trace, clock.now())
+      : 'unheard';
+
+  const measureLink = async (link, channel) => {
+    const trace = createTrace();
+    for (let waited = 0; waited <= DWELL_TIME; waited += TICK) {
+      await new Promise(resolve => clock.setTimeout(resolve, TICK));
+      addReading(trace, await link.readRssi(), clock.now());
+      // Or the peer would take the silence for a dead link.
+      channel.send('measured', 'measuring');
+    }
+    const verdict = judge(trace, clock.now());
+    channel.send('measured', verdict);
+    return verdict;
+  };
+
+  // Either phone can say "not yet", and one with no readings takes the other's
+  // word. If neither has any, the dialler measures the open link.
+  const pass = async ({link, isDialler}, channel, verdicts) => {
+    let verdict = verdicts.includes('notYet') ? 'notYet' : 'passed';
+    if (verdicts.every(each => each === 'unheard')) {
+      verdict = isDialler
+        ? await measureLink(link, channel)
+        : await awaitMeasurement(channel);
+    }
+    if (verdict === 'notYet') {
+      throw new LinkError('Not near for long enough yet');
+    }
+  };
+
+  return {ownVerdict, pass};
 };
 
-export {ownDwell, passDwellGate};
+export {createDwellGate};

@@ -1,5 +1,5 @@
 import {receiveDetails, receiveOffer} from '../../chat/contacts';
-import {receiveMessage} from '../../chat/messages';
+import {markReceived} from '../../chat/outbox';
 import {
   receiveAccept,
   receiveDecline,
@@ -8,12 +8,13 @@ import {
 import {LIFETIME, canChat} from '../../matching/matchState';
 import {LinkError} from '../link/linkErrors';
 
+// `receive` is what an item of that kind changes on the match.
 const KINDS = {
-  empty: {packetType: 'item', receive: () => {}},
+  empty: {packetType: 'item'},
   request: {packetType: 'item', receive: receiveRequest},
   accept: {packetType: 'item', receive: receiveAccept},
   decline: {packetType: 'item', receive: receiveDecline},
-  message: {packetType: 'chatItem', receive: receiveMessage},
+  message: {packetType: 'chatItem'},
   offer: {packetType: 'chatItem', receive: receiveOffer},
   details: {packetType: 'chatItem', receive: receiveDetails},
 };
@@ -35,17 +36,17 @@ const outgoingItem = ({kind, number, queuedAt}, {message, contact, now}) => {
   }
 };
 
-// Applies the peer's next item to the match, and gives `{message}` if there is
-// one to store. What is refused here is never acknowledged.
-const applyIncomingItem = (match, item, {isRepeat, now}) => {
+// Applies the peer's next item to the match. What is refused here is never
+// acknowledged.
+const applyIncomingItem = (match, item, now) => {
   if (item.number !== match.receivedCount + 1) {
     throw new LinkError('An item is out of order');
   }
   if (packetTypeOf(item) === 'chatItem' && !canChat(match)) {
     throw new LinkError('No request was accepted');
   }
-  match.receivedCount = item.number;
-  return isRepeat ? null : KINDS[item.kind].receive(match, item, now);
+  markReceived(match, item.number, now);
+  KINDS[item.kind].receive?.(match, item, now);
 };
 
 export {applyIncomingItem, outgoingItem, packetTypeOf};

@@ -6,10 +6,10 @@ import {
   headlineSchema,
   phoneSchema,
 } from '@earshot/contract/profile';
+import {tagSchema} from '@earshot/contract/tag';
 import {Buffer} from 'buffer';
 import {z} from 'zod';
 import {LIFETIME} from '../../matching/matchState';
-import {tagSchema} from '../../matching/tags';
 import {CARD, IDS, MAX_REFERRALS} from '../constants';
 import {ID_PATTERN} from '../discovery/ephemeralIds';
 
@@ -29,7 +29,7 @@ const item = (kind, fields) =>
 // A packet is one byte for its place in this list, and then its JSON.
 const SCHEMAS = {
   hello: z.object({id, matchId: z.uuid().nullable()}),
-  stance: z.object({
+  status: z.object({
     dwell: z.enum(['passed', 'notYet', 'unheard']),
     hasMet: z.boolean(),
   }),

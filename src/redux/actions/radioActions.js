@@ -3,8 +3,8 @@ import {chooseDial} from '../../radio/dialling/dialPolicy';
 import {openRadio} from '../../radio/radio';
 import {
   selectIsOnScreen,
+  selectMayStartRadio,
   selectMayUseBluetooth,
-  selectWasEverOnScreen,
 } from '../reducers/deviceReducer';
 import {
   selectPublicEvents,
@@ -26,12 +26,10 @@ import {watch} from './watchActions';
 
 // The one place where the radio and the store meet.
 
-// Not before the Permissions screen has said what goes on air. Nor when Android
-// has started us only to show a notification: no service can start then, so our
-// timers would stop and leave one id on air for good.
+// Not before the Permissions screen has said what goes on air.
 const selectIsPermitted = state =>
   selectMayUseBluetooth(state) &&
-  selectWasEverOnScreen(state) &&
+  selectMayStartRadio(state) &&
   selectPreferences(state).wasAskedForBluetooth;
 
 const selectKnownEvents = createSelector(

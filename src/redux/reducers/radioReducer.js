@@ -8,6 +8,7 @@ const radioSlice = createSlice({
       needsBackground: false,
       scanError: null,
       cannotAdvertise: false,
+      eventIds: [],
       eventNames: [],
     },
     // By namespace, for the organiser's own anchors only.

@@ -8,7 +8,7 @@ import {ana, ben, matchWith} from './fixedPhones';
 
 const PACKETS = [
   ['hello', 0, '{"id":"Ab3-_xYz","matchId":null}'],
-  ['stance', 1, '{"dwell":"passed","hasMet":false}'],
+  ['status', 1, '{"dwell":"passed","hasMet":false}'],
   ['measured', 2, '"notYet"'],
   [
     'card',

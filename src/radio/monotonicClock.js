@@ -1,6 +1,6 @@
 // A clock that never runs backwards. If the user set the phone's clock back an
 // hour, every time-out and retry would otherwise wait that hour.
-const createSteadyClock = clock => {
+const createMonotonicClock = clock => {
   let latest = clock.now();
   let setBackBy = 0;
   return {
@@ -14,4 +14,4 @@ const createSteadyClock = clock => {
   };
 };
 
-export {createSteadyClock};
+export {createMonotonicClock};

@@ -1,12 +1,12 @@
-// The peripheral's listeners: each central that subscribes becomes a call.
-const createAnswering = ({peripheral, switchboard, isOnAir}) => {
+// Each central that subscribes to our service becomes a session.
+const createPeripheralListeners = ({peripheral, canAccept, startSession}) => {
   const links = new Map();
 
   const onUnsubscribe = centralId => links.get(centralId)?.drop();
 
   const onSubscribe = (centralId, maxPayload) => {
     onUnsubscribe(centralId);
-    if (!isOnAir() || switchboard.isFull()) {
+    if (!canAccept()) {
       return;
     }
     const pipe = {
@@ -15,10 +15,7 @@ const createAnswering = ({peripheral, switchboard, isOnAir}) => {
       // All that a peripheral can do is to stop listening.
       hangUp: () => links.delete(centralId),
     };
-    links.set(
-      centralId,
-      switchboard.start(pipe, {isDialler: false, sighting: null}),
-    );
+    links.set(centralId, startSession(pipe, {isDialler: false}));
   };
 
   return {
@@ -28,4 +25,4 @@ const createAnswering = ({peripheral, switchboard, isOnAir}) => {
   };
 };
 
-export {createAnswering};
+export {createPeripheralListeners};

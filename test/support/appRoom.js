@@ -85,9 +85,11 @@ const openAppRoom = async serverOptions => {
       server: reachServer(server.url, phone, internet),
     };
 
-    const restart = () =>
+    // `alter` may swap a service's method for one that fails.
+    const restart = alter =>
       act(() => {
         const phoneServices = phone.launch();
+        alter?.(phoneServices);
         logs.push(phoneServices.log);
         roots.set(name, launchApp({...phoneServices, ...services}));
         rerender(<Phones roots={roots} />);

@@ -33,7 +33,8 @@ it('locks on launch', async () => {
 it('hides the screens after a minute away', async () => {
   await goAwayFor(MINUTE);
 
-  expect([ana.shows(LOCKED), ana.shows('Ben')]).toEqual([true, false]);
+  expect(ana).toShow(LOCKED);
+  expect(ana).not.toShow('Ben');
 });
 
 it('stays open after a shorter absence', async () => {
@@ -67,6 +68,10 @@ it('is not got round by reinstalling, though the keystore survives that', async 
   await ana.restart();
 
   expect(ana).toShow('When were you born?');
+});
+
+it('keeps the screens out of the app switcher', () => {
+  expect(ana.system.isHiddenFromAppSwitcher).toBe(true);
 });
 
 it('leaves the radio running', async () => {

@@ -13,6 +13,7 @@ const ignore = () => {};
 const QUIET_LISTENER = {
   statusChanged: ignore,
   rangeChanged: ignore,
+  roomChanged: ignore,
   matchChanged: ignore,
   matchRemoved: ignore,
   beaconHeard: ignore,

@@ -4,6 +4,7 @@ import {createConnections} from './connections';
 import {TICK} from './constants';
 import {createDiscovery} from './discovery/discovery';
 import {openOwnIds} from './discovery/ownIds';
+import {createRoomReporter} from './discovery/room';
 import {followMatchChanges} from './matchChanges';
 import {createMonotonicClock} from './monotonicClock';
 import {buildCard, isSameCard} from './ownCard';
@@ -72,6 +73,10 @@ const openRadio = async ({
     isIosBackground,
     onPairCounted: listener.pairCounted,
     onError: listener.failed,
+  });
+  const reportRoom = createRoomReporter({
+    isBlocked: matches.isBlocked,
+    onChange: listener.roomChanged,
   });
   followMatchChanges({
     matches,
@@ -159,6 +164,7 @@ const openRadio = async ({
 
     clock.clearTimeout(timer);
     timer = isAwake ? clock.setTimeout(tick, TICK) : null;
+    reportRoom(heardNow());
     reportStatus({
       bluetooth,
       needsBackground,

@@ -25,6 +25,8 @@ const addPerson = async (
     name,
     phone,
     decrypted: [],
+    status: null,
+    room: {heardCount: 0, people: []},
     errors: [],
     receipts: [],
     beacons: [],
@@ -42,6 +44,7 @@ const addPerson = async (
 
   const listener = {
     statusChanged: status => (person.status = status),
+    roomChanged: room => (person.room = room),
     rangeChanged: keys => (keysInRange = keys),
     beaconHeard: beacon => person.beacons.push(beacon),
     pairCounted: receipt => person.receipts.push(receipt),

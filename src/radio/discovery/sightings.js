@@ -18,6 +18,7 @@ const createSightings = ({clock, crypto, log}) => {
     // What links to this id have shown.
     isStranger: false,
     hasMet: false,
+    peerKey: null,
     traits: null,
     isReferred: false,
     // How dialling it has gone.
@@ -82,8 +83,9 @@ const createSightings = ({clock, crypto, log}) => {
       sighting.isStranger = isStranger;
     },
 
-    setTraits: (sighting, {tags, interests}) => {
-      sighting.traits = {tags, interests};
+    setTraits: (sighting, peerKey, traits) => {
+      sighting.peerKey = peerKey;
+      sighting.traits = traits;
     },
 
     setHasMet: (sighting, hasMet) => {

@@ -90,7 +90,11 @@ const createCardExchange = ({
     const exchange = await swapAndScore(channel, own);
     const {card, result, sharedEvents} = exchange;
     await storeExchange(channel, sighting.id, exchange);
-    sightings.setTraits(sighting, card);
+    sightings.setTraits(sighting, channel.peerKey, {
+      tags: card.tags,
+      interests: card.interests,
+      sameEvent: sharedEvents.length > 0,
+    });
 
     if (result.band) {
       presence.hear(channel.peerKey);

@@ -61,6 +61,7 @@ const createListener = (dispatch, getState, clock) => {
   return {
     failed,
     statusChanged: status => dispatch(radioSlice.actions.statusChanged(status)),
+    roomChanged: room => dispatch(radioSlice.actions.roomChanged(room)),
     rangeChanged: peerKeys =>
       dispatch(matchSlice.actions.rangeChanged(peerKeys)),
     pairCounted: receipt => dispatch(queueReceipt(receipt)),

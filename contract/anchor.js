@@ -14,10 +14,10 @@ const isHexOf = (bytes, text) =>
 
 const whyNotABeaconId = ({input}) => {
   if (isHexOf(IBEACON_UUID_BYTES, input)) {
-    return 'That looks like an iBeacon UUID. Switch the beacon to Eddystone-UID and enter its 12-character instance.';
+    return 'That looks like an iBeacon UUID. Switch the beacon to Eddystone-UID and enter its 12-character beacon ID.';
   }
   if (isHexOf(NAMESPACE_BYTES, input)) {
-    return 'That looks like the namespace. Enter the 12-character instance.';
+    return 'That looks like the namespace. Enter the 12-character beacon ID.';
   }
   return 'A beacon ID has 12 characters, from 0 to 9 and A to F.';
 };

@@ -18,7 +18,7 @@ const checkRoomForAnchor = async (transaction, event) => {
   );
   if (count >= limits.anchorsPerEvent) {
     throw limitReached(
-      `An event can have at most ${limits.anchorsPerEvent} anchors.`,
+      `An event can have at most ${limits.anchorsPerEvent} beacons.`,
     );
   }
 };

@@ -1,7 +1,13 @@
 import {anchorNamespace} from '@earshot/contract/anchor';
+import {ENDS_TOO_EARLY} from '@earshot/contract/event';
 import {limits} from '@earshot/contract/limits';
-import {randomBytes} from 'node:crypto';
-import {Refusal, limitReached, notFound} from '../http/refusals.js';
+import {randomBytes, randomUUID} from 'node:crypto';
+import {
+  Refusal,
+  invalidInput,
+  limitReached,
+  notFound,
+} from '../http/refusals.js';
 import {keyedHash} from '../keys.js';
 import {unusedCode} from './codes.js';
 
@@ -9,7 +15,7 @@ const EVENT_KEY_BYTES = 16;
 
 const OWN_EVENT_COLUMNS = `
   id, name, starts_at AS "startsAt", ends_at AS "endsAt",
-  is_private AS "isPrivate", event_key AS "eventKey",
+  is_private AS "isPrivate", tags, event_key AS "eventKey",
   ARRAY(SELECT json_build_object('id', beacon_id, 'label', label) FROM anchors
         WHERE event_id = events.id ORDER BY label, beacon_id) AS anchors`;
 
@@ -57,13 +63,13 @@ const readOwnEvent = async ({database}, user, eventId) =>
     ),
   );
 
-const checkRoomForEvent = async (transaction, user) => {
+const checkRoomForEvent = async (transaction, user, eventId) => {
   await transaction.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [
     user.id,
   ]);
   const {count} = await transaction.queryOne(
-    'SELECT count(*)::int FROM events WHERE organiser_id = $1',
-    [user.id],
+    'SELECT count(*)::int FROM events WHERE organiser_id = $1 AND id <> $2',
+    [user.id, eventId],
   );
   if (count >= limits.eventsPerOrganiser) {
     throw limitReached(
@@ -72,50 +78,78 @@ const checkRoomForEvent = async (transaction, user) => {
   }
 };
 
-const detailValues = ({name, startsAt, endsAt, isPrivate}) => [
+const detailValues = ({name, startsAt, endsAt, isPrivate, tags}) => [
   name,
-  new Date(startsAt),
-  new Date(endsAt),
+  startsAt && new Date(startsAt),
+  endsAt && new Date(endsAt),
   isPrivate,
+  tags,
 ];
 
-const createEvent = async (context, user, details) => {
+// A field that `changes` leaves out stays as it is. A public event's key is on
+// every phone, so turning private takes a new one.
+const applyChanges = async (transaction, user, eventId, changes) => {
+  const event = describeEvent(
+    await transaction.queryOne(
+      `UPDATE events SET name = coalesce($1, name),
+         starts_at = coalesce($2, starts_at), ends_at = coalesce($3, ends_at),
+         is_private = coalesce($4, is_private), tags = coalesce($5, tags),
+         event_key = CASE WHEN $4 AND NOT is_private THEN $6 ELSE event_key END
+       WHERE id = $7 AND organiser_id = $8 RETURNING ${OWN_EVENT_COLUMNS}`,
+      [...detailValues(changes), newEventKey(), eventId, user.id],
+    ),
+  );
+  if (event.endsAt <= event.startsAt) {
+    throw invalidInput(ENDS_TOO_EARLY, 'endsAt');
+  }
+  return event;
+};
+
+const updateEvent = ({database}, user, eventId, changes) =>
+  database.inTransaction(transaction =>
+    applyChanges(transaction, user, eventId, changes),
+  );
+
+// A caller who repeats an id has lost the first answer, and the code with it.
+// They get the same event, with the details sent last and a new code.
+const createEvent = async (context, user, {id = randomUUID(), ...details}) => {
   if (user.role !== 'organiser') {
     throw notOrganiser();
   }
   const {code, codeHash} = await unusedCode(context);
-  const row = await context.database.inTransaction(async transaction => {
-    await checkRoomForEvent(transaction, user);
-    return transaction.queryOne(
-      `INSERT INTO events (name, starts_at, ends_at, is_private, event_key,
-         code_hash, organiser_id)
-       VALUES ($1, $2, $3, $4, $5, $6, $7) RETURNING ${OWN_EVENT_COLUMNS}`,
-      [...detailValues(details), newEventKey(), codeHash, user.id],
+  const event = await context.database.inTransaction(async transaction => {
+    await checkRoomForEvent(transaction, user, id);
+    await transaction.query(
+      `INSERT INTO events (name, starts_at, ends_at, is_private, tags, event_key,
+         id, organiser_id, code_hash)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+       ON CONFLICT (id) DO UPDATE SET code_hash = $9
+       WHERE events.organiser_id = $8`,
+      [
+        ...detailValues({tags: [], ...details}),
+        newEventKey(),
+        id,
+        user.id,
+        codeHash,
+      ],
     );
+    return applyChanges(transaction, user, id, details);
   });
-  return {...describeEvent(row), code};
+  return {...event, code};
 };
 
-// A public event's key is on every phone, so turning private takes a new one.
-const updateEvent = async ({database}, event, details) =>
-  describeEvent(
-    await database.queryOne(
-      `UPDATE events SET name = $1, starts_at = $2, ends_at = $3, is_private = $4,
-         event_key = CASE WHEN $4 AND NOT is_private THEN $5 ELSE event_key END
-       WHERE id = $6 RETURNING ${OWN_EVENT_COLUMNS}`,
-      [...detailValues(details), newEventKey(), event.id],
-    ),
-  );
-
-const deleteEvent = ({database}, event) =>
-  database.query('DELETE FROM events WHERE id = $1', [event.id]);
+// Resolves to the event's `{name}`, or to undefined if there was none.
+const removeEvent = ({database}, eventId) =>
+  database.queryOne('DELETE FROM events WHERE id = $1 RETURNING name', [
+    eventId,
+  ]);
 
 export {
   createEvent,
-  deleteEvent,
   describeAnchor,
   eventNotFound,
   listOwnEvents,
   readOwnEvent,
+  removeEvent,
   updateEvent,
 };

@@ -1,14 +1,14 @@
 import {anchorSchema, beaconIdSchema} from '@earshot/contract/anchor';
-import {eventSchema} from '@earshot/contract/event';
+import {eventChangesSchema, eventSchema} from '@earshot/contract/event';
 import {z} from 'zod';
 import {requireUser} from '../auth/requireUser.js';
 import {addAnchor, removeAnchor} from './anchors.js';
 import {replaceCode} from './codes.js';
 import {
   createEvent,
-  deleteEvent,
   listOwnEvents,
   readOwnEvent,
+  removeEvent,
   updateEvent,
 } from './events.js';
 import {readStats} from './matchCounts.js';
@@ -26,12 +26,12 @@ const ownEventRoutes = async (app, context) => {
 
   app.put(
     '/events/:eventId',
-    {schema: {params, body: eventSchema}},
-    ({event, body}) => updateEvent(context, event, body),
+    {schema: {params, body: eventChangesSchema}},
+    ({user, event, body}) => updateEvent(context, user, event.id, body),
   );
 
   app.delete('/events/:eventId', {schema: {params}}, async ({event}) => {
-    await deleteEvent(context, event);
+    await removeEvent(context, event.id);
     return {};
   });
 

@@ -3,12 +3,15 @@ import {eventSchema, unlockSchema} from '@earshot/contract/event';
 import {problemWith} from './problemWith.js';
 
 describe('an event code', () => {
-  it.each([' ab3d-ef7h ', 'AB3D EF7H\n', 'ab3d–ef7h', 'ＡＢ３ＤＥＦ７Ｈ'])(
-    'can be typed as %j',
-    code => {
-      expect(unlockSchema.parse({code})).toEqual({code: 'AB3DEF7H'});
-    },
-  );
+  it.each([
+    ' ab3d-ef7h ',
+    'AB3D EF7H\n',
+    'ab3d–ef7h',
+    'ＡＢ３ＤＥＦ７Ｈ',
+    'https://earshot.example/join#AB3DEF7H',
+  ])('can be typed as %j', code => {
+    expect(unlockSchema.parse({code})).toEqual({code: 'AB3DEF7H'});
+  });
 
   it.each(['', 'AB3DE', 'AB3DEF7HJKM', 'AB3DEF7!'])('is not %j', code => {
     expect(problemWith(unlockSchema, {code})).toContain('6 to 10');

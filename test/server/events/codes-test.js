@@ -12,7 +12,10 @@ let organiser;
 let event;
 let attendee;
 beforeEach(async () => {
-  ({organiser, event} = await organiseEvent(server, {isPrivate: true}));
+  ({organiser, event} = await organiseEvent(server, {
+    isPrivate: true,
+    tags: ['robotics'],
+  }));
   attendee = await signUp(server);
 });
 
@@ -21,12 +24,21 @@ const unlock = code => attendee.call('POST /events/unlock', {code});
 const newCode = async () =>
   (await organiser.call(`POST /events/${event.id}/code`)).body.code;
 
-it('gives the name, times and key for a code', async () => {
+it('gives the name, times, tags and key for a code', async () => {
   const {id, name, eventKey, startsAt, endsAt} = event;
 
   const {body} = await unlock(event.code);
 
-  expect(body).toEqual({eventId: id, name, eventKey, startsAt, endsAt});
+  expect(body).toEqual({
+    eventId: id,
+    name,
+    eventKey,
+    startsAt,
+    endsAt,
+    tags: ['robotics'],
+    isPrivate: true,
+    pass: expect.any(String),
+  });
 });
 
 it('takes " ab3d-ef7h " for AB3DEF7H', async () => {

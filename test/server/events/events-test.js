@@ -1,5 +1,6 @@
 import {limits} from '@earshot/contract/limits';
 import {HOUR} from '@earshot/contract/time';
+import {randomUUID} from 'node:crypto';
 import {refusal, tallyStatuses} from '../support/answers.js';
 import {atOnce, signUp, signUpOrganiser} from '../support/client.js';
 import {organiseEvent} from '../support/events.js';
@@ -23,12 +24,7 @@ const create = (user, changes) =>
   user.call('POST /events', sampleEvent(server, changes));
 
 const edit = async changes =>
-  (
-    await organiser.call(
-      `PUT /events/${event.id}`,
-      sampleEvent(server, changes),
-    )
-  ).body;
+  (await organiser.call(`PUT /events/${event.id}`, changes)).body;
 
 const ownEvents = async () => (await organiser.call('GET /events')).body.events;
 
@@ -37,6 +33,7 @@ it('answers a new event with its id, key and code', () => {
     ...sampleEvent(server),
     id: expect.any(String),
     eventKey: expect.stringMatching(/^[0-9a-f]{32}$/),
+    tags: [],
     anchors: [],
     code: expect.any(String),
   });
@@ -69,6 +66,73 @@ it('holds an organiser to the limit, even with calls at once', async () => {
     200: limits.eventsPerOrganiser - 1,
     409: 5,
   });
+});
+
+describe('an event that is sent again with its id', () => {
+  it('is stored once, as it was sent last', async () => {
+    await create(organiser, {id: event.id, name: 'Makers Night'});
+
+    expect(await ownEvents()).toMatchObject([
+      {name: 'Makers Night', eventKey: event.eventKey},
+    ]);
+  });
+
+  it('is stored once when the two calls overlap', async () => {
+    const id = randomUUID();
+
+    const answers = await atOnce(2, () => create(organiser, {id}));
+
+    expect(tallyStatuses(answers)).toEqual({200: 2});
+    expect(await ownEvents()).toHaveLength(2);
+  });
+
+  it('comes with a code that works', async () => {
+    const {code} = (await create(organiser, {id: event.id})).body;
+
+    expect(await organiser.call('POST /events/unlock', {code})).toMatchObject({
+      body: {eventId: event.id},
+    });
+  });
+
+  it('cannot be taken over by another organiser', async () => {
+    const rival = await signUpOrganiser(server);
+
+    const answer = await create(rival, {id: event.id, name: 'Taken over'});
+
+    expect(answer).toMatchObject(refusal(404, 'not_found'));
+    expect(
+      await rival.call('POST /events/unlock', {code: event.code}),
+    ).toMatchObject({body: {name: event.name}});
+  });
+});
+
+it('tidies suggested tags, and keeps one spelling of each', async () => {
+  const {tags} = await edit({tags: [' Robotics ', '#AI', 'A.I.']});
+
+  expect(tags).toEqual(['robotics', 'ai']);
+});
+
+it.each([
+  ['six tags', [...'abcdef']],
+  ['a long tag', ['x'.repeat(limits.tagLength + 1)]],
+  ['an e-mail address as a tag', ['olga@example.com']],
+])('refuses %s', async (_, tags) => {
+  expect(await create(organiser, {tags})).toMatchObject(
+    refusal(400, 'invalid_input', 'tags'),
+  );
+});
+
+it('leaves alone the fields that an edit does not name', async () => {
+  const before = await edit({isPrivate: true, tags: ['ai']});
+
+  expect(await edit({name: 'Dinner'})).toEqual({...before, name: 'Dinner'});
+});
+
+it('refuses an edit that moves the start past the stored end', async () => {
+  const answer = await edit({startsAt: fromNow(server, 48 * HOUR)});
+
+  expect(answer).toMatchObject({error: 'invalid_input', field: 'endsAt'});
+  expect(await ownEvents()).toMatchObject([{startsAt: event.startsAt}]);
 });
 
 it('saves an edit and keeps the key', async () => {

@@ -1,8 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {refusal} from '../support/answers.js';
+import {rateLimitRules} from '../../../server/rateLimits/rules.js';
+import {refusal, tallyStatuses} from '../support/answers.js';
 import {atOnce, signUp} from '../support/client.js';
 import {organiseEvent} from '../support/events.js';
 import {serverForFile} from '../support/servers.js';
+import {readTables} from '../support/tables.js';
 
 const server = serverForFile();
 
@@ -13,7 +15,7 @@ beforeEach(async () => {
 });
 
 const report = (user, receipt = randomUUID()) =>
-  user.call(`POST /events/${event.id}/matches`, {receipt});
+  user.call('POST /events/matches', {eventId: event.id, receipt});
 
 const stats = async () =>
   (await organiser.call(`GET /events/${event.id}/stats`)).body;
@@ -52,6 +54,32 @@ it('stores the event and the receipt, with no user and no time', async () => {
       event.id,
     ]),
   ).toEqual([{event_id: event.id, receipt}]);
+});
+
+it("writes no other row, whose xmin would lie next to the receipt's", async () => {
+  const sender = await signUp(server);
+  const before = await readTables(server);
+
+  await report(sender);
+
+  expect(await readTables(server)).toEqual({
+    ...before,
+    match_receipts: expect.anything(),
+  });
+});
+
+it('holds each account to its own limit of reports', async () => {
+  const {max} = rateLimitRules.matchReceipt;
+  const [flooder, other] = await atOnce(2, () => signUp(server));
+  const receipt = randomUUID();
+  const answers = [];
+
+  while (answers.length <= max) {
+    answers.push(await report(flooder, receipt));
+  }
+
+  expect(tallyStatuses(answers)).toEqual({200: max, 429: 1});
+  expect(await report(other)).toMatchObject({status: 200});
 });
 
 it('answers a report for a deleted event with 404', async () => {

@@ -26,4 +26,10 @@ const addPublicEvents = async (server, count) => {
   );
 };
 
-export {addPublicEvents, organiseEvent};
+const setSuspended = (server, {userId}, isSuspended) =>
+  server.query('UPDATE users SET suspended_at = $2 WHERE id = $1', [
+    userId,
+    isSuspended ? fromNow(server, 0) : null,
+  ]);
+
+export {addPublicEvents, organiseEvent, setSuspended};

@@ -19,8 +19,18 @@ const TEST_LOGINS = [
 ];
 
 const SAMPLE_EVENTS = [
-  {name: 'Makers Summit', isPrivate: false, beaconId: '0000000000a1'},
-  {name: 'Founders Dinner', isPrivate: true, beaconId: '0000000000b2'},
+  {
+    name: 'Makers Summit',
+    isPrivate: false,
+    tags: ['hardware', 'robotics', 'ai'],
+    beaconId: '0000000000a1',
+  },
+  {
+    name: 'Founders Dinner',
+    isPrivate: true,
+    tags: ['co-founder', 'fundraising'],
+    beaconId: '0000000000b2',
+  },
 ];
 
 // Everything goes through the server's own calls, as a phone's would.
@@ -48,10 +58,11 @@ const addLogin = async (app, {email, profile}) => {
 };
 
 // The server keeps only a code's hash, so each start makes a new code.
-const addEvent = async (call, ownEvents, {name, isPrivate, beaconId}) => {
+const addEvent = async (call, ownEvents, {name, isPrivate, tags, beaconId}) => {
   const fields = {
     name,
     isPrivate,
+    tags,
     startsAt: new Date(Date.now() - DAY),
     endsAt: new Date(Date.now() + 7 * DAY),
   };

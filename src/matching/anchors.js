@@ -23,8 +23,8 @@ const readBeacon = frame => {
 };
 
 // Gives a function from a beacon to its event, or to null. A public event is
-// looked up by its beacon ID. The few unlocked ones do not list their anchors,
-// so each of their keys is tried.
+// looked up by its beacon ID. An unlocked one lists its beacons only on its
+// organiser's phone, so elsewhere its key is tried on every beacon.
 const createEventFinder = (hmac, {publicEvents, unlockedEvents}) => {
   const publicByBeaconId = new Map();
   for (const {beaconIds, ...event} of publicEvents) {
@@ -36,20 +36,28 @@ const createEventFinder = (hmac, {publicEvents, unlockedEvents}) => {
   }
 
   // A public event can be unlocked too, and must go on the card as everyone
-  // else has it.
+  // else has it. One that version 1.0 unlocked does not say which it is.
   const publicKeys = new Set(publicEvents.map(event => event.eventKey));
   const unlocked = unlockedEvents.map(event => ({
     ...event,
-    isPublic: publicKeys.has(event.eventKey),
+    isPublic: event.isPrivate === false || publicKeys.has(event.eventKey),
   }));
 
   return ({namespace, beaconId}) =>
-    [...(publicByBeaconId.get(beaconId) ?? []), ...unlocked].find(
+    [
+      ...unlocked.filter(event => event.beaconIds?.includes(beaconId) ?? true),
+      ...(publicByBeaconId.get(beaconId) ?? []),
+    ].find(
       ({eventKey}) => anchorNamespace(hmac, eventKey, beaconId) === namespace,
     ) ?? null;
 };
 
-const isOnNow = (event, now) =>
-  Date.parse(event.startsAt) <= now && now <= Date.parse(event.endsAt);
+const hasEnded = (event, now) => now > Date.parse(event.endsAt);
 
-export {createEventFinder, isOnNow, readBeacon};
+const isOnNow = (event, now) =>
+  Date.parse(event.startsAt) <= now && !hasEnded(event, now);
+
+const latestFirst = events =>
+  [...events].sort((a, b) => b.startsAt.localeCompare(a.startsAt));
+
+export {createEventFinder, hasEnded, isOnNow, latestFirst, readBeacon};

@@ -34,6 +34,16 @@ it('finds the real owner of a beacon ID that another event registered first', ()
   expect(findEvent(anchorOf(owner)).eventId).toBe(owner.eventId);
 });
 
+it('knows that an unlocked event is public before the list has come', () => {
+  const {beaconIds: _, ...unlocked} = {...publicEvents[0], isPrivate: false};
+  const findEvent = createEventFinder(hmac, {
+    publicEvents: [],
+    unlockedEvents: [unlocked],
+  });
+
+  expect(findEvent(anchorOf(publicEvents[0])).isPublic).toBe(true);
+});
+
 it('tries one key among 5,000 events, however often it hears 200 foreign beacons', () => {
   const countedHmac = jest.fn(hmac);
   const watch = createAnchorWatch({

@@ -89,7 +89,7 @@ it('drops the report of a match at an event that has been deleted', async () => 
 
   const stores = await restartOnline(restarts);
 
-  expect(internet.calls).toContain(`POST /events/${event.id}/matches`);
+  expect(internet.calls).toContain('POST /events/matches');
   expect(
     stores.flatMap(store => selectUploads(store.getState(), 'receipts')),
   ).toEqual([]);

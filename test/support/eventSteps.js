@@ -1,3 +1,6 @@
+import {fireEvent} from '@testing-library/react-native';
+import {organiseEvent as organiseOnServer} from '../server/support/events';
+import {sampleAnchor} from '../server/support/samples';
 import {signedIn} from './appSteps';
 
 const BEACON_ID = 'A1B2C3D4E5F6';
@@ -9,24 +12,48 @@ const shownNamespace = organiser => textLike(organiser, /^[A-F0-9]{20}$/);
 
 const openConsole = async room => {
   const olga = await signedIn(room, 'Olga');
-  await olga.press('Settings', 'Organiser console', 'Become an organiser');
+  await olga.press('Events', 'Organiser console', 'Become an organiser');
   return olga;
+};
+
+// Leaves the organiser on the new event's screen.
+const createEvent = async (organiser, audience) => {
+  await organiser.press('Create an event', audience);
+  await organiser.fill({'Event name': 'Makers Summit'});
+  await organiser.press('Save');
+};
+
+const fillInBeacon = async organiser => {
+  await organiser.press('Add a beacon');
+  await organiser.fill({Label: 'Main hall', 'Beacon ID': BEACON_ID});
 };
 
 // Olga makes an event in the console, and hangs up a beacon with the namespace
 // that it shows. She is left on the event's screen.
 const organiseEvent = async (room, audience) => {
   const olga = await openConsole(room);
-  await olga.press('Create an event', audience);
-  await olga.fill({'Event name': 'Makers Summit'});
-  await olga.press('Save', 'Add an anchor');
-  await olga.fill({Label: 'Main hall', 'Beacon ID': BEACON_ID});
-  await olga.press('Register anchor');
+  await createEvent(olga, audience);
+  await fillInBeacon(olga);
+  await olga.press('Register beacon');
   const beacon = room.air.addBeacon({
     beaconId: BEACON_ID,
     namespace: shownNamespace(olga),
   });
   return {olga, beacon, code: shownCode(olga)};
+};
+
+// The same through the server's calls, for tests that need only an attendee.
+const hostEvent = async ({server, air}, details) => {
+  const {organiser, event} = await organiseOnServer(server, details);
+  const {body} = await organiser.call('POST /anchors', sampleAnchor(event));
+  return {
+    organiser,
+    event,
+    beacon: air.addBeacon({beaconId: body.id, namespace: body.namespace}),
+    edit: changes => organiser.call(`PUT /events/${event.id}`, changes),
+    renewCode: () => organiser.call(`POST /events/${event.id}/code`),
+    cancel: () => organiser.call(`DELETE /events/${event.id}`),
+  };
 };
 
 const enterCode = async (phone, code) => {
@@ -35,4 +62,24 @@ const enterCode = async (phone, code) => {
   await phone.press('Unlock');
 };
 
-export {enterCode, organiseEvent, shownCode, shownNamespace};
+const pickTime = (room, field, fromNow) =>
+  room.act(() => fireEvent(field, 'change', room.clock.now() + fromNow));
+
+// The app syncs whenever it comes back on screen.
+const reopenApp = async phone => {
+  await phone.setOnScreen(false);
+  await phone.setOnScreen(true);
+};
+
+export {
+  createEvent,
+  enterCode,
+  fillInBeacon,
+  hostEvent,
+  openConsole,
+  organiseEvent,
+  pickTime,
+  reopenApp,
+  shownCode,
+  shownNamespace,
+};

@@ -1,74 +1,65 @@
-import {DAY} from '@earshot/contract/time';
-import {nullOn} from '../../api/apiErrors';
+import {limits} from '@earshot/contract/limits';
+import {selectWaitingCode} from '../reducers/eventLinkReducer';
 import {
   publicEventSlice,
-  selectPublicEventsTag,
+  selectNextPublicPage,
   selectUnlockedEvents,
   unlockedEventSlice,
 } from '../reducers/eventReducer';
-import {save} from './storageActions';
+import {selectOwnEvents} from '../reducers/organiserReducer';
+import {lookUpEventLink} from './eventLinkActions';
+import {startOrganiserSync} from './organiserActions';
+import {save, saveIfChanged} from './storageActions';
 import {keepSynced} from './watchActions';
 
-// An event that has just ended may yet be extended or moved.
-const REFRESH_AFTER_END = 7 * DAY;
-
 const {unlocked, refreshed, forgotten} = unlockedEventSlice.actions;
+const {pageFetched} = publicEventSlice.actions;
 
 const unlockEvent =
   ({code}) =>
-  async (dispatch, getState, {api}) => {
-    const event = await api.unlockEvent(code);
-    // Only the list can tell whether this event is a public one.
-    await dispatch(syncPublicEvents());
-    await dispatch(save(unlockedEventSlice, unlocked({...event, code})));
-  };
+  async (dispatch, getState, {api}) =>
+    dispatch(save(unlockedEventSlice, unlocked(await api.unlockEvent(code))));
 
 const forgetEvent = eventId => save(unlockedEventSlice, forgotten(eventId));
 
-// Always the whole list. Asking about one beacon would say where the phone is.
+// Every phone follows the same list. Asking about one beacon would say where the
+// phone is. Each page is stored as it comes, so a broken sync goes on from there.
 const syncPublicEvents =
   () =>
   async (dispatch, getState, {api}) => {
-    const {body, etag} = await api.getPublicEvents(
-      selectPublicEventsTag(getState()),
-    );
-    if (body?.events) {
-      await dispatch(
-        save(
-          publicEventSlice,
-          publicEventSlice.actions.fetched({etag, events: body.events}),
-        ),
-      );
-    }
+    let page;
+    do {
+      const {since, after} = selectNextPublicPage(getState());
+      page = await api.getPublicEvents({since, after});
+      if (after || page.version !== since) {
+        await dispatch(save(publicEventSlice, pageFetched(page)));
+      }
+    } while (page.next);
   };
 
-// Unlocks again, to pick up a new name or times. When a code has been replaced,
-// the event stays as it is and the code is not tried again.
 const syncUnlockedEvents =
   () =>
   async (dispatch, getState, {api, clock}) => {
-    const isCurrent = ({code, endsAt}) =>
-      code && clock.now() < Date.parse(endsAt) + REFRESH_AFTER_END;
-    for (const {code} of selectUnlockedEvents(getState()).filter(isCurrent)) {
-      const event = await api.unlockEvent(code).catch(nullOn(404));
-      await dispatch(
-        save(
-          unlockedEventSlice,
-          refreshed({code, changes: event ?? {code: null}}),
-        ),
-      );
+    const asked = selectUnlockedEvents(getState())
+      .slice(0, limits.eventsPerRefresh)
+      .map(({eventId, eventKey, pass}) => ({eventId, eventKey, pass}));
+    if (asked.length === 0) {
+      return;
     }
+    const outcome = {
+      askedIds: asked.map(({eventId}) => eventId),
+      found: await api.refreshEvents(asked),
+      now: clock.now(),
+    };
+    await dispatch(saveIfChanged(unlockedEventSlice, refreshed(outcome)));
   };
 
 const startEventSync = () => dispatch => {
-  dispatch(keepSynced(syncPublicEvents()));
-  dispatch(keepSynced(syncUnlockedEvents()));
+  // Either list may hold a copy of an event that this user has just changed.
+  dispatch(keepSynced(syncPublicEvents(), selectOwnEvents));
+  dispatch(keepSynced(syncUnlockedEvents(), selectOwnEvents));
+  dispatch(keepSynced(lookUpEventLink(), selectWaitingCode));
+  dispatch(startOrganiserSync());
 };
 
-export {
-  forgetEvent,
-  startEventSync,
-  syncPublicEvents,
-  syncUnlockedEvents,
-  unlockEvent,
-};
+export {forgetEvent, startEventSync, unlockEvent};

@@ -1,11 +1,10 @@
+import {latestFirst} from '../../matching/anchors';
 import {storedOrganiser} from '../../storage/eventStorage';
 import {createStoredSlice} from './storedSlice';
 
 const findEvent = (state, eventId) =>
   state.events.find(({id}) => id === eventId);
 const without = (items, id) => items.filter(item => item.id !== id);
-const latestFirst = events =>
-  [...events].sort((a, b) => b.startsAt.localeCompare(a.startsAt));
 
 const organiserSlice = createStoredSlice({
   name: 'organiser',
@@ -16,27 +15,48 @@ const organiserSlice = createStoredSlice({
     },
     eventSaved: (state, {payload: {code, ...event}}) => {
       state.events = latestFirst([...without(state.events, event.id), event]);
-      state.codes[event.id] ??= code;
+      if (code) {
+        state.codes[event.id] = code;
+      }
     },
     eventDeleted: (state, {payload: eventId}) => {
       state.events = without(state.events, eventId);
       delete state.codes[eventId];
+      delete state.sharedCodes[eventId];
+      delete state.heardNamespaces[eventId];
     },
     codeRenewed: (state, {payload: {eventId, code}}) => {
       state.codes[eventId] = code;
     },
+    codeStopped: (state, {payload: {eventId, code}}) => {
+      if (state.codes[eventId] === code) {
+        delete state.codes[eventId];
+      }
+    },
+    codeShared: (state, {payload: {eventId, code}}) => {
+      state.sharedCodes[eventId] = code;
+    },
     anchorAdded: (state, {payload: {eventId, anchor}}) => {
-      findEvent(state, eventId).anchors.push(anchor);
+      const event = findEvent(state, eventId);
+      event.anchors = [...without(event.anchors, anchor.id), anchor];
     },
     anchorRemoved: (state, {payload: {eventId, id}}) => {
       const event = findEvent(state, eventId);
       event.anchors = without(event.anchors, id);
+    },
+    anchorHeard: (state, {payload: {eventId, namespace}}) => {
+      state.heardNamespaces[eventId] ??= [];
+      state.heardNamespaces[eventId].push(namespace);
     },
   },
   selectors: {
     selectOwnEvents: state => state.events,
     selectOwnEvent: findEvent,
     selectEventCode: (state, eventId) => state.codes[eventId],
+    selectIsCodeShared: ({codes, sharedCodes}, eventId) =>
+      Boolean(codes[eventId]) && codes[eventId] === sharedCodes[eventId],
+    selectWasAnchorHeard: (state, {eventId, namespace}) =>
+      state.heardNamespaces[eventId]?.includes(namespace) ?? false,
     selectIsOwnAnchor: (state, {beaconId, namespace}) =>
       state.events.some(({anchors}) =>
         anchors.some(
@@ -46,13 +66,21 @@ const organiserSlice = createStoredSlice({
   },
 });
 
-const {selectOwnEvents, selectOwnEvent, selectEventCode, selectIsOwnAnchor} =
-  organiserSlice.selectors;
+const {
+  selectOwnEvents,
+  selectOwnEvent,
+  selectEventCode,
+  selectIsCodeShared,
+  selectWasAnchorHeard,
+  selectIsOwnAnchor,
+} = organiserSlice.selectors;
 
 export {
   organiserSlice,
   selectOwnEvents,
   selectOwnEvent,
   selectEventCode,
+  selectIsCodeShared,
+  selectWasAnchorHeard,
   selectIsOwnAnchor,
 };

@@ -2,6 +2,7 @@ import {combineSlices} from '@reduxjs/toolkit';
 import {assistantSlice} from './assistantReducer';
 import {conversationSlice} from './conversationReducer';
 import {deviceSlice} from './deviceReducer';
+import {eventLinkSlice} from './eventLinkReducer';
 import {publicEventSlice, unlockedEventSlice} from './eventReducer';
 import {intentSlice} from './intentReducer';
 import {matchSlice} from './matchReducer';
@@ -27,6 +28,7 @@ const storedSlices = [
 const combined = combineSlices(
   conversationSlice,
   deviceSlice,
+  eventLinkSlice,
   matchSlice,
   radioSlice,
   sessionSlice,
@@ -38,7 +40,7 @@ const combined = combineSlices(
 const rootReducer = (state, action) =>
   combined(
     accountClosed.match(action)
-      ? {device: {...state.device, toast: null}}
+      ? {device: {...state.device, toast: null}, eventLink: state.eventLink}
       : state,
     action,
   );

@@ -1,6 +1,7 @@
 import {MINUTE} from '@earshot/contract/time';
 import {useSelector} from 'react-redux';
 import {removeAnchor} from '../../redux/actions/organiserActions';
+import {selectWasAnchorHeard} from '../../redux/reducers/organiserReducer';
 import {selectAnchorHeardAt} from '../../redux/reducers/radioReducer';
 import {useDialog} from '../hooks/useDialog';
 import {useNow} from '../hooks/useNow';
@@ -13,11 +14,13 @@ import Panel from '../parts/Panel';
 import {timeOrDate} from '../wording';
 import CopyableValue from './CopyableValue';
 
-const hearingOf = (heardAt, now) => {
+const signalOf = ({heardAt, wasEverHeard, now}) => {
   if (!heardAt) {
     return {
-      icon: 'hearing-disabled',
-      text: "Not heard yet. Enter both values in the beacon's own app.",
+      icon: 'sensors-off',
+      text: wasEverHeard
+        ? 'Set up, but not heard now'
+        : "Not heard yet. Copy the namespace into the beacon's own app.",
     };
   }
   return now - heardAt < MINUTE
@@ -28,6 +31,9 @@ const hearingOf = (heardAt, now) => {
 const AnchorPanel = ({eventId, anchor: {id, label, namespace}}) => {
   const now = useNow();
   const heardAt = useSelector(state => selectAnchorHeardAt(state, namespace));
+  const wasEverHeard = useSelector(state =>
+    selectWasAnchorHeard(state, {eventId, namespace}),
+  );
   const dialog = useDialog();
   const {run} = useTask();
 
@@ -41,12 +47,12 @@ const AnchorPanel = ({eventId, anchor: {id, label, namespace}}) => {
         />
       </InfoRow>
       <CopyableValue label="Namespace" value={namespace.toUpperCase()} />
-      <CopyableValue label="Instance" value={id.toUpperCase()} />
-      <IconLabel {...hearingOf(heardAt, now)} />
+      <CopyableValue label="Beacon ID" value={id.toUpperCase()} />
+      <IconLabel {...signalOf({heardAt, wasEverHeard, now})} />
       <ConfirmDialog
         {...dialog.props}
-        title="Remove this anchor?"
-        text="Switch its beacon off too. Phones that already know the event go on recognising it."
+        title="Remove this beacon?"
+        text="Switch it off too. Phones that have unlocked the event go on recognising it."
         confirmLabel="Remove"
         onConfirm={() => run(removeAnchor(eventId, id))}
       />

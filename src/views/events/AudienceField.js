@@ -20,11 +20,11 @@ const AudienceField = ({form, wasPublic}) => {
       />
       <AppText kind="detail" tone="muted">
         {field.value
-          ? 'Only people who enter the code see this event.'
-          : 'Every phone that has been online since you added an anchor sees this event near it. Its name and times are published.'}
+          ? 'Only people with the link or the code see this event.'
+          : 'Everyone near one of its beacons sees this event, with no code. Its name, times and tags are published.'}
       </AppText>
       {field.value && wasPublic && (
-        <Notice text="An event that turns private gets a new key. After saving, enter the new namespace in each of its beacons." />
+        <Notice text="Turning private gives each beacon a new namespace. After saving, enter the new namespace in each beacon's own app." />
       )}
     </Panel>
   );

@@ -5,7 +5,7 @@ import AppText from '../parts/AppText';
 import IconButton from '../parts/IconButton';
 import Row from '../parts/Row';
 
-const CopyableValue = ({label, value, kind = 'label'}) => {
+const CopyableValue = ({label, value, kind = 'label', copy = copyText}) => {
   const {run} = useTask();
   return (
     <Row gap="tiny">
@@ -20,7 +20,7 @@ const CopyableValue = ({label, value, kind = 'label'}) => {
       <IconButton
         icon="content-copy"
         label={`Copy ${label.toLowerCase()}`}
-        onPress={() => run(copyText(value))}
+        onPress={() => run(copy(value))}
       />
     </Row>
   );

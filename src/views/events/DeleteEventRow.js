@@ -28,7 +28,7 @@ const DeleteEventRow = ({eventId}) => {
       <ConfirmDialog
         {...dialog.props}
         title="Delete this event?"
-        text="Its code, anchors and match count go with it. This cannot be undone."
+        text="Its code, beacons and match count go with it. If it has not ended, attendees see it as cancelled. This cannot be undone."
         confirmLabel="Delete"
         onConfirm={remove}
       />

@@ -1,53 +1,49 @@
 import {useSelector} from 'react-redux';
-import {shareText} from '../../redux/actions/deviceActions';
 import {renewEventCode} from '../../redux/actions/organiserActions';
 import {selectEventCode} from '../../redux/reducers/organiserReducer';
 import {useDialog} from '../hooks/useDialog';
 import {useTask} from '../hooks/useTask';
 import ActionButton from '../parts/ActionButton';
-import ButtonRow from '../parts/ButtonRow';
 import ConfirmDialog from '../parts/ConfirmDialog';
 import Panel from '../parts/Panel';
 import TitleAndDetail from '../parts/TitleAndDetail';
-import CopyableValue from './CopyableValue';
+import Invite from './Invite';
 
-const EventCodePanel = ({event}) => {
+const EventCodePanel = ({event, onRenewFailed}) => {
   const code = useSelector(state => selectEventCode(state, event.id));
   const dialog = useDialog();
   const {run, isBusy} = useTask();
-  const share = () =>
-    run(
-      shareText(
-        `To join ${event.name} in Earshot, open Events and enter the code ${code}`,
-      ),
-    );
+
+  const renew = async () => {
+    // The server may have replaced the code even so.
+    if (!(await run(renewEventCode(event.id)))) {
+      onRenewFailed();
+    }
+  };
 
   return (
     <Panel>
       {code ? (
-        <CopyableValue label="Event code" value={code} kind="title" />
+        <Invite event={event} code={code} />
       ) : (
         <TitleAndDetail
-          title="Event code"
-          detail="Only the phone that made the code has it. Make a new one to see it here."
+          title="This phone has no code to share"
+          detail="A code shows only on the phone that received it, and stops when a new one is made. Share it from there, or make a new one here."
         />
       )}
-      <ButtonRow>
-        <ActionButton
-          kind="outline"
-          label="New code"
-          disabled={isBusy}
-          onPress={dialog.open}
-        />
-        {code && <ActionButton icon="share" label="Share" onPress={share} />}
-      </ButtonRow>
+      <ActionButton
+        kind={code ? 'link' : 'outline'}
+        label="New code"
+        isBusy={isBusy}
+        onPress={dialog.open}
+      />
       <ConfirmDialog
         {...dialog.props}
         kind="solid"
         title="Make a new code?"
-        text="The old code stops working. People who have already entered it stay in."
+        text="The old code, link and QR code stop working. People who have already unlocked the event stay in."
         confirmLabel="Make a new code"
-        onConfirm={() => run(renewEventCode(event.id))}
+        onConfirm={renew}
       />
     </Panel>
   );

@@ -1,44 +1,40 @@
-import {eventSchema} from '@earshot/contract/event';
-import dayjs from 'dayjs';
-import {useState} from 'react';
+import {limits} from '@earshot/contract/limits';
 import {useSelector} from 'react-redux';
-import {createEvent, updateEvent} from '../../redux/actions/organiserActions';
+import {hasEnded} from '../../matching/anchors';
+import {fetchOwnEvents} from '../../redux/actions/organiserActions';
 import {selectOwnEvent} from '../../redux/reducers/organiserReducer';
-import {useCheckedForm} from '../hooks/useCheckedForm';
+import {useDialog} from '../hooks/useDialog';
 import {useServices} from '../hooks/useServices';
+import ConfirmDialog from '../parts/ConfirmDialog';
 import FormField from '../parts/FormField';
 import FormPage from '../parts/FormPage';
 import Panel from '../parts/Panel';
 import AudienceField from './AudienceField';
+import {timesWithYear} from './eventWording';
 import TimeField from './TimeField';
-
-const USUAL_HOURS = 8;
-
-const blankEvent = now => {
-  const start = dayjs(now).startOf('hour');
-  return {
-    name: '',
-    startsAt: start.toISOString(),
-    endsAt: start.add(USUAL_HOURS, 'hour').toISOString(),
-    isPrivate: false,
-  };
-};
+import {useEventForm} from './useEventForm';
+import {useRefresh} from './useRefresh';
 
 const EventFormScreen = ({navigation, route}) => {
   const {eventId} = route.params;
   const {clock} = useServices();
   const event = useSelector(state => selectOwnEvent(state, eventId));
-  const [defaultValues] = useState(() => event ?? blankEvent(clock.now()));
-  const form = useCheckedForm({
-    schema: eventSchema,
-    defaultValues,
-    toThunk: fields =>
-      eventId ? updateEvent(eventId, fields) : createEvent(fields),
-    onDone: saved => navigation.popTo('ownEvent', {eventId: saved.id}),
-  });
+  const pastDialog = useDialog();
+  const form = useEventForm(event, savedId =>
+    navigation.popTo('ownEvent', {eventId: savedId}),
+  );
+  useRefresh(fetchOwnEvents);
+
+  const submit = form.handleSubmit(fields =>
+    form.getFieldState('endsAt').isDirty && hasEnded(fields, clock.now())
+      ? pastDialog.open()
+      : form.submit(),
+  );
 
   return (
-    <FormPage form={form} title={eventId ? 'Edit event' : 'New event'}>
+    <FormPage
+      form={{...form, submit}}
+      title={eventId ? 'Edit event' : 'New event'}>
       <Panel>
         <FormField
           form={form}
@@ -48,8 +44,23 @@ const EventFormScreen = ({navigation, route}) => {
         />
         <TimeField form={form} name="startsAt" label="Starts" />
         <TimeField form={form} name="endsAt" label="Ends" />
+        <FormField
+          form={form}
+          name="tags"
+          label="Suggested tags"
+          hint={`Optional. Up to ${limits.activeTags}, with commas between. Attendees see them first, and a room that shares its words gets more matches.`}
+          autoCapitalize="none"
+        />
       </Panel>
       <AudienceField form={form} wasPublic={event?.isPrivate === false} />
+      <ConfirmDialog
+        {...pastDialog.props}
+        kind="solid"
+        title="Save an event in the past?"
+        text={`${timesWithYear(form.getValues())} is already over, so no match will carry this event.`}
+        confirmLabel="Save anyway"
+        onConfirm={form.submit}
+      />
     </FormPage>
   );
 };

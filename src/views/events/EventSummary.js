@@ -1,22 +1,17 @@
-import {isOnNow} from '../../matching/anchors';
 import {useNow} from '../hooks/useNow';
 import InfoRow from '../parts/InfoRow';
-import {eventTimes} from '../wording';
+import {eventStatus, eventTimes} from './eventWording';
 
-const standingOf = (event, now) => {
-  if (isOnNow(event, now)) {
-    return 'On now';
-  }
-  return now < Date.parse(event.startsAt) ? 'Coming up' : 'Ended';
+const EventSummary = ({event, children}) => {
+  const now = useNow();
+  return (
+    <InfoRow
+      icon={event.cancelledAt ? 'event-busy' : 'event'}
+      title={event.name}
+      detail={`${eventTimes(event, now)}\n${eventStatus(event, now)}`}>
+      {children}
+    </InfoRow>
+  );
 };
-
-const EventSummary = ({event, children}) => (
-  <InfoRow
-    icon="event"
-    title={event.name}
-    detail={`${eventTimes(event)}\n${standingOf(event, useNow())}`}>
-    {children}
-  </InfoRow>
-);
 
 export default EventSummary;

@@ -1,39 +1,42 @@
-import {useCallback, useEffect, useState} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
-import {fetchMatchCount} from '../../redux/actions/organiserActions';
-import {selectIsOnline} from '../../redux/reducers/deviceReducer';
+import {shareEventResult} from '../../redux/actions/eventSharingActions';
+import {useNow} from '../hooks/useNow';
+import {useTask} from '../hooks/useTask';
+import ActionButton from '../parts/ActionButton';
 import IconButton from '../parts/IconButton';
 import InfoRow from '../parts/InfoRow';
 import {plural} from '../wording';
+import {resultText} from './eventWording';
 
-const COUNTING = {title: 'Matches', detail: 'Counting…'};
-
-const MatchCount = ({eventId}) => {
-  const dispatch = useDispatch();
-  const isOnline = useSelector(selectIsOnline);
-  const [fact, setFact] = useState(COUNTING);
-
-  const count = useCallback(async () => {
-    setFact(COUNTING);
-    try {
-      const matchCount = await dispatch(fetchMatchCount(eventId));
-      setFact({
-        title: plural(matchCount, 'match', 'matches'),
+const wordingOf = (count, hasFailed) =>
+  count === undefined
+    ? {title: 'Matches', detail: hasFailed ? 'Could not count.' : 'Counting…'}
+    : {
+        title: plural(count, 'match', 'matches'),
         detail: 'Phones report them when online.',
-      });
-    } catch (error) {
-      setFact({...COUNTING, detail: error.message});
-    }
-  }, [dispatch, eventId]);
+      };
 
-  useEffect(() => {
-    count();
-  }, [count, isOnline]);
+const MatchCount = ({event, count, hasFailed, onRecount}) => {
+  const hasStarted = Date.parse(event.startsAt) <= useNow();
+  const {run, isBusy} = useTask();
+  const share = () =>
+    run(
+      shareEventResult(event.id, matchCount => resultText(event, matchCount)),
+    );
 
   return (
-    <InfoRow icon="group" {...fact}>
-      <IconButton icon="refresh" label="Count again" onPress={count} />
-    </InfoRow>
+    <>
+      <InfoRow icon="group" {...wordingOf(count, hasFailed)}>
+        <IconButton icon="refresh" label="Count again" onPress={onRecount} />
+      </InfoRow>
+      {hasStarted && (
+        <ActionButton
+          kind="outline"
+          label="Share result"
+          isBusy={isBusy}
+          onPress={share}
+        />
+      )}
+    </>
   );
 };
 

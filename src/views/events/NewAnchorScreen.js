@@ -16,10 +16,10 @@ const NewAnchorScreen = ({navigation, route}) => {
   });
 
   return (
-    <FormPage form={form} title="New anchor" submitLabel="Register anchor">
+    <FormPage form={form} title="New beacon" submitLabel="Register beacon">
       <Panel>
         <AppText tone="muted">
-          An anchor is any Bluetooth beacon that can send Eddystone-UID.
+          Open the beacon in its maker's app, and set it to send Eddystone-UID.
         </AppText>
         <FormField
           form={form}
@@ -31,7 +31,7 @@ const NewAnchorScreen = ({navigation, route}) => {
           form={form}
           name="id"
           label="Beacon ID"
-          hint="The 12-character instance in the beacon's own app."
+          hint="12 characters. The beacon's own app may call it the instance."
         />
       </Panel>
     </FormPage>

@@ -1,37 +1,55 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect} from 'react';
 import {ActivityIndicator, FlatList} from 'react-native';
 import {useSelector} from 'react-redux';
 import {usePalette} from '../../assets/theme';
 import {fetchOwnEvents} from '../../redux/actions/organiserActions';
-import {selectIsOnline} from '../../redux/reducers/deviceReducer';
 import {selectOwnEvents} from '../../redux/reducers/organiserReducer';
-import {useTask} from '../hooks/useTask';
 import ActionButton from '../parts/ActionButton';
 import EmptyState from '../parts/EmptyState';
 import Icon from '../parts/Icon';
 import IconButton from '../parts/IconButton';
-import OfflineNotice from '../parts/OfflineNotice';
 import Panel from '../parts/Panel';
 import ScreenFrame from '../parts/ScreenFrame';
 import {scrolling} from '../parts/scrolling';
 import Tappable from '../parts/Tappable';
 import TitleBar from '../parts/TitleBar';
 import EventSummary from './EventSummary';
+import StaleNotice from './StaleNotice';
+import {useRefresh} from './useRefresh';
+
+const NoEvents = ({isLoading, error, retry, onCreate}) => {
+  const palette = usePalette();
+  if (isLoading) {
+    return (
+      <ActivityIndicator
+        aria-label="Loading"
+        size="large"
+        color={palette.accent}
+      />
+    );
+  }
+  return error ? (
+    <EmptyState
+      icon="cloud-off"
+      title="Could not load your events"
+      text={error}>
+      <ActionButton label="Try again" onPress={retry} />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      icon="event"
+      title="No events yet"
+      text="Create one, and Earshot gives you a QR code for your slides.">
+      <ActionButton label="Create an event" onPress={onCreate} />
+    </EmptyState>
+  );
+};
 
 const OwnEventList = () => {
-  const palette = usePalette();
   const navigation = useNavigation();
   const events = useSelector(selectOwnEvents);
-  const isOnline = useSelector(selectIsOnline);
-  const {run, isBusy} = useTask();
+  const fetching = useRefresh(fetchOwnEvents);
   const createEvent = () => navigation.navigate('eventForm', {});
-
-  useEffect(() => {
-    if (isOnline) {
-      run(fetchOwnEvents());
-    }
-  }, [isOnline, run]);
 
   const renderEvent = ({item: event}) => (
     <Tappable
@@ -43,21 +61,6 @@ const OwnEventList = () => {
         </EventSummary>
       </Panel>
     </Tappable>
-  );
-
-  const empty = isBusy ? (
-    <ActivityIndicator
-      aria-label="Loading"
-      size="large"
-      color={palette.accent}
-    />
-  ) : (
-    <EmptyState
-      icon="event"
-      title="No events yet"
-      text="Create one, then add a beacon as its anchor.">
-      <ActionButton label="Create an event" onPress={createEvent} />
-    </EmptyState>
   );
 
   return (
@@ -75,11 +78,10 @@ const OwnEventList = () => {
         data={events}
         renderItem={renderEvent}
         ListHeaderComponent={
-          !isOnline && (
-            <OfflineNotice text="Changes need a connection. You can still check your beacons." />
-          )
+          events.length > 0 &&
+          Boolean(fetching.error) && <StaleNotice error={fetching.error} />
         }
-        ListEmptyComponent={empty}
+        ListEmptyComponent={<NoEvents {...fetching} onCreate={createEvent} />}
       />
     </ScreenFrame>
   );

@@ -1,6 +1,7 @@
 import {FlatList, StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {spacing} from '../../assets/spacing';
+import {refreshOwnEvent} from '../../redux/actions/organiserActions';
 import {selectOwnEvent} from '../../redux/reducers/organiserReducer';
 import IconButton from '../parts/IconButton';
 import MenuRow from '../parts/MenuRow';
@@ -12,31 +13,35 @@ import ScreenFrame from '../parts/ScreenFrame';
 import {scrolling} from '../parts/scrolling';
 import TitleBar from '../parts/TitleBar';
 import AnchorPanel from './AnchorPanel';
+import Checklist from './Checklist';
 import DeleteEventRow from './DeleteEventRow';
 import EventCodePanel from './EventCodePanel';
 import EventSummary from './EventSummary';
 import MatchCount from './MatchCount';
+import StaleNotice from './StaleNotice';
+import SuggestedTags from './SuggestedTags';
+import {useRefresh} from './useRefresh';
 
-const OwnEventScreen = ({navigation, route}) => {
-  const {eventId} = route.params;
-  const event = useSelector(state => selectOwnEvent(state, eventId));
+const OwnEvent = ({navigation, event}) => {
+  const eventId = event.id;
+  const {result, error, retry} = useRefresh(refreshOwnEvent, eventId);
   const open = screen => navigation.navigate(screen, {eventId});
-
-  if (!event) {
-    return (
-      <Page title="Event">
-        <Notice text="This event has been deleted." />
-      </Page>
-    );
-  }
 
   const header = (
     <>
+      {Boolean(error) && <StaleNotice error={error} />}
       <Panel>
         <EventSummary event={event} />
-        <MatchCount eventId={eventId} />
+        <SuggestedTags tags={event.tags} />
+        <MatchCount
+          event={event}
+          count={result}
+          hasFailed={Boolean(error)}
+          onRecount={retry}
+        />
       </Panel>
-      <EventCodePanel event={event} />
+      <Checklist event={event} onAddBeacon={() => open('newAnchor')} />
+      <EventCodePanel event={event} onRenewFailed={retry} />
     </>
   );
 
@@ -56,14 +61,11 @@ const OwnEventScreen = ({navigation, route}) => {
         renderItem={({item}) => <AnchorPanel eventId={eventId} anchor={item} />}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
-        ListEmptyComponent={
-          <Notice text="Phones see this event only near one of its anchors, and it has none yet." />
-        }
         ListFooterComponent={
           <RowGroup>
             <MenuRow
               icon="add"
-              label="Add an anchor"
+              label="Add a beacon"
               tone="accent"
               onPress={() => open('newAnchor')}
             />
@@ -72,6 +74,18 @@ const OwnEventScreen = ({navigation, route}) => {
         }
       />
     </ScreenFrame>
+  );
+};
+
+const OwnEventScreen = ({navigation, route}) => {
+  const {eventId} = route.params;
+  const event = useSelector(state => selectOwnEvent(state, eventId));
+  return event ? (
+    <OwnEvent navigation={navigation} event={event} />
+  ) : (
+    <Page title="Event">
+      <Notice text="This event has been deleted." />
+    </Page>
   );
 };
 

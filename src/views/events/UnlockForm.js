@@ -22,7 +22,7 @@ const UnlockForm = () => {
     <Panel>
       <TitleAndDetail
         title="At a private event?"
-        detail="Enter the code that the organiser gave you."
+        detail="Scan its QR code with your phone's camera, or enter the code here."
       />
       <CodeField form={form} name="code" label="Event code" enterKeyHint="go" />
       <SubmitButton form={form} label="Unlock" />

@@ -15,24 +15,26 @@ const PRESET_TAGS = [
   'open source',
   'design',
 ];
-const PRESETS_BY_KEY = new Map(PRESET_TAGS.map(tag => [tagKey(tag), tag]));
 
 const INTENT_HOURS = [1, 2, 4, 8];
 
 // A phone corrects its own clock by a few seconds now and then.
 const CLOCK_TOLERANCE = 10 * SECOND;
 
-// Someone who types "cofounder" or "A.I." means the preset.
-const preferPreset = label => PRESETS_BY_KEY.get(tagKey(label)) ?? label;
+// Someone who types "cofounder" or "A.I." means the tag that is on offer.
+const asOffered = (label, offered) =>
+  offered.find(other => tagKey(other) === tagKey(label)) ?? label;
 
 // Gives `{labels}` for the tags that the user typed, or `{error}`.
-const readTypedTags = (text, ownPhone) => {
+const readTypedTags = (text, ownPhone, offered = PRESET_TAGS) => {
   const labels = splitTags(text);
   const error =
     labels.length === 0
       ? 'A tag cannot be empty.'
       : labels.map(label => tagError(label, ownPhone)).find(Boolean);
-  return error ? {error} : {labels: labels.map(preferPreset)};
+  return error
+    ? {error}
+    : {labels: labels.map(label => asOffered(label, offered))};
 };
 
 // Once the clock has been put back, no one can tell how long a tag has been on.

@@ -3,25 +3,25 @@ import {View} from 'react-native';
 import {radius, spacing} from '../../assets/spacing';
 import {themedStyles} from '../../assets/theme';
 import {LIMITED_FONT_SCALE} from '../../assets/type';
-import {canChat, lastActivity} from '../../matching/matchState';
+import {lastActivity} from '../../matching/matchState';
+import {maskObscenity} from '../../utils/maskObscenity';
 import AppText from '../parts/AppText';
-import Icon from '../parts/Icon';
 import PeerSummary from '../parts/PeerSummary';
 import Tappable from '../parts/Tappable';
 import {timeOrDate} from '../wording';
+import MatchStatus, {statusLabel} from './MatchStatus';
+import {hasChat} from './search';
 
-// What is most worth knowing: a new message, else how to reach them, else the last word.
-const summaryOf = ({
-  unreadCount,
-  lastMessage,
-  contact,
-  event,
-  peerHeadline,
-}) => {
+// Past the avatar, so that these lines start under the name.
+const NAME_INDENT = 48 + spacing.medium;
+
+// What is most worth knowing: a new message, else how to reach them, else the
+// last message, else where the two met.
+const summaryOf = ({unreadCount, lastMessage, contact, event}) => {
   if (unreadCount > 0) {
     return lastMessage.body;
   }
-  const whereWeMet = event ? `Matched at ${event.name}` : peerHeadline;
+  const whereWeMet = event && `Matched at ${maskObscenity(event.name)}`;
   return (
     contact.peerEmail ?? contact.peerPhone ?? lastMessage?.body ?? whereWeMet
   );
@@ -30,40 +30,39 @@ const summaryOf = ({
 const ConnectionRow = ({match, now, isFirst, isLast}) => {
   const styles = useStyles();
   const navigation = useNavigation();
-  const {peerKey, peerName, unreadCount} = match;
+  const {peerKey, peerName, peerHeadline} = match;
   const summary = summaryOf(match);
-  const hasChat = canChat(match) || match.messageCount > 0;
-  const isUnread = unreadCount > 0;
+  const spoken = [
+    peerName,
+    statusLabel(match, now),
+    maskObscenity(peerHeadline),
+    summary,
+  ];
 
   return (
     <Tappable
-      aria-label={[peerName, isUnread && `${unreadCount} unread`, summary]
-        .filter(Boolean)
-        .join(', ')}
-      onPress={() => navigation.navigate(hasChat ? 'chat' : 'match', {peerKey})}
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() =>
+        navigation.navigate(hasChat(match) ? 'chat' : 'match', {peerKey})
+      }
       style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
-      <PeerSummary match={match} detail={summary}>
-        <View style={styles.marks}>
-          <AppText
-            kind="caption"
-            tone="muted"
-            maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
-            {timeOrDate(lastActivity(match), now)}
-          </AppText>
-          {isUnread && (
-            <AppText
-              kind="tag"
-              tone="onPrimary"
-              isCentred
-              style={styles.unread}>
-              {unreadCount}
-            </AppText>
-          )}
-          {!isUnread && match.contact.revealedAt && (
-            <Icon name="contact-mail" size={18} tone="success" />
-          )}
-        </View>
+      <PeerSummary match={match}>
+        <AppText
+          kind="caption"
+          tone="muted"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          style={styles.time}>
+          {timeOrDate(lastActivity(match), now)}
+        </AppText>
       </PeerSummary>
+      <View style={styles.latest}>
+        {summary && (
+          <AppText kind="detail" numberOfLines={1}>
+            {summary}
+          </AppText>
+        )}
+        <MatchStatus match={match} now={now} />
+      </View>
     </Tappable>
   );
 };
@@ -84,15 +83,8 @@ const useStyles = themedStyles(palette => ({
     borderBottomLeftRadius: radius.panel,
     borderBottomRightRadius: radius.panel,
   },
-  marks: {alignItems: 'flex-end', gap: spacing.tiny},
-  unread: {
-    minWidth: 20,
-    overflow: 'hidden',
-    paddingHorizontal: 6,
-    paddingVertical: 2,
-    borderRadius: radius.panel,
-    backgroundColor: palette.primary,
-  },
+  time: {flexShrink: 0, alignSelf: 'flex-start', marginTop: spacing.small},
+  latest: {gap: 2, marginLeft: NAME_INDENT},
 }));
 
 export default ConnectionRow;

@@ -10,29 +10,59 @@ import AdSlot from '../parts/AdSlot';
 import EmptyState from '../parts/EmptyState';
 import IconButton from '../parts/IconButton';
 import ScreenFrame from '../parts/ScreenFrame';
+import Segments from '../parts/Segments';
 import TextBox from '../parts/TextBox';
 import TitleBar from '../parts/TitleBar';
 import ConnectionRow from './ConnectionRow';
-import {searchConnections} from './search';
+import {hasChat, hasContact, searchConnections} from './search';
 
-const NO_ONE_YET = {
-  icon: 'group',
-  title: 'No connections yet',
-  text: 'Everyone you match with is kept here, on this phone only, with your chat and any contact you swap.',
+const FILTERS = {
+  All: {
+    includes: () => true,
+    empty: {
+      icon: 'group',
+      title: 'No connections yet',
+      text: 'Everyone you match with is kept here, on this phone only, with your chat and any contact you swap.',
+    },
+  },
+  Chats: {
+    includes: hasChat,
+    empty: {
+      icon: 'chat-bubble-outline',
+      title: 'No chats yet',
+      text: 'Send a match a request. The chat opens when they accept.',
+    },
+  },
+  Contacts: {
+    includes: hasContact,
+    empty: {
+      icon: 'contact-mail',
+      title: 'No contacts yet',
+      text: 'Share your contact in a chat while you are still near each other.',
+    },
+  },
 };
+const FILTER_OPTIONS = Object.keys(FILTERS).map(name => ({
+  value: name,
+  label: name,
+}));
+
 const NO_ONE_FOUND = {
   icon: 'search-off',
   title: 'No one found',
-  text: 'Try a name, an event, a tag or a word from your note.',
+  text: 'Try a name, an event, a tag, an interest or a word from your note.',
 };
 
 const ConnectionsScreen = () => {
   const now = useNow();
   const {run} = useTask();
   const [query, setQuery] = useState('');
+  const [filterName, setFilterName] = useState('All');
   const everyone = useSelector(selectConnections);
-  const found = searchConnections(everyone, query);
-  const withContacts = everyone.filter(match => match.contact.revealedAt);
+  const filter = everyone.length > 0 ? FILTERS[filterName] : FILTERS.All;
+  const listed = everyone.filter(filter.includes);
+  const found = searchConnections(listed, query);
+  const withContacts = everyone.filter(hasContact);
 
   return (
     <ScreenFrame>
@@ -61,20 +91,27 @@ const ConnectionsScreen = () => {
         )}
         ListHeaderComponent={
           everyone.length > 0 && (
-            <TextBox
-              icon="search"
-              aria-label="Search"
-              placeholder="Search"
-              inputMode="search"
-              autoCorrect={false}
-              value={query}
-              onChangeText={setQuery}
-              frameStyle={styles.search}
-            />
+            <>
+              <TextBox
+                icon="search"
+                aria-label="Search"
+                placeholder="Search"
+                inputMode="search"
+                autoCorrect={false}
+                value={query}
+                onChangeText={setQuery}
+              />
+              <Segments
+                options={FILTER_OPTIONS}
+                value={filterName}
+                onChange={setFilterName}
+              />
+            </>
           )
         }
+        ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={
-          <EmptyState {...(everyone.length > 0 ? NO_ONE_FOUND : NO_ONE_YET)} />
+          <EmptyState {...(listed.length > 0 ? NO_ONE_FOUND : filter.empty)} />
         }
       />
       <AdSlot />
@@ -84,7 +121,7 @@ const ConnectionsScreen = () => {
 
 const styles = StyleSheet.create({
   content: {flexGrow: 1, padding: spacing.large},
-  search: {marginBottom: spacing.medium},
+  header: {gap: spacing.small, marginBottom: spacing.medium},
 });
 
 export default ConnectionsScreen;

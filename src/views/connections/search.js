@@ -1,26 +1,58 @@
-// "jose" finds "José", and "7946 0000" finds "+442079460000".
-const simplify = text =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\p{M}\p{Pd}()]/gu, '');
+import {phoneSchema} from '@earshot/contract/profile';
+import {foldLatin, tidyLine} from '@earshot/contract/text';
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import {canChat} from '../../matching/matchState';
 
-const textOf = ({peerName, peerHeadline, note, sharedTags, event, contact}) =>
-  [
-    peerName,
-    peerHeadline,
-    note,
-    ...sharedTags,
-    event?.name,
-    contact.peerEmail,
-    contact.peerPhone,
-  ].join(' ');
+// Marks, apostrophes and all punctuation but the # that ends a word, as in "c#".
+const IGNORED = /[\p{M}ʼ`]|(?!\b#)\p{P}/gu;
+
+// "lukasz" finds "Łukasz", and "o’neil" finds "O'Neil".
+const simplify = text =>
+  foldLatin(tidyLine(text).normalize('NFKD').toLowerCase()).replace(
+    IGNORED,
+    '',
+  );
+
+// Worked out once for each match, and not again at each key press.
+const searchableText = weakMapMemoize(match =>
+  simplify(
+    [
+      match.peerName,
+      match.peerHeadline,
+      match.note,
+      ...match.metOnTags,
+      ...match.sharedTags,
+      ...match.sharedInterests,
+      match.event?.name,
+      match.contact.peerEmail,
+      match.contact.peerPhone,
+    ].join(' '),
+  ),
+);
+
+const withoutPrefix = phone => phone.replace(/^\+?0{0,2}/, '');
+
+// Either may lack its country code: "020 7946 0001" finds +442079460001.
+const isSamePhone = (typed, stored) =>
+  stored.includes(withoutPrefix(typed)) ||
+  typed.endsWith(withoutPrefix(stored));
 
 const searchConnections = (matches, query) => {
-  const words = simplify(query).split(/\s+/).filter(Boolean);
-  return matches.filter(match =>
-    words.every(word => simplify(textOf(match)).includes(word)),
-  );
+  const words = query
+    .split(/[\s\p{Pd}]/u)
+    .map(simplify)
+    .filter(Boolean);
+  const typedPhone = phoneSchema.safeParse(query).data;
+
+  const hasWords = match =>
+    words.every(word => searchableText(match).includes(word));
+  const hasPhone = ({contact: {peerPhone}}) =>
+    Boolean(typedPhone && peerPhone) && isSamePhone(typedPhone, peerPhone);
+  return matches.filter(match => hasWords(match) || hasPhone(match));
 };
 
-export {searchConnections};
+const hasChat = match => canChat(match) || match.messageCount > 0;
+
+const hasContact = match => match.contact.revealedAt !== null;
+
+export {hasChat, hasContact, searchConnections};

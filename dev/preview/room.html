@@ -58,7 +58,8 @@
     <h2>In the room</h2>
     Simulated people who answer. Choose the tags co-founder and ai to match
     them.
-    <h2>Anchors</h2>
+    <div id="crowd"></div>
+    <h2>Beacons</h2>
     <div id="anchors"></div>
     <h2>Clock</h2>
     <output id="time"></output>

@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import {createAir} from '../air/air';
 import {createVirtualClock} from '../standIns/virtualClock';
 import {button, spaced, toggle} from './controls';
+import {CROWD} from './crowd';
 import {createPhonePanel} from './phonePanel';
 import {SIMULATED_PEOPLE, addSimulatedPerson} from './simulatedPeople';
 
@@ -37,12 +38,24 @@ const anchorSwitch = ({name, code, ...identity}) => {
   return toggle(label, true, isOn => (beacon.isOn = isOn));
 };
 
+const fillRoom = ({target: pressed}) => {
+  pressed.disabled = true;
+  CROWD.forEach(window.room.addPerson);
+};
+
 const {emails, password, anchors} = await (
   await fetch('/preview/sampleData')
 ).json();
 fill(
   'logins',
   `${emails.join(', ')} (the last is an organiser). The password is ${password}`,
+);
+fill(
+  'crowd',
+  button(
+    `Fill the room: ${SIMULATED_PEOPLE.length + CROWD.length} people`,
+    fillRoom,
+  ),
 );
 fill('anchors', ...anchors.map(anchorSwitch));
 fill(

@@ -29,6 +29,7 @@ const createNotificationTray = clock => {
         clock.setTimeout(() => show(notification), delay),
       );
     },
+    dismissShown: async () => shown.set([]),
     cancelAll: async () =>
       [...scheduled.keys(), ...shown.get().map(({id}) => id)].forEach(cancel),
     watchPresses: listener => {

@@ -65,16 +65,20 @@ const createNotifications = ({notificationEvents, log}) => {
         notifee.displayNotification(await toNotification(content)),
       ),
 
+    // Scheduling alone would leave up one of the same id that is showing.
     schedule: ({at, ...content}) =>
-      serially(async () =>
-        notifee.createTriggerNotification(await toNotification(content), {
+      serially(async () => {
+        await notifee.cancelDisplayedNotification(content.id);
+        await notifee.createTriggerNotification(await toNotification(content), {
           type: TriggerType.TIMESTAMP,
           timestamp: at,
           alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
-        }),
-      ),
+        });
+      }),
 
     cancel: id => serially(() => notifee.cancelNotification(id)),
+
+    dismissShown: () => serially(() => notifee.cancelDisplayedNotifications()),
 
     cancelAll: () => serially(() => notifee.cancelAllNotifications()),
 

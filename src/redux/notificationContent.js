@@ -1,14 +1,13 @@
-import {canChat} from '../matching/matchState';
+import {LIFETIME, canChat} from '../matching/matchState';
 
-// The words of each notification. `plain` stands in for the name and the text
-// when the app is locked.
+// The words of each notification. With the app lock on, `discreetBody` stands
+// in for the name and the text. After `expiresAt`, the words are no longer true.
 
-const aboutPeer = ({peerKey, peerName}, screen, {body, plain}) => ({
+const aboutPeer = ({peerKey, peerName}, screen, content) => ({
   id: peerKey,
   target: {screen, peerKey},
   title: peerName,
-  body,
-  plain,
+  ...content,
 });
 
 const isNewRequest = (before, {request}) =>
@@ -16,28 +15,45 @@ const isNewRequest = (before, {request}) =>
   request.state === 'pending' &&
   request !== before.request;
 
+const hasCorrectedContact = (before, {contact}) =>
+  Boolean(before.contact.revealedAt) &&
+  contact.revealedAt !== before.contact.revealedAt;
+
 // What a change to a known match is worth telling, or null.
 const peerNotification = ({before, match, message}) => {
+  if (!before) {
+    return null;
+  }
   if (message && !message.fromSelf) {
-    return aboutPeer(match, 'chat', {body: message.body, plain: 'New message'});
+    return aboutPeer(match, 'chat', {
+      body: message.body,
+      discreetBody: 'New message',
+    });
   }
   if (isNewRequest(before, match)) {
-    return aboutPeer(match, 'requests', {
+    return aboutPeer(match, 'match', {
       body: 'Wants to chat',
-      plain: 'New request',
+      discreetBody: 'New request',
+      expiresAt: match.request.createdAt + LIFETIME,
     });
   }
   if (canChat(match) && !canChat(before)) {
     return aboutPeer(match, 'chat', {
       body: 'Accepted your request',
-      plain: 'Request accepted',
+      discreetBody: 'Request accepted',
     });
   }
   if (match.contact.peerOffered && !before.contact.peerOffered) {
     const body = match.contact.selfOffered
       ? 'Agreed to swap contacts'
       : 'Offered to swap contacts';
-    return aboutPeer(match, 'chat', {body, plain: 'Contact offered'});
+    return aboutPeer(match, 'chat', {body, discreetBody: 'Contact offered'});
+  }
+  if (hasCorrectedContact(before, match)) {
+    return aboutPeer(match, 'chat', {
+      body: 'Corrected their contact details',
+      discreetBody: 'Contact corrected',
+    });
   }
   return null;
 };
@@ -53,7 +69,7 @@ const newMatchNotification = (latest, count) => {
       target: {screen: 'match', peerKey},
       title: `${band} match: ${peerName}`,
       body: `You are both open to ${sharedTags.join(', ')}`,
-      plain: 'New match nearby',
+      discreetBody: 'New match nearby',
     };
   }
   const title = `${count} new matches nearby`;
@@ -62,7 +78,7 @@ const newMatchNotification = (latest, count) => {
     target: {screen: 'radar'},
     title,
     body: `The latest is ${peerName}`,
-    plain: title,
+    discreetBody: title,
   };
 };
 
@@ -80,6 +96,13 @@ const RADIO_STOPPED = {
   body: 'Open Radar to see why.',
 };
 
+const APP_STOPPED = {
+  id: 'appStopped',
+  target: {screen: 'radar'},
+  title: 'Earshot may have stopped',
+  body: 'It has not run for a while. Open it to keep looking.',
+};
+
 const SIGNED_OUT = {
   id: 'signedOut',
   target: {screen: 'radar'},
@@ -94,6 +117,7 @@ const SUSPENDED = {
 };
 
 export {
+  APP_STOPPED,
   INTENT_ENDED,
   RADIO_STOPPED,
   SIGNED_OUT,

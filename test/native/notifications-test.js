@@ -81,6 +81,14 @@ it('schedules with an alarm that needs no permission', async () => {
   });
 });
 
+it('takes down a notification of the same id when it schedules', async () => {
+  await launch().schedule({...content, at: Date.now() + 60000});
+
+  expect(notifee.cancelAllNotificationsWithIds.mock.lastCall[0]).toEqual([
+    'chat',
+  ]);
+});
+
 it('does not let a cancel overtake the showing', async () => {
   const finishShowing = holdNextCall(notifee.displayNotification);
   const notifications = launch();

@@ -1,5 +1,9 @@
 import {UserFacingError} from '../../utils/userFacingError';
-import {deviceChanged, toastShown} from '../reducers/deviceReducer';
+import {
+  deviceChanged,
+  permissionsChanged,
+  toastShown,
+} from '../reducers/deviceReducer';
 import {attempt} from './errorActions';
 
 // These can be changed in the phone's settings while the app is away.
@@ -11,13 +15,8 @@ const checkPhoneSettings =
       permissions.check('notifications'),
       screenLock.isAvailable(),
     ]);
-    dispatch(
-      deviceChanged({
-        hasPasscode,
-        mayUseBluetooth: bluetooth === 'granted',
-        mayNotify: notifications === 'granted',
-      }),
-    );
+    dispatch(deviceChanged({hasPasscode}));
+    dispatch(permissionsChanged({bluetooth, notifications}));
   };
 
 const watchDevice =
@@ -37,7 +36,8 @@ const askFor =
   subject =>
   async (dispatch, getState, {permissions}) => {
     const answer = await permissions.request(subject);
-    await dispatch(checkPhoneSettings());
+    // Only this answer can say 'blocked' on Android. A check says 'denied'.
+    dispatch(permissionsChanged({[subject]: answer}));
     return answer === 'granted';
   };
 

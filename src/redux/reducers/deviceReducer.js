@@ -10,14 +10,17 @@ const deviceSlice = createSlice({
     wasEverOnScreen: false,
     hasPasscode: false,
     hasPasskeys: false,
-    mayUseBluetooth: false,
-    mayNotify: false,
+    // Each is 'granted', 'denied' (it can be asked for) or 'blocked'.
+    permissions: {bluetooth: 'denied', notifications: 'denied'},
     toast: null,
   },
   reducers: {
     deviceChanged: (state, {payload}) => {
       Object.assign(state, payload);
       state.wasEverOnScreen ||= state.isOnScreen;
+    },
+    permissionsChanged: (state, {payload}) => {
+      Object.assign(state.permissions, payload);
     },
     toastShown: (state, {payload: text}) => ({...state, toast: {text}}),
     // For an action that also leaves its screen.
@@ -43,14 +46,16 @@ const deviceSlice = createSlice({
       state.platform === 'ios' || state.wasEverOnScreen,
     selectHasPasscode: state => state.hasPasscode,
     selectHasPasskeys: state => state.hasPasskeys,
-    selectMayUseBluetooth: state => state.mayUseBluetooth,
-    selectMayNotify: state => state.mayNotify,
+    selectMayUseBluetooth: state => state.permissions.bluetooth === 'granted',
+    selectCanAskForBluetooth: state => state.permissions.bluetooth === 'denied',
+    selectMayNotify: state => state.permissions.notifications === 'granted',
     selectToast: state => state.toast,
   },
 });
 
 const {
   deviceChanged,
+  permissionsChanged,
   screenChanged,
   toastShown,
   toastShownOnNextScreen,
@@ -64,6 +69,7 @@ const {
   selectHasPasscode,
   selectHasPasskeys,
   selectMayUseBluetooth,
+  selectCanAskForBluetooth,
   selectMayNotify,
   selectToast,
 } = deviceSlice.selectors;
@@ -71,6 +77,7 @@ const {
 export {
   deviceSlice,
   deviceChanged,
+  permissionsChanged,
   screenChanged,
   toastShown,
   toastShownOnNextScreen,
@@ -82,6 +89,7 @@ export {
   selectHasPasscode,
   selectHasPasskeys,
   selectMayUseBluetooth,
+  selectCanAskForBluetooth,
   selectMayNotify,
   selectToast,
 };

@@ -7,33 +7,34 @@ import Page from '../parts/Page';
 import Panel from '../parts/Panel';
 import {LOCKED_IPHONE_LIMIT} from '../radar/obstacles';
 
-const FOR_EVERYONE = [
-  {
-    icon: 'bluetooth',
-    title: 'Bluetooth finds the people near you',
-    detail:
-      'Matching and chat go straight from phone to phone, with no internet.',
-  },
-  {
-    icon: 'visibility',
-    title: 'What others receive',
-    detail:
-      'While you have tags on, nearby Earshot users receive your name, headline, tags and interests. Your matches do at any time. Contact details go only when you both agree. Stealth hides you with one tap.',
-  },
-];
+const BLUETOOTH = {
+  icon: 'bluetooth',
+  title: 'Bluetooth, also in the background',
+  detail:
+    'Earshot finds people and carries chats from phone to phone. It goes on scanning in the background while you have tags on, a recent chat or something waiting.',
+};
 
+// Google Play wants the words "location" and "when the app is closed" to be read
+// before the prompt, so this stands where no one has to scroll to it.
 const BY_PLATFORM = {
   android: {
     icon: 'location-off',
     title: 'Why Android asks for location',
     detail:
-      'Android allows Bluetooth scanning only with the location permission, so choose Precise. Earshot never reads or stores your position.',
+      'Android needs the Precise location permission for that scan, even when the app is closed. Earshot never reads or stores your position.',
   },
   ios: {
     icon: 'screen-lock-portrait',
     title: 'When your iPhone is locked',
     detail: LOCKED_IPHONE_LIMIT,
   },
+};
+
+const WHAT_IS_SHARED = {
+  icon: 'visibility',
+  title: 'What others receive',
+  detail:
+    'While you have tags on, nearby Earshot users receive your name, headline, tags and interests. With no tags on, only people you have matched with receive your name, headline and interests. Contact details go only when you both agree. Stealth hides you with one tap.',
 };
 
 const PermissionsScreen = () => {
@@ -50,9 +51,9 @@ const PermissionsScreen = () => {
           onPress={() => run(askForBluetooth())}
         />
       }>
-      {[...FOR_EVERYONE, BY_PLATFORM[platform]].map(fact => (
-        <Panel key={fact.title}>
-          <InfoRow {...fact} />
+      {[BLUETOOTH, BY_PLATFORM[platform], WHAT_IS_SHARED].map(point => (
+        <Panel key={point.title}>
+          <InfoRow {...point} />
         </Panel>
       ))}
     </Page>

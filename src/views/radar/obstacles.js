@@ -7,6 +7,9 @@ const OBSTACLES = {
     android: {
       text: 'Earshot cannot find people without the Bluetooth permission. Allow Nearby devices and precise Location.',
     },
+    // Offered while the phone will still show its prompt, as it will after
+    // "Only this time" or an automatic reset.
+    askAction: 'Allow Bluetooth',
     action: 'Open settings',
     page: 'app',
   },
@@ -46,6 +49,6 @@ const CANNOT_ADVERTISE = {
 };
 
 const LOCKED_IPHONE_LIMIT =
-  'A locked iPhone finds people more slowly, and two locked iPhones cannot find each other. Open Earshot now and then.';
+  'Two iPhones cannot find each other while both stay locked. A quick look at Earshot now and then is enough.';
 
 export {CANNOT_ADVERTISE, LOCKED_IPHONE_LIMIT, OBSTACLES};

@@ -50,6 +50,8 @@ const defaults = {
     cancelAllNotifications: done,
     cancelAllNotificationsWithIds: done,
     cancelNotification: done,
+    cancelDisplayedNotification: done,
+    cancelDisplayedNotifications: done,
     stopForegroundService: done,
   },
   RNKeychainManager: {

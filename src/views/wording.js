@@ -31,20 +31,4 @@ const dayName = (time, now) => {
 const timeOrDate = (time, now) =>
   isSameDay(time, now) ? clockTime(time) : dayjs(time).format('D MMM');
 
-const eventTimes = ({startsAt, endsAt}) => {
-  // With no-break spaces, so that a line never ends inside a date.
-  const inFull = time =>
-    dayjs(time).format('ddd D MMM, HH:mm').replace(/ /g, '\u00A0');
-  return `${inFull(startsAt)} – ${isSameDay(startsAt, endsAt) ? clockTime(endsAt) : inFull(endsAt)}`;
-};
-
-export {
-  clockTime,
-  dayName,
-  eventTimes,
-  isSameDay,
-  isolated,
-  plural,
-  timeLeft,
-  timeOrDate,
-};
+export {clockTime, dayName, isSameDay, isolated, plural, timeLeft, timeOrDate};

@@ -10,6 +10,7 @@ import {
 import ConnectionsScreen from '../connections/ConnectionsScreen';
 import RequestsScreen from '../connections/RequestsScreen';
 import EventsScreen from '../events/EventsScreen';
+import {useEventLink} from '../events/useEventLink';
 import {useNow} from '../hooks/useNow';
 import Icon from '../parts/Icon';
 import Tappable from '../parts/Tappable';
@@ -57,6 +58,7 @@ const HomeTabs = () => {
       selectConnections(state).filter(match => isPending(match, 'in', now))
         .length,
   );
+  const hasEventLink = useEventLink();
   useNotificationTarget();
 
   return (
@@ -91,7 +93,7 @@ const HomeTabs = () => {
       <Tabs.Screen
         name="events"
         component={EventsScreen}
-        options={tab('Events', 'event')}
+        options={tab('Events', 'event', hasEventLink ? 1 : 0)}
       />
       <Tabs.Screen
         name="settings"

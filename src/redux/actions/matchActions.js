@@ -7,11 +7,30 @@ import {meetingSign} from '../../crypto/pairKeys';
 import {ownMessage} from '../../shapes';
 import {conversationSlice} from '../reducers/conversationReducer';
 import {toastShownOnNextScreen} from '../reducers/deviceReducer';
+import {selectEventNames} from '../reducers/eventReducer';
 import {matchSlice} from '../reducers/matchReducer';
 import {openUrl} from './deviceActions';
+import {watch} from './watchActions';
 
 const {changed, removed} = matchSlice.actions;
 const {messageAdded} = conversationSlice.actions;
+
+// A match keeps its own copy of an event's name, which outlasts the event.
+const renameEvents = async (matches, namesById) => {
+  const renamedIn = ({event, currentEvent}) =>
+    [event, currentEvent]
+      .filter(each => namesById.has(each?.eventId))
+      .filter(({eventId, name}) => name !== namesById.get(eventId));
+  const rename = match => {
+    for (const event of renamedIn(match)) {
+      event.name = namesById.get(event.eventId);
+    }
+  };
+  const outdated = matches.all().filter(match => renamedIn(match).length > 0);
+  for (const {peerKey} of outdated) {
+    await matches.change(peerKey, rename);
+  }
+};
 
 // Keeps the screens' copy of the matches the same as the stored ones.
 const followMatches =
@@ -28,6 +47,7 @@ const followMatches =
       },
       onRemove: peerKey => dispatch(removed(peerKey)),
     });
+    dispatch(watch(selectEventNames, names => renameEvents(matches, names)));
   };
 
 // Resolves once the change is stored. The radio sends whatever it has queued.
@@ -37,9 +57,7 @@ const changeMatch =
     account.matches().change(peerKey, edit);
 
 const setFields = (peerKey, fields) =>
-  changeMatch(peerKey, match => {
-    Object.assign(match, fields);
-  });
+  changeMatch(peerKey, match => Object.assign(match, fields));
 
 const sendRequest = peerKey => changeMatch(peerKey, requests.sendRequest);
 const acceptRequest = peerKey =>

@@ -102,12 +102,22 @@ const profileFields = z.object({
 
 const profileSchema = profileFields.superRefine(refuseContactLeaks);
 
+const PROFILE_FIELDS = profileFields.keyof().options;
+
 const syncedProfileSchema = profileFields
-  .extend({updatedAt: z.iso.datetime({offset: true})})
+  .extend({
+    updatedAt: z.iso.datetime({offset: true}),
+    // For each edited field, how many milliseconds ago it was edited. Unlike a
+    // time, an age is right even on a phone whose clock is wrong.
+    editAges: z
+      .partialRecord(z.enum(PROFILE_FIELDS), z.int().nonnegative())
+      .optional(),
+  })
   .superRefine(refuseContactLeaks);
 
 export {
   INTERESTS,
+  PROFILE_FIELDS,
   contactLeakIn,
   displayNameSchema,
   headlineSchema,

@@ -1,11 +1,14 @@
+import {PROFILE_FIELDS} from '@earshot/contract/profile';
 import {notFound} from '../http/refusals.js';
+import {mergeProfile} from './mergeProfile.js';
+
+const COLUMNS = `display_name AS "displayName", headline, interests,
+  contact_email AS "contactEmail", contact_phone AS "contactPhone",
+  updated_at AS "updatedAt"`;
 
 const readProfile = async ({database}, user) => {
   const profile = await database.queryOne(
-    `SELECT display_name AS "displayName", headline, interests,
-       contact_email AS "contactEmail", contact_phone AS "contactPhone",
-       updated_at AS "updatedAt"
-     FROM profiles WHERE user_id = $1`,
+    `SELECT ${COLUMNS} FROM profiles WHERE user_id = $1`,
     [user.id],
   );
   if (!profile) {
@@ -14,25 +17,63 @@ const readProfile = async ({database}, user) => {
   return {...profile, role: user.role};
 };
 
-// The last write wins. A time in the future is pulled back to ours, or one
-// wrong clock would win against every later edit.
-const saveProfile = ({database, clock}, user, profile) =>
-  database.query(
+const allEditedAt = time =>
+  Object.fromEntries(PROFILE_FIELDS.map(field => [field, {time}]));
+
+const readWithEdits = async (transaction, userId) => {
+  const row = await transaction.queryOne(
+    `SELECT ${COLUMNS}, last_edits AS "lastEdits" FROM profiles WHERE user_id = $1`,
+    [userId],
+  );
+  if (!row) {
+    return null;
+  }
+  const {updatedAt, lastEdits, ...fields} = row;
+  // A row that is older than `last_edits` has only the one time.
+  return {
+    fields,
+    lastEdits: {...allEditedAt(updatedAt.getTime()), ...lastEdits},
+  };
+};
+
+const writeWithEdits = (transaction, userId, {fields, lastEdits}) =>
+  transaction.query(
     `INSERT INTO profiles (user_id, display_name, headline, interests,
-       contact_email, contact_phone, updated_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7)
+       contact_email, contact_phone, updated_at, last_edits)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
      ON CONFLICT (user_id) DO UPDATE SET display_name = $2, headline = $3,
-       interests = $4, contact_email = $5, contact_phone = $6, updated_at = $7
-     WHERE profiles.updated_at <= $7`,
+       interests = $4, contact_email = $5, contact_phone = $6, updated_at = $7,
+       last_edits = $8`,
     [
-      user.id,
-      profile.displayName,
-      profile.headline,
-      profile.interests,
-      profile.contactEmail,
-      profile.contactPhone,
-      new Date(Math.min(Date.parse(profile.updatedAt), clock.now())),
+      userId,
+      fields.displayName,
+      fields.headline,
+      fields.interests,
+      fields.contactEmail,
+      fields.contactPhone,
+      new Date(Math.max(...Object.values(lastEdits).map(({time}) => time))),
+      lastEdits,
     ],
   );
+
+const saveProfile = ({database, clock}, {id, sessionId}, sent) => {
+  const now = clock.now();
+  return database.inTransaction(async transaction => {
+    // Makes one user's saves wait for each other. The profile may have no row yet.
+    await transaction.query(
+      'SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE',
+      [id],
+    );
+    const stored = (await readWithEdits(transaction, id)) ?? {
+      fields: sent,
+      lastEdits: allEditedAt(0),
+    };
+    await writeWithEdits(
+      transaction,
+      id,
+      mergeProfile({stored, sent, sessionId, now}),
+    );
+  });
+};
 
 export {readProfile, saveProfile};

@@ -1,6 +1,6 @@
 import {DAY, MINUTE} from '@earshot/contract/time';
 import {refusal} from './support/answers.js';
-import {atOnce, signUp} from './support/client.js';
+import {atOnce, logIn, signUp, withSession} from './support/client.js';
 import {fromNow, sampleProfile} from './support/samples.js';
 import {serverForFile} from './support/servers.js';
 
@@ -61,6 +61,75 @@ it('does not let a clock in the future win against later edits', async () => {
   await save({headline: 'Right clock'});
 
   expect(await read()).toMatchObject({headline: 'Right clock'});
+});
+
+describe('edits of single fields, from two phones', () => {
+  let otherPhone;
+  let copy;
+  beforeEach(async () => {
+    otherPhone = withSession(server, (await logIn(server, user)).body);
+    copy = (await save()).body;
+    server.clock.advance(10 * MINUTE);
+  });
+
+  const edit = (phone, field, value, age = 0) =>
+    phone.call('PUT /profile', {
+      ...copy,
+      [field]: value,
+      editAges: {[field]: age},
+    });
+
+  it("leave the other phone's field alone", async () => {
+    await edit(user, 'headline', 'New headline');
+
+    await edit(otherPhone, 'displayName', 'New name');
+
+    expect(await read()).toMatchObject({
+      headline: 'New headline',
+      displayName: 'New name',
+    });
+  });
+
+  it('keep an older edit of a field that no one has changed since', async () => {
+    await edit(user, 'headline', 'New headline');
+
+    await edit(otherPhone, 'displayName', 'Typed offline', 5 * MINUTE);
+
+    expect(await read()).toMatchObject({displayName: 'Typed offline'});
+  });
+
+  it('keep the later edit of one field, though it arrives first', async () => {
+    await edit(user, 'headline', 'Later', MINUTE);
+
+    await edit(otherPhone, 'headline', 'Earlier', 2 * MINUTE);
+
+    expect(await read()).toMatchObject({headline: 'Later'});
+  });
+
+  it('beat the copy that they were made on, however old they claim to be', async () => {
+    await edit(otherPhone, 'headline', 'Clock was put forward', DAY);
+
+    expect(await read()).toMatchObject({headline: 'Clock was put forward'});
+  });
+
+  it("beat the same phone's earlier edit that was slow to arrive", async () => {
+    await edit(user, 'headline', 'First');
+
+    await edit(user, 'headline', 'Second', 5000);
+
+    expect(await read()).toMatchObject({headline: 'Second'});
+  });
+
+  it('never combine into a headline that holds the private number', async () => {
+    await edit(user, 'headline', 'Call 555 010 9999');
+
+    await edit(otherPhone, 'contactPhone', '5550109999');
+
+    expect(await read()).toMatchObject({
+      headline: copy.headline,
+      contactPhone: '5550109999',
+    });
+  });
 });
 
 it('keeps text that looks like SQL as text', async () => {

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {limits} from './limits.js';
 import {compact, tidyLine, typedText} from './text.js';
-import {DAY, utcDay} from './time.js';
+import {DAY, MINUTE, utcDay} from './time.js';
 
 const REFRESH_TOKEN_LIFETIME = 90 * DAY;
 const UNDER_AGE_MESSAGE = `You must be ${limits.minimumAge} or older to use Earshot.`;
@@ -36,9 +36,16 @@ const birthDateSchema = z.iso
   .date({error: 'That date does not exist.', abort: true})
   .refine(date => date >= '1900', 'Check the year.');
 
-const isAdult = (birthDate, now) => {
+// Minutes ahead of UTC. Time zones run from UTC-12 to UTC+14.
+const utcOffsetSchema = z
+  .int('That is not a time zone.')
+  .min(-12 * 60)
+  .max(14 * 60);
+
+// Judged on the date where the person is.
+const isAdult = (birthDate, now, utcOffset = 0) => {
   const year = Number(birthDate.slice(0, 4)) + limits.minimumAge;
-  const today = utcDay(now);
+  const today = utcDay(now + utcOffset * MINUTE);
   return birthDate < today && `${year}${birthDate.slice(4)}` <= today;
 };
 
@@ -51,9 +58,25 @@ const resetCodeSchema = z
   );
 
 const loginSchema = z.object({email: emailSchema, password: passwordSchema});
-const signupSchema = loginSchema.extend({birthDate: birthDateSchema});
-const forgotPasswordSchema = z.object({email: emailSchema});
-const resetPasswordSchema = loginSchema.extend({code: resetCodeSchema});
+
+// A client that got no answer sends the same id again, so that the server can
+// tell the repeat from a new call.
+const requestId = z.uuid('The request id must be a UUID.').optional();
+
+const signupSchema = loginSchema.extend({
+  birthDate: birthDateSchema,
+  utcOffset: utcOffsetSchema.optional(),
+  requestId,
+});
+const forgotPasswordSchema = z.object({email: emailSchema, requestId});
+const resetPasswordSchema = loginSchema.extend({
+  code: resetCodeSchema,
+  requestId,
+});
+const changePasswordSchema = z.object({
+  currentPassword: passwordSchema,
+  password: passwordSchema,
+});
 
 const deleteWordSchema = z
   .string()
@@ -73,5 +96,6 @@ export {
   signupSchema,
   forgotPasswordSchema,
   resetPasswordSchema,
+  changePasswordSchema,
   deleteWordSchema,
 };

@@ -5,30 +5,33 @@ import {
   signupSchema,
 } from '@earshot/contract/account';
 import {z} from 'zod';
-import {createAccount} from '../account/accounts.js';
 import {limitByAddress} from '../rateLimits/rateLimits.js';
 import {mailResetCode, resetPassword} from './passwordReset.js';
 import {logInWithPassword} from './passwords.js';
+import {resetPageRoutes} from './resetPageRoutes.js';
 import {endSession, refreshSession, startSession} from './sessions.js';
+import {refuseUnderAge, signUp} from './signup.js';
 
 const refreshSchema = z.object({refreshToken: z.string()});
 
 const authRoutes = async (app, context) => {
-  const onRequest = limitByAddress(context, 'signIn');
+  // A whole venue shares one address's allowance, so a call is counted only
+  // once its body has passed the checks that cost us nothing.
+  const preHandler = limitByAddress(context, 'signIn');
 
   app.post(
     '/auth/signup',
     {
-      onRequest: limitByAddress(context, 'signup'),
       schema: {body: signupSchema},
+      preHandler: [
+        async ({body}) => refuseUnderAge(body, context.clock.now()),
+        limitByAddress(context, 'signup'),
+      ],
     },
-    async ({body}) => {
-      const user = await createAccount(context, body);
-      return startSession(context, user.id);
-    },
+    ({body}) => signUp(context, body),
   );
 
-  app.post('/auth/login', {onRequest, schema: {body: loginSchema}}, ({body}) =>
+  app.post('/auth/login', {preHandler, schema: {body: loginSchema}}, ({body}) =>
     logInWithPassword(context, body),
   );
 
@@ -43,21 +46,23 @@ const authRoutes = async (app, context) => {
 
   app.post(
     '/auth/password/forgot',
-    {onRequest, schema: {body: forgotPasswordSchema}},
+    {preHandler, schema: {body: forgotPasswordSchema}},
     async ({body}) => {
-      await mailResetCode(context, body.email);
+      await mailResetCode(context, body);
       return {};
     },
   );
 
   app.post(
     '/auth/password/reset',
-    {onRequest, schema: {body: resetPasswordSchema}},
+    {preHandler, schema: {body: resetPasswordSchema}},
     async ({body}) => {
       const user = await resetPassword(context, body);
       return startSession(context, user.id);
     },
   );
+
+  app.register(resetPageRoutes, context);
 };
 
 export {authRoutes};

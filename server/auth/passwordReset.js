@@ -1,10 +1,12 @@
 import {limits} from '@earshot/contract/limits';
 import {MINUTE} from '@earshot/contract/time';
+import {randomUUID} from 'node:crypto';
 import {Refusal} from '../http/refusals.js';
 import {keyedHash} from '../keys.js';
 import {randomCode} from '../randomCode.js';
 import {countTry, forgetTries, limitGuesses} from '../rateLimits/rateLimits.js';
 import {hashPassword} from './passwords.js';
+import {refuseIfSuspended} from './suspension.js';
 
 const CODE_MINUTES = 15;
 
@@ -33,23 +35,27 @@ const resetMail = (to, code) => ({
   subject: 'Reset your Earshot password',
   text: [
     `Your Earshot code is ${code}`,
-    `Enter it in the app within ${CODE_MINUTES} minutes to choose a new password.`,
+    `Enter it within ${CODE_MINUTES} minutes to choose a new password.`,
     'That signs out your other phones and removes your passkeys.',
     'If you did not ask for it, ignore this e-mail. Nothing has changed.',
   ].join('\n\n'),
 });
 
-// An address with no account gets the same answer, and no mail.
-const mailResetCode = async (context, email) => {
-  const {database, clock, keys, sendMail} = context;
-  if (!sendMail) {
-    throw mailOff();
-  }
-  await countTry(context, 'resetMail', email);
-  const code = randomCode('0123456789', limits.resetCodeLength);
-  const reset = await database.queryOne(
+// A repeat must not replace the code that is already in the person's inbox.
+const wasCodeMailed = ({database, clock}, {email, requestId}) =>
+  database.queryOne(
+    `SELECT user_id FROM password_resets JOIN users ON users.id = user_id
+     WHERE email = $1 AND mail_request_id = $2 AND expires_at > $3
+       AND reset_request_id IS NULL`,
+    [email, requestId, new Date(clock.now())],
+  );
+
+// Resolves to nothing when the address has no account.
+const storeResetCode = ({database, clock, keys}, email, code) =>
+  database.queryOne(
     `INSERT INTO password_resets SELECT id, $2, $3 FROM users WHERE email = $1
-     ON CONFLICT (user_id) DO UPDATE SET code_hash = $2, expires_at = $3
+     ON CONFLICT (user_id) DO UPDATE SET code_hash = $2, expires_at = $3,
+       mail_request_id = NULL, reset_request_id = NULL
      RETURNING user_id`,
     [
       email,
@@ -57,6 +63,19 @@ const mailResetCode = async (context, email) => {
       new Date(clock.now() + CODE_MINUTES * MINUTE),
     ],
   );
+
+// An address with no account gets the same answer, and no mail.
+const mailResetCode = async (context, {email, requestId}) => {
+  const {database, sendMail} = context;
+  if (!sendMail) {
+    throw mailOff();
+  }
+  await countTry(context, 'resetMail', email);
+  if (await wasCodeMailed(context, {email, requestId})) {
+    return;
+  }
+  const code = randomCode('0123456789', limits.resetCodeLength);
+  const reset = await storeResetCode(context, email, code);
   if (!reset) {
     return;
   }
@@ -65,14 +84,23 @@ const mailResetCode = async (context, email) => {
   } catch (error) {
     throw mailFailed(error);
   }
+  await database.query(
+    'UPDATE password_resets SET mail_request_id = $2 WHERE user_id = $1',
+    [reset.user_id, requestId],
+  );
 };
 
-const spendResetCode = ({database, clock, keys}, email, code) =>
+// A code works for the first request that uses it, and for repeats of that one.
+const spendResetCode = (
+  {database, clock, keys},
+  {email, code, requestId = randomUUID()},
+) =>
   database.queryOne(
-    `DELETE FROM password_resets USING users
-     WHERE users.id = user_id AND email = $1 AND code_hash = $2 AND expires_at > $3
+    `UPDATE password_resets SET reset_request_id = $4 FROM users
+     WHERE users.id = user_id AND email = $1 AND code_hash = $2
+       AND expires_at > $3 AND (reset_request_id IS NULL OR reset_request_id = $4)
      RETURNING users.id`,
-    [email, keyedHash(keys.resetCode, code), new Date(clock.now())],
+    [email, keyedHash(keys.resetCode, code), new Date(clock.now()), requestId],
   );
 
 // Passkeys go too, since whoever knew the old password could have added one.
@@ -86,13 +114,14 @@ const replaceCredentials = ({database}, {id}, passwordHash) =>
     await query('DELETE FROM passkeys WHERE user_id = $1', [id]);
   });
 
-const resetPassword = async (context, {email, code, password}) => {
+const resetPassword = async (context, {email, code, password, requestId}) => {
   const user = await limitGuesses(context, 'resetCodeGuess', email, () =>
-    spendResetCode(context, email, code),
+    spendResetCode(context, {email, code, requestId}),
   );
   if (!user) {
     throw wrongCode();
   }
+  await refuseIfSuspended(context.database, user.id);
   await replaceCredentials(context, user, await hashPassword(password));
   await forgetTries(context, email);
   return user;

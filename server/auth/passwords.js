@@ -1,15 +1,18 @@
 import {hash, verify} from '@node-rs/argon2';
 import pLimit from 'p-limit';
-import {invalidCredentials} from '../http/refusals.js';
+import {invalidCredentials, invalidInput} from '../http/refusals.js';
 import {limitGuesses} from '../rateLimits/rateLimits.js';
 import {startSession} from './sessions.js';
 
 // Hashes share Node's four worker threads with token checks. One thread is kept
 // free, or every call would wait behind a crowd that is signing in.
-const inTurn = pLimit(3);
+const limitHashing = pLimit(3);
 
 // The library's default is argon2id with 19 MiB and two passes.
-const hashPassword = password => inTurn(() => hash(password));
+const hashPassword = password => limitHashing(() => hash(password));
+
+const verifyPassword = (passwordHash, password) =>
+  limitHashing(() => verify(passwordHash, password));
 
 const wrongCredentials = () =>
   invalidCredentials('The e-mail address or password is wrong.');
@@ -24,8 +27,7 @@ const findUserByPassword = async (database, {email, password}) => {
     await hashPassword(password);
     return null;
   }
-  const isRight = await inTurn(() => verify(user.password_hash, password));
-  return isRight ? user : null;
+  return (await verifyPassword(user.password_hash, password)) ? user : null;
 };
 
 const userOfCredentials = async (context, credentials) => {
@@ -55,4 +57,43 @@ const logInWithPassword = async (context, credentials) => {
   return session;
 };
 
-export {hashPassword, logInWithPassword, userOfCredentials};
+const changePassword = async (context, user, {currentPassword, password}) => {
+  const {database} = context;
+  const {id, email, sessionId} = user;
+  // When a change is repeated after a lost answer, the new password is already
+  // the current one.
+  const isAllowed = await limitGuesses(
+    context,
+    'passwordGuess',
+    email,
+    async () =>
+      (await findUserByPassword(database, {
+        email,
+        password: currentPassword,
+      })) ?? findUserByPassword(database, {email, password}),
+  );
+  if (!isAllowed) {
+    // Not 401, which the app takes to mean that its session has ended.
+    throw invalidInput('That is not your current password.', 'currentPassword');
+  }
+  const passwordHash = await hashPassword(password);
+  await database.inTransaction(async ({query}) => {
+    await query('UPDATE users SET password_hash = $2 WHERE id = $1', [
+      id,
+      passwordHash,
+    ]);
+    await query('DELETE FROM sessions WHERE user_id = $1 AND id <> $2', [
+      id,
+      sessionId,
+    ]);
+    await query('DELETE FROM password_resets WHERE user_id = $1', [id]);
+  });
+};
+
+export {
+  changePassword,
+  hashPassword,
+  logInWithPassword,
+  userOfCredentials,
+  verifyPassword,
+};

@@ -1,6 +1,7 @@
 import {REFRESH_TOKEN_LIFETIME} from '@earshot/contract/account';
 import {accountDeleted, unauthorized} from '../http/refusals.js';
 import {keyedHash} from '../keys.js';
+import {refuseIfSuspended} from './suspension.js';
 import {
   readAccessToken,
   readRefreshToken,
@@ -28,15 +29,20 @@ const issueTokens = async (context, transaction, session, parentId) => {
   return {userId: session.userId, accessToken, refreshToken};
 };
 
-const whySessionEnded = async (database, {userId}) => {
-  const user = await database.queryOne('SELECT id FROM users WHERE id = $1', [
-    userId,
-  ]);
-  return user ? unauthorized() : accountDeleted();
+// `account_deleted` makes a phone wipe its chats, so it is given only for a
+// deletion on record, and never for a user who is merely unknown.
+const refuseEndedSession = async (database, {userId}) => {
+  await refuseIfSuspended(database, userId);
+  const deletion = await database.queryOne(
+    'SELECT user_id FROM deleted_accounts WHERE user_id = $1',
+    [userId],
+  );
+  throw deletion ? accountDeleted() : unauthorized();
 };
 
 const startSession = (context, userId) =>
   context.database.inTransaction(async transaction => {
+    await refuseIfSuspended(transaction, userId);
     const {id} = await transaction.queryOne(
       'INSERT INTO sessions (user_id, expires_at) VALUES ($1, $2) RETURNING id',
       [userId, nextExpiry(context.clock)],
@@ -50,6 +56,7 @@ const refreshSession = async (context, refreshToken) => {
   const {database, clock, keys} = context;
   const session = await readRefreshToken(context, refreshToken);
   return database.inTransaction(async transaction => {
+    await refuseIfSuspended(transaction, session.userId);
     // This also locks the session, so that its refreshes take turns.
     const renewed = await transaction.queryOne(
       `UPDATE sessions SET expires_at = $2 WHERE id = $1 AND expires_at > $3
@@ -61,7 +68,7 @@ const refreshSession = async (context, refreshToken) => {
       [session.sessionId, keyedHash(keys.storedToken, refreshToken)],
     );
     if (!renewed || !token) {
-      throw await whySessionEnded(transaction, session);
+      await refuseEndedSession(transaction, session);
     }
     await transaction.query(
       `DELETE FROM refresh_tokens
@@ -81,17 +88,18 @@ const endSession = async (context, refreshToken) => {
   ]);
 };
 
-// Asks the database every time, so that a sign-out, a password reset or a
-// deletion holds at once.
+// Asks the database every time, so that a sign-out, a password reset, a
+// suspension or a deletion holds at once.
 const userOfAccessToken = async (context, accessToken) => {
   const session = await readAccessToken(context, accessToken);
   const user = await context.database.queryOne(
-    `SELECT users.id, email, role
-     FROM sessions JOIN users ON users.id = user_id WHERE sessions.id = $1`,
+    `SELECT users.id, email, role, sessions.id AS "sessionId"
+     FROM sessions JOIN users ON users.id = user_id
+     WHERE sessions.id = $1 AND suspended_at IS NULL`,
     [session.sessionId],
   );
   if (!user) {
-    throw await whySessionEnded(context.database, session);
+    await refuseEndedSession(context.database, session);
   }
   return user;
 };

@@ -1,5 +1,5 @@
 import {MINUTE} from '@earshot/contract/time';
-import {SignJWT, jwtVerify} from 'jose';
+import {SignJWT, errors, jwtVerify} from 'jose';
 import {randomUUID} from 'node:crypto';
 import {unauthorized} from '../http/refusals.js';
 
@@ -16,8 +16,8 @@ const signAccessToken = ({keys, clock}, session) =>
     .setExpirationTime(new Date(clock.now() + ACCESS_TOKEN_LIFETIME))
     .sign(keys.accessToken);
 
-// Signed, so that we know it for ours after its user's rows are gone. Its
-// expiry is its session's.
+// Signed, so that it still proves whose it is after the account is deleted. It
+// has no expiry of its own: it lasts as long as its session.
 const signRefreshToken = ({keys}, session) =>
   tokenFor(session).sign(keys.refreshToken);
 
@@ -28,8 +28,8 @@ const readToken = async (token, key, clock) => {
       currentDate: new Date(clock.now()),
     });
     return {userId: payload.sub, sessionId: payload.sid};
-  } catch {
-    throw unauthorized();
+  } catch (error) {
+    throw error instanceof errors.JOSEError ? unauthorized() : error;
   }
 };
 

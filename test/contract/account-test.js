@@ -78,6 +78,16 @@ it.each([
   expect(isAdult(birthDate, Date.parse(now))).toBe(expected);
 });
 
+it.each([
+  ['Los Angeles', '2027-01-07T16:38:00-08:00', -480, false],
+  ['Sydney', '2027-01-08T08:00:00+11:00', 660, true],
+])(
+  'someone born on 2009-01-08 is judged by the date in %s',
+  (_, now, utcOffset, expected) => {
+    expect(isAdult('2009-01-08', Date.parse(now), utcOffset)).toBe(expected);
+  },
+);
+
 it.each([' 0123 4567 ', '0123-4567', '٠١٢٣٤٥٦٧', '０１２３４５６７'])(
   'reads the reset code %j',
   typed => {

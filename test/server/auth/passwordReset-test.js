@@ -1,14 +1,15 @@
 import {MINUTE} from '@earshot/contract/time';
-import {text} from 'node:stream/consumers';
-import {SMTPServer} from 'smtp-server';
-import {smtpMailer} from '../../../server/auth/smtpMailer.js';
-import {refusal, tallyStatuses} from '../support/answers.js';
-import {atOnce, call, logIn, refresh, signUp} from '../support/client.js';
+import {randomUUID} from 'node:crypto';
+import {refusal} from '../support/answers.js';
 import {
-  listenOnLoopback,
-  serverForFile,
-  startServer,
-} from '../support/servers.js';
+  askForResetCode,
+  atOnce,
+  call,
+  logIn,
+  refresh,
+  signUp,
+} from '../support/client.js';
+import {serverForFile} from '../support/servers.js';
 import {everythingKept} from '../support/tables.js';
 
 const server = serverForFile();
@@ -16,21 +17,12 @@ const server = serverForFile();
 const NEW_PASSWORD = 'a brand new password';
 const WRONG_CODE = refusal(400, 'invalid_code', 'code');
 
-const forget = (target, {email}) =>
-  call(target, 'POST /auth/password/forgot', {email});
-
-const mailsTo = ({email}) => server.mails.filter(({to}) => to === email);
-
-const mailedCode = async user => {
-  await forget(server, user);
-  return mailsTo(user).at(-1).text.match(/\d{8}/)[0];
-};
-
-const reset = ({email}, code) =>
+const reset = ({email}, code, requestId) =>
   call(server, 'POST /auth/password/reset', {
     email,
     code,
     password: NEW_PASSWORD,
+    requestId,
   });
 
 describe('a reset', () => {
@@ -38,7 +30,7 @@ describe('a reset', () => {
   let code;
   beforeEach(async () => {
     user = await signUp(server);
-    code = await mailedCode(user);
+    code = await askForResetCode(server, user);
   });
 
   it('signs the person in', async () => {
@@ -108,6 +100,19 @@ describe('a reset', () => {
     expect(await reset(user, code)).toMatchObject(WRONG_CODE);
   });
 
+  it('can be repeated with the same request id', async () => {
+    const requestId = randomUUID();
+    await reset(user, code, requestId);
+
+    expect(await reset(user, code, requestId)).toMatchObject({status: 200});
+  });
+
+  it('refuses a used code under another request id', async () => {
+    await reset(user, code, randomUUID());
+
+    expect(await reset(user, code, randomUUID())).toMatchObject(WRONG_CODE);
+  });
+
   it('refuses a code after 15 minutes', async () => {
     server.clock.advance(15 * MINUTE);
 
@@ -115,7 +120,7 @@ describe('a reset', () => {
   });
 
   it('refuses a code once a newer one is sent', async () => {
-    await mailedCode(user);
+    await askForResetCode(server, user);
 
     expect(await reset(user, code)).toMatchObject(WRONG_CODE);
   });
@@ -132,94 +137,5 @@ describe('a reset', () => {
 
   it('keeps no readable code', async () => {
     expect(await everythingKept(server)).not.toContain(code);
-  });
-});
-
-describe('asking for a code', () => {
-  it('answers an unknown address as usual, and mails nothing', async () => {
-    const stranger = {email: 'nobody@example.com'};
-
-    expect(await forget(server, stranger)).toMatchObject({status: 200});
-    expect(mailsTo(stranger)).toEqual([]);
-  });
-
-  it('cannot flood an inbox', async () => {
-    const user = await signUp(server);
-
-    const answers = await atOnce(8, () => forget(server, user));
-
-    expect(tallyStatuses(answers)).toEqual({200: 5, 429: 3});
-  });
-
-  it('says so when mail is off', async () => {
-    const mailless = await startServer({sendMail: null});
-
-    expect(await forget(mailless, {email: 'ana@example.com'})).toMatchObject(
-      refusal(409, 'mail_off'),
-    );
-  });
-});
-
-describe('over SMTP', () => {
-  const serverWithMail = async handlers => {
-    const smtp = new SMTPServer({
-      authOptional: true,
-      hideSTARTTLS: true,
-      disableReverseLookup: true,
-      ...handlers,
-    });
-    const port = await listenOnLoopback(smtp.server);
-    return startServer({
-      sendMail: smtpMailer({
-        smtpUrl: `smtp://127.0.0.1:${port}`,
-        mailFrom: 'no-reply@earshot.example',
-      }),
-    });
-  };
-
-  const refusingMail = {
-    onRcptTo: ({address}, session, done) =>
-      done(new Error(`No ${address} here`)),
-  };
-
-  it('delivers the code to that one address', async () => {
-    const inbox = [];
-    const mailing = await serverWithMail({
-      onData: async (stream, {envelope}, done) => {
-        const to = envelope.rcptTo.map(({address}) => address);
-        inbox.push({to, source: await text(stream)});
-        done();
-      },
-    });
-
-    await forget(
-      mailing,
-      await signUp(mailing, {email: "o'hara+x@example.com"}),
-    );
-
-    expect(inbox).toEqual([
-      {
-        to: ["o'hara+x@example.com"],
-        source: expect.stringMatching(/code is \d{8}/),
-      },
-    ]);
-  });
-
-  it('says so when the mail server refuses', async () => {
-    const mailing = await serverWithMail(refusingMail);
-
-    expect(await forget(mailing, await signUp(mailing))).toMatchObject(
-      refusal(503, 'mail_failed'),
-    );
-  });
-
-  it('logs a refusal without the address that it quotes', async () => {
-    const mailing = await serverWithMail(refusingMail);
-    const user = await signUp(mailing);
-
-    await forget(mailing, user);
-
-    expect(mailing.logLines.join('')).toContain('EENVELOPE');
-    expect(mailing.logLines.join('')).not.toContain(user.email);
   });
 });

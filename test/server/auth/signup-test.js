@@ -1,6 +1,8 @@
+import {HOUR} from '@earshot/contract/time';
+import {randomUUID} from 'node:crypto';
 import {refusal, tallyStatuses} from '../support/answers.js';
 import {atOnce, call, logIn, signUp, signupForm} from '../support/client.js';
-import {serverForFile} from '../support/servers.js';
+import {serverForFile, startServer} from '../support/servers.js';
 
 // The server's day is 10 March 2031.
 const server = serverForFile();
@@ -30,7 +32,28 @@ it('refuses someone who is 18 tomorrow', async () => {
   );
 });
 
+describe("the age gate, by the person's own date", () => {
+  const signUpAt = async (utcHour, changes) => {
+    const own = await startServer();
+    own.clock.advance((utcHour - 12) * HOUR);
+    return call(own, 'POST /auth/signup', signupForm(changes));
+  };
+
+  it('refuses someone in Los Angeles on the eve of turning 18', async () => {
+    expect(
+      await signUpAt(1, {birthDate: '2013-03-10', utcOffset: -480}),
+    ).toMatchObject(refusal(400, 'under_age'));
+  });
+
+  it('accepts someone in Sydney on their birthday morning', async () => {
+    expect(
+      await signUpAt(21, {birthDate: '2013-03-11', utcOffset: 660}),
+    ).toMatchObject({status: 200});
+  });
+});
+
 it.each([
+  ['utcOffset', 24 * 60],
   ['birthDate', '1990-02-30'],
   ['email', 'ana.example.com'],
   ['password', 'short'],
@@ -54,6 +77,26 @@ it('refuses an address that has an account', async () => {
   expect(await trySignup({email: email.toUpperCase()})).toMatchObject(
     refusal(409, 'email_taken', 'email'),
   );
+});
+
+describe('a sign-up that is repeated with its request id', () => {
+  let first;
+  beforeEach(async () => {
+    first = await signUp(server, {requestId: randomUUID()});
+  });
+
+  const repeat = changes =>
+    trySignup({email: first.email, requestId: first.requestId, ...changes});
+
+  it('signs in to the account that it made', async () => {
+    expect(await repeat()).toMatchObject({body: {userId: first.userId}});
+  });
+
+  it('still needs the same password', async () => {
+    expect(await repeat({password: 'another password'})).toMatchObject(
+      refusal(409, 'email_taken'),
+    );
+  });
 });
 
 it('lets one of twenty sign-ups at once have an address', async () => {
@@ -86,4 +129,32 @@ it('refuses an unknown address as it does a wrong password', async () => {
   expect(await logIn(server, signupForm())).toMatchObject(
     refusal(401, 'invalid_credentials'),
   );
+});
+
+describe("a venue's allowance", () => {
+  const readCounters = () =>
+    server.query(
+      "SELECT rule, used FROM rate_limits WHERE rule IN ('signup', 'signIn') ORDER BY rule",
+    );
+
+  it.each([
+    ['an empty sign-up', 'POST /auth/signup', {}],
+    [
+      'an under-age sign-up',
+      'POST /auth/signup',
+      signupForm({birthDate: '2020-01-01'}),
+    ],
+    ['an empty sign-in', 'POST /auth/login', {}],
+    ['an empty request for a code', 'POST /auth/password/forgot', {}],
+    ['an empty reset', 'POST /auth/password/reset', {}],
+    ['an empty passkey', 'POST /auth/passkey/login', {}],
+    ['a passkey challenge', 'POST /auth/passkey/login/options', {}],
+    ['an empty web form', 'POST /delete-account', {}],
+  ])('is not used up by %s', async (_, route, body) => {
+    const before = await readCounters();
+
+    await call(server, route, body);
+
+    expect(await readCounters()).toEqual(before);
+  });
 });

@@ -55,16 +55,33 @@ const logIn = (server, {email, password}) =>
 const refresh = (server, {refreshToken}) =>
   call(server, 'POST /auth/refresh', {refreshToken});
 
+const lastResetCode = (server, {email}) =>
+  server.mails.findLast(({to}) => to === email).text.match(/\d{8}/)[0];
+
+const askForResetCode = async (server, {email}) => {
+  await call(server, 'POST /auth/password/forgot', {email});
+  return lastResetCode(server, {email});
+};
+
+const suspend = (server, {email}, reason = null) =>
+  server.query(
+    'UPDATE users SET suspended_at = now(), suspension_reason = $2 WHERE email = $1',
+    [email, reason],
+  );
+
 const atOnce = (count, action) =>
   Promise.all(Array.from({length: count}, (_, index) => action(index)));
 
 export {
+  askForResetCode,
   atOnce,
   call,
+  lastResetCode,
   logIn,
   refresh,
   signUp,
   signUpOrganiser,
   signupForm,
+  suspend,
   withSession,
 };

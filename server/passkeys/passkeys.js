@@ -2,20 +2,15 @@ import {limits} from '@earshot/contract/limits';
 import {
   generateAuthenticationOptions,
   generateRegistrationOptions,
-  verifyAuthenticationResponse,
-  verifyRegistrationResponse,
 } from '@simplewebauthn/server';
-import {
-  decodeAttestationObject,
-  isoBase64URL,
-} from '@simplewebauthn/server/helpers';
 import {Refusal, invalidCredentials, limitReached} from '../http/refusals.js';
-import {
-  CHALLENGE_LIFETIME,
-  expectedOfAnswer,
-  rememberChallenge,
-} from './challenges.js';
+import {CHALLENGE_LIFETIME, rememberChallenge} from './challenges.js';
 import {relyingParty} from './relyingParty.js';
+import {
+  userHandleOf,
+  verifyAssertion,
+  verifyRegistration,
+} from './verification.js';
 
 // Not 401, which would send someone who is signed in back to Sign in.
 const notAdded = () =>
@@ -30,36 +25,38 @@ const notAccepted = () =>
     'That passkey was not accepted. Use your password instead.',
   );
 
-// The library throws a plain Error for whatever it finds wrong with an answer.
-const orUnverified = error => {
-  if (error instanceof Refusal) {
-    throw error;
-  }
-  return {verified: false};
-};
-
-const passkeysWithRoomForMore = async ({database}, user) => {
-  const passkeys = await database.query(
-    'SELECT id FROM passkeys WHERE user_id = $1',
+const listPasskeys = ({database}, user) =>
+  database.query(
+    `SELECT id, created_at AS "createdAt", last_used_at AS "lastUsedAt"
+     FROM passkeys WHERE user_id = $1 ORDER BY created_at NULLS FIRST, id`,
     [user.id],
   );
+
+const removePasskey = ({database}, user, id) =>
+  database.query('DELETE FROM passkeys WHERE user_id = $1 AND id = $2', [
+    user.id,
+    id,
+  ]);
+
+const refuseIfFull = passkeys => {
   if (passkeys.length >= limits.passkeys) {
     throw limitReached(
-      `An account can have at most ${limits.passkeys} passkeys.`,
+      `An account can have at most ${limits.passkeys} passkeys. Remove one first.`,
     );
   }
-  return passkeys;
 };
 
 const registrationOptions = async (context, user) => {
+  const passkeys = await listPasskeys(context, user);
+  refuseIfFull(passkeys);
   const options = await generateRegistrationOptions({
     rpName: 'Earshot',
     rpID: relyingParty(context.settings).id,
-    userID: Buffer.from(user.id),
+    userID: userHandleOf(user.id),
     userName: user.email,
     userDisplayName: user.email,
     timeout: CHALLENGE_LIFETIME,
-    excludeCredentials: await passkeysWithRoomForMore(context, user),
+    excludeCredentials: passkeys.map(({id}) => ({id})),
     authenticatorSelection: {
       residentKey: 'required',
       userVerification: 'required',
@@ -69,35 +66,18 @@ const registrationOptions = async (context, user) => {
   return options;
 };
 
-const verifyRegistration = async (context, user, answer) => {
-  const attestation = decodeAttestationObject(
-    isoBase64URL.toBuffer(answer.response.attestationObject),
-  );
-  // To verify any other format, the library may fetch addresses that it names.
-  if (attestation.get('fmt') !== 'none') {
-    return {verified: false};
-  }
-  return verifyRegistrationResponse({
-    response: answer,
-    ...expectedOfAnswer(context, user.id),
-  });
-};
-
 const addPasskey = async (context, user, answer) => {
-  await passkeysWithRoomForMore(context, user);
-  const {verified, registrationInfo} = await verifyRegistration(
-    context,
-    user,
-    answer,
-  ).catch(orUnverified);
-  if (!verified || registrationInfo.credential.id !== answer.id) {
+  const {database, clock} = context;
+  refuseIfFull(await listPasskeys(context, user));
+  const credential = await verifyRegistration(context, user.id, answer);
+  if (!credential) {
     throw notAdded();
   }
-  const {id, publicKey, counter} = registrationInfo.credential;
-  const added = await context.database.queryOne(
-    `INSERT INTO passkeys (id, user_id, public_key, counter)
-     VALUES ($1, $2, $3, $4) ON CONFLICT DO NOTHING RETURNING id`,
-    [id, user.id, publicKey, counter],
+  const {id, publicKey, counter} = credential;
+  const added = await database.queryOne(
+    `INSERT INTO passkeys (id, user_id, public_key, counter, created_at)
+     VALUES ($1, $2, $3, $4, $5) ON CONFLICT DO NOTHING RETURNING id`,
+    [id, user.id, publicKey, counter, new Date(clock.now())],
   );
   if (!added) {
     throw notAdded();
@@ -115,30 +95,29 @@ const loginOptions = async context => {
 };
 
 const userIdOfPasskey = async (context, answer) => {
-  const passkey = await context.database.queryOne(
-    'SELECT user_id, public_key, counter FROM passkeys WHERE id = $1',
+  const {database, clock} = context;
+  const passkey = await database.queryOne(
+    `SELECT user_id AS "userId", public_key AS "publicKey", counter
+     FROM passkeys WHERE id = $1`,
     [answer.id],
   );
-  if (!passkey) {
+  const assertion =
+    passkey && (await verifyAssertion(context, passkey, answer));
+  if (!assertion) {
     throw notAccepted();
   }
-  const {verified, authenticationInfo} = await verifyAuthenticationResponse({
-    response: answer,
-    credential: {
-      id: answer.id,
-      publicKey: new Uint8Array(passkey.public_key),
-      counter: Number(passkey.counter),
-    },
-    ...expectedOfAnswer(context, null),
-  }).catch(orUnverified);
-  if (!verified) {
-    throw notAccepted();
-  }
-  await context.database.query(
-    'UPDATE passkeys SET counter = $2 WHERE id = $1',
-    [answer.id, authenticationInfo.newCounter],
+  await database.query(
+    'UPDATE passkeys SET counter = $2, last_used_at = $3 WHERE id = $1',
+    [answer.id, assertion.newCounter, new Date(clock.now())],
   );
-  return passkey.user_id;
+  return passkey.userId;
 };
 
-export {addPasskey, loginOptions, registrationOptions, userIdOfPasskey};
+export {
+  addPasskey,
+  listPasskeys,
+  loginOptions,
+  registrationOptions,
+  removePasskey,
+  userIdOfPasskey,
+};

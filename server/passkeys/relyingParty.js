@@ -1,5 +1,3 @@
-const APP_ID = 'app.earshot';
-
 const androidOrigin = fingerprint => {
   const digest = Buffer.from(fingerprint.replaceAll(':', ''), 'hex');
   return `android:apk-key-hash:${digest.toString('base64url')}`;
@@ -19,22 +17,4 @@ const relyingParty = ({publicUrl, androidCertSha256 = []}) => {
   };
 };
 
-const androidAssociation = ({androidCertSha256}) =>
-  androidCertSha256 && [
-    {
-      relation: [
-        'delegate_permission/common.handle_all_urls',
-        'delegate_permission/common.get_login_creds',
-      ],
-      target: {
-        namespace: 'android_app',
-        package_name: APP_ID,
-        sha256_cert_fingerprints: androidCertSha256,
-      },
-    },
-  ];
-
-const appleAssociation = ({appleTeamId}) =>
-  appleTeamId && {webcredentials: {apps: [`${appleTeamId}.${APP_ID}`]}};
-
-export {androidAssociation, appleAssociation, relyingParty};
+export {relyingParty};

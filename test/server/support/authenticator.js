@@ -29,6 +29,7 @@ const createAuthenticator = () => {
     namedCurve: 'P-256',
   });
   const id = randomBytes(16);
+  let userHandle;
 
   const header = (rpId, flags) =>
     Buffer.concat([sha256(rpId), Buffer.from([flags, 0, 0, 0, 0])]);
@@ -43,11 +44,16 @@ const createAuthenticator = () => {
     response,
   });
 
-  const create = ({rp, challenge}, {origin, fmt = 'none'}) => {
+  const create = (
+    {rp, user, challenge},
+    {origin, crossOrigin, fmt = 'none', x5c},
+  ) => {
+    userHandle = user?.id;
     const clientData = JSON.stringify({
       type: 'webauthn.create',
       challenge,
       origin,
+      crossOrigin,
     });
     const authData = Buffer.concat([
       header(rp.id, USER_PRESENT + USER_VERIFIED + HAS_CREDENTIAL),
@@ -57,7 +63,9 @@ const createAuthenticator = () => {
       coseKey(publicKey),
     ]);
     const statement =
-      fmt === 'packed' ? {alg: -7, sig: signOver(authData, clientData)} : {};
+      fmt === 'packed'
+        ? {alg: -7, sig: signOver(authData, clientData), ...(x5c && {x5c})}
+        : {};
     const attestation = {
       fmt,
       attStmt: new Map(Object.entries(statement)),
@@ -71,11 +79,12 @@ const createAuthenticator = () => {
     });
   };
 
-  const get = ({rpId, challenge}, {origin, isVerified = true}) => {
+  const get = ({rpId, challenge}, {origin, crossOrigin, isVerified = true}) => {
     const clientData = JSON.stringify({
       type: 'webauthn.get',
       challenge,
       origin,
+      crossOrigin,
     });
     const authData = header(
       rpId,
@@ -85,6 +94,7 @@ const createAuthenticator = () => {
       clientDataJSON: base64url(clientData),
       authenticatorData: base64url(authData),
       signature: base64url(signOver(authData, clientData)),
+      userHandle,
     });
   };
 

@@ -6,14 +6,17 @@ import {selectTags} from '../reducers/intentReducer';
 import {selectConnections} from '../reducers/matchReducer';
 import {
   profileSlice,
+  selectLoginEmail,
   selectProfile,
+  selectProfileEditTimes,
   selectUnsyncedProfile,
 } from '../reducers/profileReducer';
 import {offerContact} from './matchActions';
 import {save} from './storageActions';
 import {keepSynced} from './watchActions';
 
-const {edited, synced, becameOrganiser} = profileSlice.actions;
+const {edited, synced, becameOrganiser, loginEmailLoaded} =
+  profileSlice.actions;
 
 const checkAgainstTags = ({contactPhone}, tags) => {
   if (tags.some(({label}) => contactLeakIn(label, contactPhone))) {
@@ -24,7 +27,8 @@ const checkAgainstTags = ({contactPhone}, tags) => {
   }
 };
 
-// Or this phone would get the other's contact and give none.
+// An offer is a promise. With no details left, this phone would get the other
+// person's and give none.
 const checkAgainstOffers = (fields, matches) => {
   const promised = matches.find(isOwedOurDetails);
   if (promised && !hasContactDetails(fields)) {
@@ -40,18 +44,7 @@ const saveProfile =
   async (dispatch, getState, {clock}) => {
     checkAgainstTags(fields, activeTags(selectTags(getState()), clock.now()));
     checkAgainstOffers(fields, selectConnections(getState()));
-    // An edit is later than what it replaces, even on a phone whose clock is slow.
-    const before = selectProfile(getState());
-    const time = Math.max(
-      clock.now(),
-      before ? Date.parse(before.updatedAt) + 1 : 0,
-    );
-    await dispatch(
-      save(
-        profileSlice,
-        edited({...fields, updatedAt: new Date(time).toISOString()}),
-      ),
-    );
+    await dispatch(save(profileSlice, edited({fields, time: clock.now()})));
   };
 
 const saveProfileAndOfferContact = (fields, peerKey) => async dispatch => {
@@ -64,28 +57,58 @@ const saveProfileAndOfferContact = (fields, peerKey) => async dispatch => {
   await dispatch(offerContact(peerKey));
 };
 
-const adoptServerProfile = (answer, askedWith) => async dispatch => {
-  const {data: fields} = syncedProfileSchema.safeParse(answer);
-  if (fields) {
-    await dispatch(
-      save(profileSlice, synced({askedWith, fields, role: answer.role})),
-    );
-  }
-};
-
-// The server answers with whichever profile was written last.
-const syncProfile =
-  () =>
-  async (dispatch, getState, {api}) => {
-    const askedWith = selectProfile(getState());
-    const unsynced = selectUnsyncedProfile(getState());
-    const winner = await (unsynced
-      ? api.putProfile(unsynced)
-      : api.getProfile());
-    await dispatch(adoptServerProfile(winner, askedWith));
+const adoptServerProfile =
+  (answer, askedWith = null) =>
+  async dispatch => {
+    const {data: fields} = syncedProfileSchema.safeParse(answer);
+    if (fields) {
+      await dispatch(
+        save(profileSlice, synced({askedWith, fields, role: answer.role})),
+      );
+    }
   };
 
-const startProfileSync = () => keepSynced(syncProfile(), selectUnsyncedProfile);
+const agesOf = (editTimes, now) =>
+  Object.fromEntries(
+    Object.entries(editTimes).map(([name, time]) => [
+      name,
+      Math.max(0, Math.round(now - time)),
+    ]),
+  );
+
+// The server answers with the last edit of each field, from whichever phone.
+const syncProfile =
+  () =>
+  async (dispatch, getState, {api, clock}) => {
+    const profile = selectProfile(getState());
+    const editTimes = selectProfileEditTimes(getState());
+    const answer = await (editTimes
+      ? api.putProfile({...profile, editAges: agesOf(editTimes, clock.now())})
+      : api.getProfile());
+    await dispatch(adoptServerProfile(answer, profile));
+  };
+
+// For a form that is opening. It works on the stored profile if this fails.
+const refreshProfile =
+  () =>
+  (dispatch, getState, {log}) =>
+    dispatch(syncProfile()).catch(error =>
+      log.error('The profile was not refreshed', error),
+    );
+
+const loadLoginEmail =
+  () =>
+  async (dispatch, getState, {api}) => {
+    if (!selectLoginEmail(getState())) {
+      const {email} = await api.getAccount();
+      await dispatch(save(profileSlice, loginEmailLoaded(email)));
+    }
+  };
+
+const startProfileSync = () => dispatch => {
+  dispatch(keepSynced(syncProfile(), selectUnsyncedProfile));
+  dispatch(keepSynced(loadLoginEmail()));
+};
 
 const becomeOrganiser =
   () =>
@@ -97,8 +120,8 @@ const becomeOrganiser =
 export {
   adoptServerProfile,
   becomeOrganiser,
+  refreshProfile,
   saveProfile,
   saveProfileAndOfferContact,
   startProfileSync,
-  syncProfile,
 };

@@ -21,7 +21,7 @@ const InterestsField = ({form}) => {
     <Panel>
       <TitleAndDetail
         title="Interests"
-        detail={`${field.value.length} of ${limits.interests} chosen`}
+        detail={`Shared interests make a match stronger. ${field.value.length} of ${limits.interests} chosen.`}
       />
       <ChipChoices options={INTERESTS} chosen={field.value} onChange={change} />
     </Panel>

@@ -21,7 +21,7 @@ const ProfileScreen = ({navigation, route}) => {
       <Panel>
         <TitleAndDetail
           title="About you"
-          detail="People nearby receive these and your interests while you have tags on."
+          detail="Earshot users nearby receive these and your interests while you are looking for matches."
         />
         <FormField
           form={form}
@@ -34,11 +34,11 @@ const ProfileScreen = ({navigation, route}) => {
           form={form}
           name="headline"
           label="Headline"
-          hint="What you do, in a line."
+          hint="Optional. What you do, in a line."
         />
       </Panel>
-      <InterestsField form={form} />
       <ContactFields form={form} title="Contact details (optional)" />
+      <InterestsField form={form} />
       {isSetup && (
         <RowGroup>
           <SignOutRow />

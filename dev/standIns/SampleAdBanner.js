@@ -2,8 +2,8 @@ import {themedStyles} from '../../src/assets/theme';
 import AppText from '../../src/views/parts/AppText';
 import Row from '../../src/views/parts/Row';
 
-// Shows where a network's banner would stand.
-const SampleAdBanner = () => {
+// Shows where a network's banner would stand, and what consent changes.
+const SampleAdBanner = ({hasConsent}) => {
   const styles = useStyles();
   return (
     <Row gap="small" style={styles.banner}>
@@ -11,7 +11,7 @@ const SampleAdBanner = () => {
         Ad
       </AppText>
       <AppText kind="detail" tone="muted">
-        Banner space
+        {hasConsent ? 'Sample, personalised' : 'Sample, not personalised'}
       </AppText>
     </Row>
   );
@@ -19,7 +19,7 @@ const SampleAdBanner = () => {
 
 const useStyles = themedStyles(palette => ({
   banner: {
-    height: 50,
+    minHeight: 50,
     justifyContent: 'center',
     backgroundColor: palette.sunken,
   },

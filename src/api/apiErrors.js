@@ -1,7 +1,13 @@
 import {UserFacingError} from '../utils/userFacingError';
 
-// The server could not be asked just now. The same call may work later.
-class Unreachable extends UserFacingError {}
+// No usable answer came from the server, which may or may not have acted. The
+// same call may work later. `status` is that of whatever answered in its place.
+class Unreachable extends UserFacingError {
+  constructor(message, {status, cause} = {}) {
+    super(message, {cause});
+    this.status = status;
+  }
+}
 
 // Our own server said no, in words for the user.
 class ApiError extends UserFacingError {

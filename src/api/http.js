@@ -3,62 +3,71 @@ import {z} from 'zod';
 import {NEEDS_CONNECTION, ApiError, Unreachable} from './apiErrors';
 
 const TIMEOUT = 10 * SECOND;
-const NOT_MODIFIED = 304;
 const TOO_MANY_REQUESTS = 429;
+const CAPTIVE_PORTAL = 511;
 
-const errorSchema = z.object({error: z.string(), message: z.string()});
+const SERVER_DOWN = 'The server is not answering. Try again later.';
 
-const failureOf = (status, body) => {
-  if (status >= 500) {
-    return new Unreachable('The server is not answering. Try again later.');
-  }
-  // Only our own server can refuse. Anything else is a network in the way.
-  if (!errorSchema.safeParse(body).success) {
-    return new Unreachable(NEEDS_CONNECTION);
-  }
-  return status === TOO_MANY_REQUESTS
-    ? new Unreachable(body.message)
-    : new ApiError(status, body);
+const errorSchema = z.object({
+  error: z.string(),
+  message: z.string(),
+  field: z.string().optional(),
+});
+
+// Whatever is not in our server's format comes from something in between. A 5xx
+// is the proxy in front of the server, and the rest is the phone's network.
+const noAnswer = (status, cause) => {
+  const isServerDown = status >= 500 && status !== CAPTIVE_PORTAL;
+  return new Unreachable(isServerDown ? SERVER_DOWN : NEEDS_CONNECTION, {
+    status,
+    cause,
+  });
 };
 
-// Gives a function that makes one request and resolves to `{body, etag}`. The
-// body is null when the `etag` that was sent is still current.
+const failureOf = (status, body) => {
+  const {data: refusal} = errorSchema.safeParse(body);
+  if (!refusal) {
+    return noAnswer(status);
+  }
+  const error = new ApiError(status, refusal);
+  const mayPass = status >= 500 || status === TOO_MANY_REQUESTS;
+  return mayPass ? new Unreachable(error.message, {cause: error}) : error;
+};
+
+// Gives a function that makes one request and resolves to the answer's body.
 const createHttp = ({server: {url, fetch}, clock}) => {
-  const exchange = async (path, options) => {
+  const fetchJson = async (path, options) => {
     const controller = new AbortController();
     const timer = clock.setTimeout(() => controller.abort(), TIMEOUT);
+    let status = 0;
     try {
       const response = await fetch(url + path, {
         ...options,
         signal: controller.signal,
       });
-      // A captive portal's page fails here, and so counts as offline.
-      const body =
-        response.status === NOT_MODIFIED ? null : await response.json();
-      return {response, body};
-    } catch {
-      throw new Unreachable(NEEDS_CONNECTION);
+      status = response.status;
+      return {status, answer: await response.json()};
+    } catch (error) {
+      throw noAnswer(status, error);
     } finally {
       clock.clearTimeout(timer);
     }
   };
 
-  return async ({method, path, body, accessToken, etag}) => {
-    const answer = await exchange(path, {
+  return async ({method, path, body, accessToken}) => {
+    const {status, answer} = await fetchJson(path, {
       method,
       body: body && JSON.stringify(body),
       headers: {
         // Even with no body, or iOS would name a type that the server refuses.
         ...(method !== 'GET' && {'Content-Type': 'application/json'}),
         ...(accessToken && {Authorization: `Bearer ${accessToken}`}),
-        ...(etag && {'If-None-Match': etag}),
       },
     });
-    const {status, headers} = answer.response;
     if (status >= 400) {
-      throw failureOf(status, answer.body);
+      throw failureOf(status, answer);
     }
-    return {body: answer.body, etag: headers.get('ETag')};
+    return answer;
   };
 };
 

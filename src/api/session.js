@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {UserFacingError} from '../utils/userFacingError';
 import {NEEDS_CONNECTION, Unreachable, hasStatus} from './apiErrors';
 
+// Holds the tokens while someone is signed in, and `{ending}` afterwards.
 const KEYSTORE_ITEM = 'session';
 
 const tokensSchema = z.object({
@@ -11,50 +12,52 @@ const tokensSchema = z.object({
   refreshToken: z.string(),
 });
 
-// A call outlived its session, so its answer is for no one.
+// The session ended before or during a call. Any answer is dropped, since
+// another account may be open by now.
 class SessionEnded extends UserFacingError {
-  constructor() {
-    super('You are signed out.');
+  constructor(cause) {
+    super('You are signed out.', {cause});
   }
 }
 
 const isRefused = error => hasStatus(error, 401, 403);
 
-// The tokens, kept in the keystore. `onRefused(code)` is called when the server
-// will no longer have them.
-const createSession = ({keystore, clock}, http, onRefused) => {
+// The signed-in user's tokens. `onRefused` is called with the server's error
+// when it no longer accepts them.
+const createSession = ({
+  keystore,
+  clock,
+  postSignedOut,
+  logoutQueue,
+  onRefused,
+}) => {
   let current = null;
 
-  const store = async answer => {
-    const {data} = tokensSchema.safeParse(answer);
-    if (!data) {
-      throw new Unreachable(NEEDS_CONNECTION);
+  const storeTokens = async answer => {
+    const {data, error} = tokensSchema.safeParse(answer);
+    if (error) {
+      throw new Unreachable(NEEDS_CONNECTION, {cause: error});
     }
     const tokens = {...data, renewedAt: clock.now()};
     await keystore.write(KEYSTORE_ITEM, JSON.stringify(tokens));
     return tokens;
   };
 
-  const adopt = tokens => {
-    current = {tokens, refreshing: null};
-    return tokens.userId;
-  };
-
-  const requireCurrent = session => {
+  const requireCurrent = (session, cause) => {
     if (!session || session !== current) {
-      throw new SessionEnded();
+      throw new SessionEnded(cause);
     }
   };
 
   const refresh = async session => {
-    const body = {refreshToken: session.tokens.refreshToken};
-    const answer = await http({method: 'POST', path: '/auth/refresh', body});
+    const {refreshToken} = session.tokens;
+    const answer = await postSignedOut('/auth/refresh', {refreshToken});
     requireCurrent(session);
-    session.tokens = await store(answer.body);
+    session.tokens = await storeTokens(answer);
   };
 
   // Calls that meet the same expired token share one refresh.
-  const replace = async (session, expired) => {
+  const replaceTokens = async (session, expired) => {
     if (session.tokens === expired) {
       session.refreshing ??= refresh(session).finally(() => {
         session.refreshing = null;
@@ -63,61 +66,70 @@ const createSession = ({keystore, clock}, http, onRefused) => {
     }
   };
 
-  const refreshingOnce = async (session, attempt) => {
+  const sendWithOneRefresh = async (session, send) => {
     const {tokens} = session;
     try {
-      return await attempt(tokens.accessToken);
+      return await send(tokens.accessToken);
     } catch (error) {
       if (!isRefused(error)) {
         throw error;
       }
-      await replace(session, tokens);
-      return attempt(session.tokens.accessToken);
-    }
-  };
-
-  const withAccessToken = async attempt => {
-    const session = current;
-    requireCurrent(session);
-    try {
-      const result = await refreshingOnce(session, attempt);
-      requireCurrent(session);
-      return result;
-    } catch (error) {
-      requireCurrent(session);
-      if (!isRefused(error)) {
-        throw error;
-      }
-      current = null;
-      onRefused(error.code);
-      throw new SessionEnded();
+      await replaceTokens(session, tokens);
+      return send(session.tokens.accessToken);
     }
   };
 
   return {
-    withAccessToken,
-
-    // These two resolve to the user's id.
-    begin: async answer => adopt(await store(answer)),
-    restore: async () => {
-      const tokens = JSON.parse(await keystore.read(KEYSTORE_ITEM));
-      const isValid =
-        tokens && clock.now() - tokens.renewedAt < REFRESH_TOKEN_LIFETIME;
-      return isValid ? adopt(tokens) : null;
+    withAccessToken: async send => {
+      const session = current;
+      requireCurrent(session);
+      try {
+        const result = await sendWithOneRefresh(session, send);
+        requireCurrent(session);
+        return result;
+      } catch (error) {
+        requireCurrent(session, error);
+        if (!isRefused(error)) {
+          throw error;
+        }
+        current = null;
+        onRefused(error);
+        throw new SessionEnded(error);
+      }
     },
 
-    end: async () => {
+    // Takes the server's answer to a sign-in, and resolves to the user's id.
+    begin: async answer => {
+      current = {tokens: await storeTokens(answer), refreshing: null};
+      return current.tokens.userId;
+    },
+
+    // Resolves to `{userId}`, or to `{ending}`: why the last session ended, which
+    // is null if there was none.
+    restore: async () => {
+      const stored = JSON.parse(await keystore.read(KEYSTORE_ITEM));
+      if (!stored?.userId) {
+        return {ending: stored?.ending ?? null};
+      }
+      if (clock.now() - stored.renewedAt >= REFRESH_TOKEN_LIFETIME) {
+        return {ending: 'expired'};
+      }
+      current = {tokens: stored, refreshing: null};
+      return {userId: stored.userId};
+    },
+
+    end: async ending => {
+      // There is none if the server has refused the session.
       const refreshToken = current?.tokens.refreshToken;
       current = null;
-      if (refreshToken) {
-        // Signing out works offline too. The token then lapses by itself.
-        http({
-          method: 'POST',
-          path: '/auth/logout',
-          body: {refreshToken},
-        }).catch(() => {});
+      if (ending === 'deleted') {
+        await keystore.remove(KEYSTORE_ITEM);
+        return;
       }
-      await keystore.remove(KEYSTORE_ITEM);
+      await keystore.write(KEYSTORE_ITEM, JSON.stringify({ending}));
+      if (refreshToken) {
+        await logoutQueue.add(refreshToken);
+      }
     },
   };
 };

@@ -6,6 +6,7 @@ import {Unreachable} from '../../src/api/apiErrors';
 import {SessionEnded} from '../../src/api/session';
 import {atOnce, signupForm} from '../server/support/client';
 import {MORNING} from '../support/radioRoom';
+import {createTestCrypto} from '../support/testCrypto';
 import {
   answerWith,
   createTestInternet,
@@ -29,6 +30,7 @@ beforeEach(async () => {
   api = createApi(
     {
       clock,
+      crypto: createTestCrypto('Ana'),
       keystore: createDisk().keystore,
       server: {url: server.url, fetch: internet.fetch},
     },
@@ -73,7 +75,7 @@ it.each([401, 403])(
 
     expect([countRefreshes(), onRefused.mock.calls]).toEqual([
       1,
-      [['unauthorized']],
+      [[expect.objectContaining({code: 'unauthorized'})]],
     ]);
   },
 );
@@ -93,6 +95,25 @@ it.each([
     await expect(api.getProfile()).rejects.toThrow(Unreachable);
   },
 );
+
+it.each([
+  [502, '<html>Bad Gateway</html>', /server is not answering/],
+  [504, '', /server is not answering/],
+  [503, '{"error": "mail_failed", "message": "No mail."}', 'No mail.'],
+  [511, '<html>Log in to Venue Wi-Fi</html>', /Needs connection/],
+  [200, '<html>Log in to Venue Wi-Fi</html>', /Needs connection/],
+])('words the answer %d %j as %s', async (status, text, message) => {
+  internet.intercept = answerWith(status, text);
+
+  await expect(api.getProfile()).rejects.toThrow(message);
+});
+
+it("keeps the network's error as the cause", async () => {
+  const cause = new TypeError('Network request failed');
+  internet.intercept = () => Promise.reject(cause);
+
+  await expect(api.getProfile()).rejects.toMatchObject({cause});
+});
 
 it('gives up on a call after 10 seconds', async () => {
   internet.intercept = neverAnswer;

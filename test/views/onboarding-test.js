@@ -1,3 +1,4 @@
+import {HOUR} from '@earshot/contract/time';
 import {appRoomForEachTest} from '../support/appRoom';
 import {
   PASSWORD,
@@ -38,16 +39,68 @@ describe('Welcome', () => {
 
     expect(phone).toShow(message);
   });
+
+  it('takes an error away when the date is corrected', async () => {
+    const phone = await enter('30', '2', '1990');
+
+    await phone.fill({Day: '28'});
+
+    expect(phone).not.toShow('That date does not exist.');
+  });
+
+  it('lets someone who has an account skip the birth date', async () => {
+    const phone = await room.addPhone('Ana');
+
+    await phone.press('I already have an account');
+
+    expect(phone).toHaveControl('Sign in');
+  });
+
+  // The room opens on 14 May 2030, at 09:00 UTC.
+  describe("goes by the phone's own date", () => {
+    let timeZone;
+    const setUtcOffset = hours => {
+      timeZone = jest
+        .spyOn(Date.prototype, 'getTimezoneOffset')
+        .mockReturnValue(-60 * hours);
+    };
+    afterEach(() => timeZone.mockRestore());
+
+    it('and refuses someone in Honolulu on the eve of turning 18', async () => {
+      setUtcOffset(-10);
+
+      expect(await enter('14', '5', '2012')).toShow(/must be 18 or older/);
+    });
+
+    it('and signs up someone in Sydney on their birthday morning', async () => {
+      setUtcOffset(10);
+      await room.skip(12 * HOUR);
+      const phone = await enter('15', '5', '2012');
+      await phone.fill(loginOf('Ana'));
+
+      await phone.press('Create account');
+
+      expect(phone).toShow('Profile setup');
+    });
+  });
 });
 
 describe('Sign in', () => {
-  it('says offline that the first sign-in needs a connection', async () => {
+  it('has a title that says so while creating an account', async () => {
+    const phone = await room.addPhone('Ana');
+
+    await passAgeGate(phone);
+
+    expect(phone).toShow('Create your account');
+  });
+
+  it('says offline that creating an account needs a connection', async () => {
     const phone = await room.addPhone('Ana');
     await phone.setOnline(false);
 
     await passAgeGate(phone);
 
-    expect(phone).toShow(/first sign-in needs a connection/);
+    expect(phone).toShow(/^Creating an account needs a connection/);
   });
 
   it('keeps what was typed when the server refuses it', async () => {

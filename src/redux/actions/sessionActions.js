@@ -1,89 +1,103 @@
+import {addListener} from '@reduxjs/toolkit';
+import dayjs from 'dayjs';
+import {createSyncJob} from '../../api/syncJob';
 import {hasIdentity} from '../../storage/identityStorage';
-import {UserFacingError} from '../../utils/userFacingError';
-import {SIGNED_OUT} from '../notificationContent';
-import {toastShown} from '../reducers/deviceReducer';
-import {accountClosed} from '../reducers/sessionReducer';
+import {SIGNED_OUT, SUSPENDED} from '../notificationContent';
+import {
+  selectIsOnline,
+  toastShownOnNextScreen,
+} from '../reducers/deviceReducer';
+import {
+  accountClosed,
+  deletingChanged,
+  selectIsDeleting,
+  suspensionExplained,
+} from '../reducers/sessionReducer';
 import {closeAccount, failToOpen, openAccount} from './accountActions';
 import {checkPhoneSettings, watchDevice} from './deviceActions';
 import {showError} from './errorActions';
+import {watchEventLinks} from './eventLinkActions';
 import {selectShouldNotify} from './notificationActions';
 
 // Asks nothing of the server, so the app opens offline with no wait.
-const restoreSession = () => async (dispatch, getState, services) => {
-  try {
-    const [userId] = await Promise.all([
-      services.api.session.restore(),
-      dispatch(checkPhoneSettings()),
-    ]);
-    // An iPhone's keystore outlives an uninstall. Reinstalling must not be a
-    // way round the lock.
-    const isKnown = userId && (await hasIdentity(services, userId));
-    await dispatch(
-      isKnown
-        ? openAccount({userId, hasJustSignedIn: false})
-        : accountClosed(null),
+const restoreSession =
+  () =>
+  async (dispatch, getState, {api, openKeyValue}) => {
+    try {
+      const [{userId, ending}] = await Promise.all([
+        api.session.restore(),
+        dispatch(checkPhoneSettings()),
+      ]);
+      if (!userId) {
+        dispatch(accountClosed(ending));
+      } else if (await hasIdentity({openKeyValue}, userId)) {
+        await dispatch(openAccount({userId, hasJustSignedIn: false}));
+      } else {
+        // An iPhone's keystore outlives an uninstall. Reinstalling must not be a
+        // way round the lock.
+        await dispatch(closeAccount(null));
+      }
+    } catch (error) {
+      await dispatch(failToOpen(error));
+    }
+  };
+
+// Tells the server of each sign-out as soon as it can be reached, whoever is
+// signed in by then.
+const startLogoutSync =
+  () =>
+  (dispatch, getState, {api, clock, crypto, log}) => {
+    const job = createSyncJob(
+      {clock, crypto},
+      () => selectIsOnline(getState()) && api.sendLogouts(),
+      error => log.error('A sign-out has yet to reach the server', error),
     );
-  } catch (error) {
-    await dispatch(failToOpen(error));
-  }
-};
+    dispatch(
+      addListener({
+        predicate: (action, state, previous) =>
+          accountClosed.match(action) ||
+          (selectIsOnline(state) && !selectIsOnline(previous)),
+        effect: job.run,
+      }),
+    );
+    job.run();
+  };
 
 const startApp = () => dispatch => {
   dispatch(watchDevice());
+  dispatch(watchEventLinks());
+  dispatch(startLogoutSync());
   return dispatch(restoreSession());
 };
 
-const enterWith =
-  getTokens =>
+const signInWith =
+  callServer =>
   async (dispatch, getState, {api}) => {
-    const userId = await api.session.begin(await getTokens(api));
-    // Without this answer, Profile setup could overwrite a profile that exists.
-    const serverProfile = await api.getProfile();
+    const {serverProfile, ...tokens} = await callServer(api);
+    const userId = await api.session.begin(tokens);
     await dispatch(openAccount({userId, serverProfile, hasJustSignedIn: true}));
   };
 
-const signUp = form => enterWith(api => api.signUp(form));
-const signIn = form => enterWith(api => api.logIn(form));
-const resetPassword = form => enterWith(api => api.resetPassword(form));
+const signUp =
+  form =>
+  (dispatch, getState, {clock}) => {
+    const utcOffset = dayjs(clock.now()).utcOffset();
+    return dispatch(signInWith(api => api.signUp({...form, utcOffset})));
+  };
+
+const signIn = form => signInWith(api => api.logIn(form));
+const resetPassword = form => signInWith(api => api.resetPassword(form));
 
 const sendResetCode =
   form =>
   (dispatch, getState, {api}) =>
     api.sendResetCode(form);
 
-const refuseWith = message => () => {
-  throw new UserFacingError(message);
-};
-
-const signInWithPasskey =
-  () =>
-  async (dispatch, getState, {api, passkeys}) => {
-    const credential = await passkeys
-      .get(await api.passkeyLoginOptions())
-      .catch(
-        refuseWith(
-          'This phone has no passkey for Earshot. Sign in with your password.',
-        ),
-      );
-    if (credential) {
-      await dispatch(enterWith(() => api.logInWithPasskey(credential)));
-    }
-  };
-
-const addPasskey =
-  () =>
-  async (dispatch, getState, {api, passkeys}) => {
-    const credential = await passkeys
-      .create(await api.newPasskeyOptions())
-      .catch(
-        refuseWith(
-          'This phone could not make a passkey. It may have one already.',
-        ),
-      );
-    if (credential) {
-      await api.registerPasskey(credential);
-      dispatch(toastShown('Passkey added'));
-    }
+const changePassword =
+  form =>
+  async (dispatch, getState, {api}) => {
+    await api.changePassword(form);
+    dispatch(toastShownOnNextScreen('Password changed'));
   };
 
 const ENDING_BY_ERROR_CODE = {
@@ -91,15 +105,23 @@ const ENDING_BY_ERROR_CODE = {
   account_suspended: 'suspended',
 };
 
+// Closes the account when the server no longer accepts its session.
 const leaveRefusedSession =
-  code =>
+  ({code, message}) =>
   async (dispatch, getState, {notifications}) => {
-    const ending = ENDING_BY_ERROR_CODE[code] ?? 'expired';
+    const ending =
+      ENDING_BY_ERROR_CODE[code] ??
+      (selectIsDeleting(getState()) ? 'notDeleted' : 'expired');
     const shouldNotify = ending !== 'deleted' && selectShouldNotify(getState());
     try {
       await dispatch(closeAccount(ending));
+      if (ending === 'suspended') {
+        dispatch(suspensionExplained(message));
+      }
       if (shouldNotify) {
-        await notifications.show(SIGNED_OUT);
+        await notifications.show(
+          ending === 'suspended' ? SUSPENDED : SIGNED_OUT,
+        );
       }
     } catch (error) {
       dispatch(showError(error));
@@ -111,19 +133,24 @@ const signOut = () => closeAccount('signedOut');
 const deleteAccount =
   () =>
   async (dispatch, getState, {api}) => {
-    await api.deleteAccount();
+    dispatch(deletingChanged(true));
+    try {
+      await api.deleteAccount();
+    } finally {
+      dispatch(deletingChanged(false));
+    }
     await dispatch(closeAccount('deleted'));
   };
 
 export {
-  addPasskey,
+  changePassword,
   deleteAccount,
   leaveRefusedSession,
   resetPassword,
   restoreSession,
   sendResetCode,
   signIn,
-  signInWithPasskey,
+  signInWith,
   signOut,
   signUp,
   startApp,

@@ -5,8 +5,12 @@ const initialState = {
   status: 'starting',
   // Why opening failed: 'keyMissing', 'damaged', 'newer' or 'unknown'.
   openFailure: null,
-  // Why the last session ended: 'signedOut', 'expired', 'suspended' or 'deleted'.
+  // Why the last session ended: 'signedOut', 'expired', 'suspended', 'deleted', or
+  // 'notDeleted' when a try at deleting the account found it expired.
   ending: null,
+  // The server's words for a suspension.
+  suspensionNotice: null,
+  isDeleting: false,
   isLocked: false,
   // Settled at opening, so that the offer never replaces a screen in use.
   canOfferLock: false,
@@ -34,6 +38,11 @@ const sessionSlice = createSlice({
       status: 'openFailed',
       openFailure,
     }),
+    suspensionExplained: (state, {payload: suspensionNotice}) => ({
+      ...state,
+      suspensionNotice,
+    }),
+    deletingChanged: (state, {payload: isDeleting}) => ({...state, isDeleting}),
     lockChanged: (state, {payload: isLocked}) => ({...state, isLocked}),
     targetChanged: (state, {payload: target}) => ({...state, target}),
   },
@@ -41,6 +50,8 @@ const sessionSlice = createSlice({
     selectSessionStatus: state => state.status,
     selectOpenFailure: state => state.openFailure,
     selectSessionEnding: state => state.ending,
+    selectSuspensionNotice: state => state.suspensionNotice,
+    selectIsDeleting: state => state.isDeleting,
     selectCanOfferLock: state => state.canOfferLock,
     selectIsLocked: state => state.isLocked,
     selectTarget: state => state.target,
@@ -51,6 +62,8 @@ const {
   accountOpened,
   accountClosed,
   openingFailed,
+  suspensionExplained,
+  deletingChanged,
   lockChanged,
   targetChanged,
 } = sessionSlice.actions;
@@ -58,6 +71,8 @@ const {
   selectSessionStatus,
   selectOpenFailure,
   selectSessionEnding,
+  selectSuspensionNotice,
+  selectIsDeleting,
   selectCanOfferLock,
   selectIsLocked,
   selectTarget,
@@ -68,11 +83,15 @@ export {
   accountOpened,
   accountClosed,
   openingFailed,
+  suspensionExplained,
+  deletingChanged,
   lockChanged,
   targetChanged,
   selectSessionStatus,
   selectOpenFailure,
   selectSessionEnding,
+  selectSuspensionNotice,
+  selectIsDeleting,
   selectCanOfferLock,
   selectIsLocked,
   selectTarget,

@@ -6,7 +6,7 @@ import FormField from '../parts/FormField';
 import Page from '../parts/Page';
 import Panel from '../parts/Panel';
 import SubmitButton from '../parts/SubmitButton';
-import SecretField from './SecretField';
+import PasswordField from './PasswordField';
 
 const NewPasswordScreen = ({route}) => {
   const {email} = route.params;
@@ -30,9 +30,12 @@ const NewPasswordScreen = ({route}) => {
           inputMode="numeric"
           autoComplete="one-time-code"
         />
-        <SecretField form={form} label="New password" isNew />
+        <PasswordField form={form} label="New password" isNew />
         <SubmitButton form={form} label="Save and sign in" />
       </Panel>
+      <AppText kind="detail" tone="muted" isCentred>
+        No e-mail? Look in your spam folder, or go back and send a new code.
+      </AppText>
     </Page>
   );
 };

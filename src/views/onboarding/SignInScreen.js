@@ -1,25 +1,24 @@
 import {loginSchema} from '@earshot/contract/account';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import {
-  signIn,
-  signInWithPasskey,
-  signUp,
-} from '../../redux/actions/sessionActions';
-import {selectSessionEnding} from '../../redux/reducers/sessionReducer';
+import {signInWithPasskey} from '../../redux/actions/passkeyActions';
+import {signIn, signUp} from '../../redux/actions/sessionActions';
+import {selectHasPasskeys} from '../../redux/reducers/deviceReducer';
+import EventLinkNotice from '../events/EventLinkNotice';
 import {useCheckedForm} from '../hooks/useCheckedForm';
 import {useTask} from '../hooks/useTask';
 import ActionButton from '../parts/ActionButton';
 import AppText from '../parts/AppText';
 import EmailField from '../parts/EmailField';
 import LegalLinks from '../parts/LegalLinks';
-import Notice from '../parts/Notice';
 import OfflineNotice from '../parts/OfflineNotice';
 import Page from '../parts/Page';
 import Panel from '../parts/Panel';
 import Segments from '../parts/Segments';
 import SubmitButton from '../parts/SubmitButton';
-import SecretField from './SecretField';
+import PasswordField from './PasswordField';
+import SessionEndedNotice from './SessionEndedNotice';
+import {useIsFirstScreen} from './useIsFirstScreen';
 
 const MODES = [
   {value: true, label: 'I am new'},
@@ -27,9 +26,10 @@ const MODES = [
 ];
 
 const SignInScreen = ({navigation, route}) => {
-  // After a sign-out the app opens here, without passing the age gate.
+  // Someone who has an account comes here without passing the age gate.
   const birthDate = route.params?.birthDate;
-  const hasExpired = useSelector(selectSessionEnding) === 'expired';
+  const isFirstScreen = useIsFirstScreen();
+  const hasPasskeys = useSelector(selectHasPasskeys);
   const [isNew, setIsNew] = useState(Boolean(birthDate));
   const passkey = useTask();
   const form = useCheckedForm({
@@ -41,15 +41,18 @@ const SignInScreen = ({navigation, route}) => {
 
   const changeMode = wantsNew =>
     wantsNew && !birthDate
-      ? navigation.navigate('welcome')
+      ? navigation.navigate('welcome', undefined, {pop: true})
       : setIsNew(wantsNew);
 
   return (
-    <Page title="Sign in" isRoot={!birthDate}>
-      {hasExpired && (
-        <Notice text="Your session has ended. Sign in again to get back to your chats." />
-      )}
-      <OfflineNotice text="The first sign-in needs a connection. After that, Earshot works offline." />
+    <Page
+      title={isNew ? 'Create your account' : 'Sign in'}
+      isRoot={isFirstScreen}>
+      {!isNew && <SessionEndedNotice />}
+      <OfflineNotice
+        text={`${isNew ? 'Creating an account' : 'Signing in'} needs a connection. After that, Earshot works offline.`}
+      />
+      <EventLinkNotice />
       <Segments options={MODES} value={isNew} onChange={changeMode} />
       <Panel>
         <EmailField
@@ -57,7 +60,7 @@ const SignInScreen = ({navigation, route}) => {
           enterKeyHint="next"
           onSubmitEditing={() => form.setFocus('password')}
         />
-        <SecretField form={form} isNew={isNew} />
+        <PasswordField form={form} isNew={isNew} />
         <SubmitButton
           form={form}
           label={isNew ? 'Create account' : 'Sign in'}
@@ -66,19 +69,21 @@ const SignInScreen = ({navigation, route}) => {
       </Panel>
       {isNew ? (
         <AppText kind="detail" tone="muted" isCentred>
-          By creating an account you agree to the terms. No one nearby ever sees
-          this e-mail address.
+          By creating an account you agree to the terms. No one nearby sees this
+          e-mail address unless you share it.
         </AppText>
       ) : (
         <>
-          <ActionButton
-            kind="outline"
-            icon="key"
-            label="Sign in with a passkey"
-            isBusy={passkey.isBusy}
-            disabled={form.formState.isSubmitting}
-            onPress={() => passkey.run(signInWithPasskey())}
-          />
+          {hasPasskeys && (
+            <ActionButton
+              kind="outline"
+              icon="key"
+              label="Sign in with a passkey"
+              isBusy={passkey.isBusy}
+              disabled={form.formState.isSubmitting}
+              onPress={() => passkey.run(signInWithPasskey())}
+            />
+          )}
           <ActionButton
             kind="link"
             label="Forgot your password?"

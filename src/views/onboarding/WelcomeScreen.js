@@ -1,10 +1,9 @@
 import {UNDER_AGE_MESSAGE, isAdult} from '@earshot/contract/account';
+import dayjs from 'dayjs';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {spacing} from '../../assets/spacing';
-import {LIMITED_FONT_SCALE} from '../../assets/type';
 import {selectSessionEnding} from '../../redux/reducers/sessionReducer';
+import EventLinkNotice from '../events/EventLinkNotice';
 import {useServices} from '../hooks/useServices';
 import ActionButton from '../parts/ActionButton';
 import AppText from '../parts/AppText';
@@ -12,74 +11,64 @@ import BrandPage from '../parts/BrandPage';
 import ErrorText from '../parts/ErrorText';
 import Notice from '../parts/Notice';
 import Panel from '../parts/Panel';
-import Row from '../parts/Row';
-import TextBox from '../parts/TextBox';
 import TitleAndDetail from '../parts/TitleAndDetail';
+import BirthDateFields from './BirthDateFields';
 import {birthDatePartsSchema} from './birthDateForm';
-
-const PART_LABELS = {day: 'Day', month: 'Month', year: 'Year'};
+import {useIsFirstScreen} from './useIsFirstScreen';
 
 const WelcomeScreen = ({navigation}) => {
   const {clock} = useServices();
+  const isFirstScreen = useIsFirstScreen();
   const wasDeleted = useSelector(selectSessionEnding) === 'deleted';
   const [parts, setParts] = useState({day: '', month: '', year: ''});
   const [error, setError] = useState(null);
 
-  const goOn = () => {
+  const change = part => {
+    setParts(typed => ({...typed, ...part}));
+    setError(null);
+  };
+
+  const submit = () => {
+    const now = clock.now();
     const {data: birthDate, error: invalid} =
       birthDatePartsSchema.safeParse(parts);
     if (invalid) {
       setError(invalid.issues[0].message);
-    } else if (!isAdult(birthDate, clock.now())) {
+    } else if (!isAdult(birthDate, now, dayjs(now).utcOffset())) {
       setError(UNDER_AGE_MESSAGE);
     } else {
-      setError(null);
       navigation.navigate('signIn', {birthDate});
     }
   };
 
   return (
-    <BrandPage tagline="Meet the people in this room who are open to the same things you are.">
+    <BrandPage
+      tagline="Meet the people in this room who are open to the same things you are."
+      onBack={isFirstScreen ? null : () => navigation.goBack()}>
       {wasDeleted && <Notice text="Your account has been deleted." />}
+      <EventLinkNotice />
       <Panel>
         <TitleAndDetail
           title="When were you born?"
           detail="Earshot is for adults aged 18 and over."
         />
-        <Row gap="small">
-          {Object.entries(PART_LABELS).map(([part, label]) => (
-            <View key={part} style={styles.part}>
-              <AppText
-                kind="label"
-                tone="muted"
-                maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
-                {label}
-              </AppText>
-              <TextBox
-                aria-label={label}
-                inputMode="numeric"
-                autoComplete={`bday-${part}`}
-                maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-                value={parts[part]}
-                onChangeText={text =>
-                  setParts(typed => ({...typed, [part]: text}))
-                }
-              />
-            </View>
-          ))}
-        </Row>
+        <BirthDateFields value={parts} onChange={change} />
         <ErrorText text={error} />
-        <ActionButton label="Continue" onPress={goOn} />
+        <ActionButton label="Continue" onPress={submit} />
+        {isFirstScreen && (
+          <ActionButton
+            kind="link"
+            label="I already have an account"
+            onPress={() => navigation.navigate('signIn')}
+          />
+        )}
       </Panel>
       <AppText kind="detail" tone="onPrimary" isCentred>
-        Works without internet. Never uses GPS.
+        Signing up needs the internet. After that, matching and chat work
+        without it. Earshot never uses GPS.
       </AppText>
     </BrandPage>
   );
 };
-
-const styles = StyleSheet.create({
-  part: {flex: 1, gap: spacing.tiny},
-});
 
 export default WelcomeScreen;

@@ -31,7 +31,7 @@ const DeleteAccountScreen = () => {
         </AppText>
         <AppText tone="muted">
           This deletes your account and profile from our server, with any events
-          you organise, their anchors and their match counts.
+          you organise, their beacons and their match counts.
         </AppText>
         <AppText tone="muted">
           It wipes your matches, chats and contacts from this phone. People you
@@ -41,7 +41,7 @@ const DeleteAccountScreen = () => {
           form={form}
           name="word"
           label="Type DELETE to confirm"
-          // Only the red button deletes, never the keyboard's Go key.
+          // Only the button deletes, never the keyboard's Go key.
           onSubmitEditing={undefined}
         />
       </Panel>

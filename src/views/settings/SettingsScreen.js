@@ -1,7 +1,6 @@
 import {useSelector} from 'react-redux';
 import {turnOffLock, turnOnLock} from '../../redux/actions/lockActions';
 import {savePreferences} from '../../redux/actions/preferenceActions';
-import {addPasskey} from '../../redux/actions/sessionActions';
 import {selectPreferences} from '../../redux/reducers/preferenceReducer';
 import {selectProfile} from '../../redux/reducers/profileReducer';
 import {useTask} from '../hooks/useTask';
@@ -17,13 +16,13 @@ import RowGroup from '../parts/RowGroup';
 import SwitchRow from '../parts/SwitchRow';
 import Tappable from '../parts/Tappable';
 import TitleAndDetail from '../parts/TitleAndDetail';
+import AccountRows from './AccountRows';
 import NotificationsRow from './NotificationsRow';
-import SignOutRow from './SignOutRow';
 
 const SettingsScreen = ({navigation}) => {
   const {displayName, headline} = useSelector(selectProfile);
   const {locksApp, hasAdConsent} = useSelector(selectPreferences);
-  const {run, isBusy} = useTask();
+  const {run} = useTask();
   const leadingTo = screen => ({
     leadsOn: true,
     onPress: () => navigation.navigate(screen),
@@ -53,12 +52,22 @@ const SettingsScreen = ({navigation}) => {
         <SwitchRow
           icon="campaign"
           label="Ad consent"
+          detail={
+            hasAdConsent
+              ? 'On: ads may be personalised for you.'
+              : 'Off: any ads you see are not personalised.'
+          }
           isOn={hasAdConsent}
           onChange={isOn => run(savePreferences({hasAdConsent: isOn}))}
         />
       </RowGroup>
       <RowGroup>
-        <MenuRow icon="help" label="Assistant" {...leadingTo('assistant')} />
+        <MenuRow
+          icon="help"
+          label="Assistant"
+          detail="Ask how Earshot works."
+          {...leadingTo('assistant')}
+        />
         <MenuRow
           icon="podcasts"
           label="Organiser console"
@@ -69,24 +78,16 @@ const SettingsScreen = ({navigation}) => {
           label="Blocked people"
           {...leadingTo('blocked')}
         />
-      </RowGroup>
-      <RowGroup>
         <MenuRow
-          icon="key"
-          label="Add a passkey"
-          onPress={() => !isBusy && run(addPasskey())}
-        />
-        <SignOutRow />
-        <MenuRow
-          icon="delete-forever"
-          label="Delete account"
-          tone="danger"
-          {...leadingTo('deleteAccount')}
+          icon="troubleshoot"
+          label="Diagnostics"
+          {...leadingTo('diagnostics')}
         />
       </RowGroup>
+      <AccountRows />
       <AppText kind="detail" tone="muted" isCentred>
-        Your profile follows your account. Matches, chats, blocks and keys stay
-        on this phone.
+        Your profile goes with you to a new phone. Matches, chats and blocks
+        stay on this one.
       </AppText>
       <LegalLinks />
     </Page>

@@ -14,7 +14,7 @@ const SignOutRow = () => {
         {...dialog.props}
         kind="solid"
         title="Sign out?"
-        text="Earshot stops looking. Your matches and chats stay on this phone, encrypted. Signing in again needs a connection."
+        text="Earshot stops finding people, and no messages arrive. Your matches and chats stay on this phone, encrypted. Signing in again needs a connection."
         confirmLabel="Sign me out"
         onConfirm={() => run(signOut())}
       />

@@ -3,20 +3,21 @@ import {useState} from 'react';
 import FormField from '../parts/FormField';
 import IconButton from '../parts/IconButton';
 
-const SecretField = ({form, label = 'Password', isNew}) => {
+const PasswordField = ({form, isNew, ...props}) => {
   const [isShown, setIsShown] = useState(false);
   return (
     <FormField
       form={form}
       name="password"
-      label={label}
+      label="Password"
       hint={isNew && `At least ${limits.passwordLength.min} characters.`}
       secureTextEntry={!isShown}
       autoComplete={isNew ? 'new-password' : 'current-password'}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="go"
-      onSubmitEditing={form.submit}>
+      onSubmitEditing={form.submit}
+      {...props}>
       <IconButton
         icon={isShown ? 'visibility-off' : 'visibility'}
         label={isShown ? 'Hide password' : 'Show password'}
@@ -26,4 +27,4 @@ const SecretField = ({form, label = 'Password', isNew}) => {
   );
 };
 
-export default SecretField;
+export default PasswordField;

@@ -9,6 +9,7 @@ import {createStore} from './src/redux/store';
 import {ServicesContext} from './src/views/hooks/useServices';
 import LockGate from './src/views/navigation/LockGate';
 import Screens from './src/views/navigation/Screens';
+import NotificationBanner from './src/views/notifications/NotificationBanner';
 import Toast from './src/views/parts/Toast';
 
 // The header is dark in both themes, so the status bar's text is always light.
@@ -17,6 +18,7 @@ const App = () => (
     <StatusBar barStyle="light-content" />
     <LockGate>
       <Screens />
+      <NotificationBanner />
     </LockGate>
     <Toast />
   </SafeAreaProvider>

@@ -5,12 +5,9 @@ import {createEventApi} from './eventApi';
 import {createReportApi} from './reportApi';
 
 // Every call that the app makes to our server. docs/api.md describes them.
-const createApi = (
-  {server, keystore, crypto, clock, log},
-  onSessionRefused,
-) => {
+const createApi = ({server, keystore, crypto, clock}, onSessionRefused) => {
   const client = createClient(
-    {server, keystore, crypto, clock, log},
+    {server, keystore, crypto, clock},
     onSessionRefused,
   );
   return {

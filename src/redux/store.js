@@ -8,8 +8,8 @@ import {rootReducer} from './reducers/rootReducer';
 const createStore = services => {
   const {keystore, openKeyValue, crypto, clock, server, log} = services;
   const account = createAccountStorage({keystore, openKeyValue, crypto, clock});
-  const api = createApi({server, keystore, crypto, clock, log}, code =>
-    store.dispatch(leaveRefusedSession(code)),
+  const api = createApi({server, keystore, crypto, clock}, error =>
+    store.dispatch(leaveRefusedSession(error)),
   );
   const listeners = createListenerMiddleware({
     onError: error => log.error('Unexpected error', error),

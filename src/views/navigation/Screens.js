@@ -30,9 +30,10 @@ const Screens = () => {
   };
 
   const reportNewRoute = () => {
-    if (navigation.getCurrentRoute().key !== shownRoute.current) {
+    const {key, name, params} = navigation.getCurrentRoute();
+    if (key !== shownRoute.current) {
       rememberRoute();
-      dispatch(screenChanged());
+      dispatch(screenChanged({screen: name, peerKey: params?.peerKey}));
     }
   };
 

@@ -21,8 +21,10 @@ import SetIntentScreen from '../radar/SetIntentScreen';
 import ReportContentScreen from '../reports/ReportContentScreen';
 import ReportPersonScreen from '../reports/ReportPersonScreen';
 import BlockedScreen from '../settings/BlockedScreen';
+import ChangePasswordScreen from '../settings/ChangePasswordScreen';
 import DeleteAccountScreen from '../settings/DeleteAccountScreen';
 import DiagnosticsScreen from '../settings/DiagnosticsScreen';
+import PasskeysScreen from '../settings/PasskeysScreen';
 import HomeTabs from './HomeTabs';
 
 const SIGN_IN_SCREENS = {
@@ -56,6 +58,8 @@ const SCREENS_BY_STAGE = {
     eventForm: EventFormScreen,
     newAnchor: NewAnchorScreen,
     editProfile: ProfileScreen,
+    changePassword: ChangePasswordScreen,
+    passkeys: PasskeysScreen,
     blocked: BlockedScreen,
     diagnostics: DiagnosticsScreen,
     deleteAccount: DeleteAccountScreen,

@@ -1,9 +1,4 @@
-import {signIn, signUp} from './steps.js';
-
-const REFUSAL = {
-  status: 401,
-  json: {error: 'unauthorized', message: 'Sign in again.'},
-};
+import {signUp} from './steps.js';
 
 const makeNewer = ({disk}) => {
   disk.faults.isKeystoreBroken = false;
@@ -22,8 +17,8 @@ const damage = ({disk}) => {
 const loseTheKey = ({disk}) =>
   Promise.all(Object.keys(disk.contents.stores).map(disk.keystore.remove));
 
-// The ways in which an account fails to open, or ends.
-const tourEndings = async ({page, phone, iphone, shoot}) => {
+// The ways in which an account stays shut.
+const tourOpening = async ({phone, shoot}) => {
   await signUp(phone);
   await phone.press('Settings', 'Unlock with face or fingerprint');
   await phone.change(({system}) => (system.answers.isOwner = false));
@@ -50,21 +45,6 @@ const tourEndings = async ({page, phone, iphone, shoot}) => {
   }
   await phone.press('Start afresh');
   await shoot('start-afresh');
-
-  await page.route(/\/(profile|auth\/refresh)$/, route =>
-    route.fulfill(REFUSAL),
-  );
-  await phone.press('Erase');
-  await phone.see('Your session has ended');
-  await page.unrouteAll();
-  await shoot('session-ended');
-
-  await signIn(iphone, 'olga@example.com');
-  await iphone.press('Settings', 'Delete account');
-  await iphone.fill({'Type DELETE to confirm': 'DELETE'});
-  await iphone.press('Delete my account');
-  await iphone.see('has been deleted');
-  await shoot('account-deleted', iphone);
 };
 
-export {tourEndings};
+export {tourOpening};

@@ -20,12 +20,15 @@ const controlsFor = (phone, frame) => {
     phone.disk.erase();
     restart();
   };
+  // eslint-disable-next-line no-alert
+  const openLink = () => phone.openLink(prompt('Event link') ?? '');
   return [
     toggle('In the room', true, phone.setInRoom),
     toggle('Bluetooth', true, phone.setBluetooth),
     toggle('Internet', true, phone.setOnline),
     toggle('Permission', true, isAllowed => setPermission(phone, isAllowed)),
     toggle('On screen', true, phone.setOnScreen),
+    button('Open link', openLink),
     button('Restart', restart),
     button('Reset', reset),
   ];

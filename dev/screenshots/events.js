@@ -1,65 +1,67 @@
-const tourUnlocking = async ({page, phone, shoot}) => {
-  await phone.press('Events');
-  await shoot('events-empty');
-  await phone.fill({'Event code': 'WRONG123'});
-  await phone.press('Unlock');
-  await shoot('events-wrong-code');
-  const anchorLabel = await page.getByText('private, code').textContent();
-  await phone.fill({'Event code': anchorLabel.split(' ').at(-1)});
+/* global window */
+import {MINUTE} from '@earshot/contract/time';
+import {queryOnce} from '../database.js';
+import {signUp} from './steps.js';
+
+const tourEvents = async ({page, phone, shoot, jump, databaseUrl}) => {
+  const privateBeacon = page.getByText('private, code');
+  const code = (await privateBeacon.textContent()).split(' ').at(-1);
+  const openLink = fragment =>
+    page.evaluate(
+      end =>
+        window.room.phones.android.openLink(`${window.origin}/join#${end}`),
+      fragment,
+    );
+
+  await openLink(code);
+  await phone.see('Your event link is saved');
+  await shoot('link-before-sign-up');
+  await signUp(phone);
+  await phone.see('Unlock this event?');
+  await shoot('link-question');
+  await openLink('WRONG123');
+  await phone.see('may have been replaced');
+  await shoot('link-replaced');
+  await openLink('');
+  await shoot('link-broken');
   await phone.set('Internet', false);
+  await openLink(code);
+  await shoot('link-offline');
+  await phone.press('Forget the link');
+
+  await phone.fill({'Event code': code});
   await phone.press('Unlock');
-  await shoot('events-offline');
+  await shoot('code-offline');
   await phone.set('Internet', true);
   await phone.press('Unlock');
-  await phone.see('Founders Dinner');
+  await phone.control('Forget Founders Dinner').scrollIntoViewIfNeeded();
   await shoot('events');
-};
+  await phone.press('Report Makers Summit');
+  await shoot('report');
+  await phone.press('Back');
 
-const tourOrganising = async ({phone, iphone, shoot}) => {
-  await phone.press('Settings', 'Organiser console');
-  await shoot('become-organiser');
-  await phone.press('Become an organiser');
-  await phone.see('No events yet');
-  await shoot('console-empty');
-  await phone.press('Create an event');
-  await phone.fill({
-    'Event name':
-      'The International Symposium on Neighbourhood Telecommunications',
-  });
-  await shoot('event-form');
-  await phone.press('Save');
-  await phone.see('0 matches');
-  await shoot('own-event');
-  await phone.press('New code');
-  await shoot('new-code-question');
-  await phone.press('Cancel');
-  await phone.press('Add an anchor');
-  await phone.fill({
-    Label: 'Main hall',
-    'Beacon ID': 'f7826da6-4fa2-4e98-8024-bc5b71e0893e',
-  });
-  await phone.press('Register anchor');
-  await shoot('anchor-ibeacon');
-  await phone.fill({'Beacon ID': '0x0A1B2C3D4E5F'});
-  await phone.press('Register anchor');
-  await phone.text('Not heard yet').scrollIntoViewIfNeeded();
-  await shoot('anchor-not-heard');
-  await phone.press('Edit event', 'Private');
-  await phone.text('gets a new key').scrollIntoViewIfNeeded();
-  await shoot('event-turning-private');
-  await phone.press('Back', 'Discard', 'Back', 'Back');
+  await privateBeacon.click();
+  await page.getByText('Makers Summit: public').click();
+  await jump(16 * MINUTE);
+  await phone.see('hears none of its beacons');
+  await shoot('no-beacon');
+  await phone.press('Radar');
+  await shoot('no-beacon-on-radar');
 
-  await iphone.press('Settings', 'Organiser console');
-  await iphone.see('Founders Dinner');
-  await shoot('console', iphone);
-  await iphone.press('Makers Summit');
-  await iphone.text('Heard just now').scrollIntoViewIfNeeded();
-  await shoot('anchor-heard', iphone);
-};
+  await queryOnce(databaseUrl, 'DELETE FROM events');
+  await phone.restart();
+  await phone.press('Events');
+  await phone.see('Cancelled');
+  await shoot('cancelled');
+  await phone.press('Forget Founders Dinner', 'Forget');
+  await shoot('empty');
 
-const tourEvents = async tour => {
-  await tourUnlocking(tour);
-  await tourOrganising(tour);
+  await phone.frame.evaluate(
+    (frame, end) => (frame.src = `/join#${end}`),
+    code,
+  );
+  await phone.see(code);
+  await shoot('page-without-the-app');
 };
 
 export {tourEvents};

@@ -116,7 +116,7 @@ const selectHeardEventIds = state => selectRadioStatus(state).eventIds;
 // This user's events, and the public ones whose beacons the phone hears.
 const selectListedEvents = createSelector(
   [selectMyEvents, selectPublicEvents, selectHeardEventIds],
-  (myEvents, publicEvents, heardIds = []) =>
+  (myEvents, publicEvents, heardIds) =>
     merge(
       myEvents,
       publicEvents.filter(({eventId}) => heardIds.includes(eventId)),

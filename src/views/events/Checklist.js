@@ -6,7 +6,6 @@ import {
   selectWasAnchorHeard,
 } from '../../redux/reducers/organiserReducer';
 import {useNow} from '../hooks/useNow';
-import ActionButton from '../parts/ActionButton';
 import AppText from '../parts/AppText';
 import Icon from '../parts/Icon';
 import Panel from '../parts/Panel';
@@ -67,7 +66,7 @@ const Step = ({title, help, isDone}) => (
 );
 
 // What the organiser has left to do before the event.
-const Checklist = ({event, onAddBeacon}) => {
+const Checklist = ({event}) => {
   const now = useNow();
   const steps = useSteps(event);
   const stepsLeft = steps.filter(step => !step.isDone).length;
@@ -83,9 +82,6 @@ const Checklist = ({event, onAddBeacon}) => {
       {steps.map(step => (
         <Step key={step.title} {...step} />
       ))}
-      {event.anchors.length === 0 && (
-        <ActionButton label="Add a beacon" onPress={onAddBeacon} />
-      )}
     </Panel>
   );
 };

@@ -3,8 +3,8 @@ import {useSelector} from 'react-redux';
 import {spacing} from '../../assets/spacing';
 import {refreshOwnEvent} from '../../redux/actions/organiserActions';
 import {selectOwnEvent} from '../../redux/reducers/organiserReducer';
+import ActionButton from '../parts/ActionButton';
 import IconButton from '../parts/IconButton';
-import MenuRow from '../parts/MenuRow';
 import Notice from '../parts/Notice';
 import Page from '../parts/Page';
 import Panel from '../parts/Panel';
@@ -40,8 +40,22 @@ const OwnEvent = ({navigation, event}) => {
           onRecount={retry}
         />
       </Panel>
-      <Checklist event={event} onAddBeacon={() => open('newAnchor')} />
+      <Checklist event={event} />
+    </>
+  );
+
+  const footer = (
+    <>
+      <ActionButton
+        kind={event.anchors.length > 0 ? 'outline' : 'solid'}
+        icon="add"
+        label="Add a beacon"
+        onPress={() => open('newAnchor')}
+      />
       <EventCodePanel event={event} onRenewFailed={retry} />
+      <RowGroup>
+        <DeleteEventRow eventId={eventId} />
+      </RowGroup>
     </>
   );
 
@@ -60,18 +74,9 @@ const OwnEvent = ({navigation, event}) => {
         data={event.anchors}
         renderItem={({item}) => <AnchorPanel eventId={eventId} anchor={item} />}
         ListHeaderComponent={header}
-        ListHeaderComponentStyle={styles.header}
-        ListFooterComponent={
-          <RowGroup>
-            <MenuRow
-              icon="add"
-              label="Add a beacon"
-              tone="accent"
-              onPress={() => open('newAnchor')}
-            />
-            <DeleteEventRow eventId={eventId} />
-          </RowGroup>
-        }
+        ListHeaderComponentStyle={styles.panels}
+        ListFooterComponent={footer}
+        ListFooterComponentStyle={styles.panels}
       />
     </ScreenFrame>
   );
@@ -90,7 +95,7 @@ const OwnEventScreen = ({navigation, route}) => {
 };
 
 const styles = StyleSheet.create({
-  header: {gap: spacing.medium},
+  panels: {gap: spacing.medium},
 });
 
 export default OwnEventScreen;

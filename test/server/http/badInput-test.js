@@ -44,7 +44,8 @@ const passkeyAnswer = () =>
   );
 
 const GOOD_BODIES = {
-  'POST /auth/signup': () => signupForm(),
+  'POST /auth/signup': () =>
+    signupForm({utcOffset: 60, requestId: randomUUID()}),
   'POST /auth/login': () => signupForm(),
   'POST /auth/refresh': () => ({refreshToken: 'a.b.c'}),
   'POST /auth/logout': () => ({refreshToken: 'a.b.c'}),
@@ -53,11 +54,21 @@ const GOOD_BODIES = {
   'POST /auth/passkey/register': passkeyAnswer,
   'POST /auth/passkey/login': passkeyAnswer,
   'POST /delete-account': () => signupForm({confirmation: 'DELETE'}),
-  'PUT /profile': () => sampleProfile(server),
-  'POST /events': () => sampleEvent(server),
-  'PUT /events/:id': () => sampleEvent(server),
+  'POST /account/password': () => ({
+    currentPassword: 'a wrong guess',
+    password: 'another password',
+  }),
+  'POST /auth/passkey/remove': () => ({id: 'abc'}),
+  'POST /reset-password': () => signupForm(),
+  'POST /new-password': () => signupForm({code: '12345678'}),
+  'PUT /profile': () => sampleProfile(server, {editAges: {headline: 0}}),
+  'POST /events': () => sampleEvent(server, {id: randomUUID(), tags: ['ai']}),
+  'PUT /events/:id': () => sampleEvent(server, {tags: ['ai']}),
   'POST /events/unlock': () => ({code: 'ACDE3479'}),
-  'POST /events/:id/matches': () => ({receipt: randomUUID()}),
+  'POST /events/refresh': () => ({
+    events: [{eventId: event.id, eventKey: event.eventKey}],
+  }),
+  'POST /events/matches': () => ({eventId: event.id, receipt: randomUUID()}),
   'POST /anchors': () => sampleAnchor(event),
   'POST /reports': () => sampleReport(),
 };
@@ -139,7 +150,11 @@ it.each(['', 'Bearer', 'Bearer a.b.c', 'Bearer ..', 'Basic YTpi'])(
 
 it.each([
   'PUT /profile',
+  'GET /account',
   'DELETE /account',
+  'POST /account/password',
+  'GET /auth/passkeys',
+  'POST /auth/passkey/remove',
   'POST /account/organiser',
   'POST /auth/passkey/register/options',
   'POST /auth/passkey/register',
@@ -147,7 +162,8 @@ it.each([
   'GET /events/public',
   'GET /events/:id/stats',
   'POST /events/unlock',
-  'POST /events/:id/matches',
+  'POST /events/refresh',
+  'POST /events/matches',
   'POST /anchors',
   'POST /reports',
 ])('refuses %s with no token', async pattern => {

@@ -14,7 +14,10 @@ const busyAccount = async server => {
   await user.call('PUT /profile', sampleProfile(server));
   await user.call('POST /anchors', sampleAnchor(event));
   await user.call('POST /events/unlock', {code: event.code});
-  await user.call(`POST /events/${event.id}/matches`, {receipt: randomUUID()});
+  await user.call('POST /events/matches', {
+    eventId: event.id,
+    receipt: randomUUID(),
+  });
   await user.call('POST /reports', sampleReport());
   await ask(server, user, QUESTION);
 

@@ -47,6 +47,8 @@ module.exports = {
     ]),
     project('server', ['server', 'api', 'redux', 'lostAnswers'], withDatabase),
     project('native', ['native'], {
+      // quick-crypto's modules declare some of those names themselves.
+      sandboxInjectedGlobals: [],
       setupFilesAfterEnv: ['<rootDir>/test/native/fakes/nativeModules.js'],
       preset: '@react-native/jest-preset',
       setupFiles: ['react-native-gesture-handler/jestSetup'],

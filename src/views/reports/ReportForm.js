@@ -6,8 +6,8 @@ import Panel from '../parts/Panel';
 import ReasonField from './ReasonField';
 import ReportPreview from './ReportPreview';
 
-// What every report asks. `subject` is the report's kind and what it is about,
-// and `children` are any further questions.
+// What every report asks. `subject` is the report's kind and what it is about.
+// `children` come first, since the reasons alone fill a small screen.
 const ReportForm = ({form, subject, title, footer, children}) => {
   const {errors} = useFormState({control: form.control});
   // The question itself may be scrolled out of view.
@@ -26,8 +26,8 @@ const ReportForm = ({form, subject, title, footer, children}) => {
           )}
         </>
       }>
-      <ReasonField form={form} kind={subject.kind} />
       {children}
+      <ReasonField form={form} kind={subject.kind} />
       <Panel>
         <FormField
           form={form}

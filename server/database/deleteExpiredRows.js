@@ -4,6 +4,7 @@ const EXPIRING_TABLES = [
   'passkey_challenges',
   'rate_limits',
   'assistant_quotas',
+  'recent_deletions',
   'reports',
 ];
 

@@ -1,17 +1,51 @@
-import {render, screen} from '@testing-library/react-native';
-import {AppRegistry} from 'react-native';
-import {native} from './fakes/nativeModules';
+import {act, render, screen} from '@testing-library/react-native';
+import {AppRegistry, Linking} from 'react-native';
+import {serverUrl} from '../../app.json';
+import {emit, native} from './fakes/nativeModules';
 
 jest.useFakeTimers();
 
-it('opens a fresh install at the age gate, with Bluetooth untouched', async () => {
+let Root;
+beforeAll(() => {
   const register = jest.spyOn(AppRegistry, 'registerComponent');
   require('../../index');
-  const Root = new Map(register.mock.calls).get('Earshot')();
+  Root = new Map(register.mock.calls).get('Earshot')();
+});
 
+const settle = () => act(() => jest.advanceTimersByTimeAsync(500));
+
+const openWindow = () => {
   render(<Root />);
+  return settle();
+};
 
-  expect(await screen.findByText('When were you born?')).toBeOnTheScreen();
+// The app keeps a link's code in the keystore until someone has signed in.
+const keptSecrets = () =>
+  native.RNKeychainManager.setGenericPasswordForOptions.mock.calls.map(
+    ([, , secret]) => secret,
+  );
+
+it('opens a fresh install at the age gate, with Bluetooth untouched', async () => {
+  await openWindow();
+
+  expect(screen.getByText('When were you born?')).toBeOnTheScreen();
   expect(native.BlePlx.createClient).not.toHaveBeenCalled();
   expect(native.EarshotPeripheral.openService).not.toHaveBeenCalled();
+});
+
+it("gets the code of the event's link that opened its window", async () => {
+  Linking.getInitialURL.mockResolvedValueOnce(`${serverUrl}/join#AB3DEF7H`);
+
+  await openWindow();
+
+  expect(keptSecrets()).toEqual([expect.stringContaining('AB3DEF7H')]);
+});
+
+it("gets the code of an event's link that comes while it is open", async () => {
+  await openWindow();
+
+  act(() => emit('url', {url: `${serverUrl}/join#K9MNPQ2R`}));
+  await settle();
+
+  expect(keptSecrets()).toEqual([expect.stringContaining('K9MNPQ2R')]);
 });

@@ -69,12 +69,12 @@ const NotificationBanner = () => {
 const useStyles = themedStyles(palette => ({
   banner: {
     position: 'absolute',
-    top: 0,
+    top: spacing.tiny,
     left: spacing.small,
     right: spacing.small,
     borderWidth: 1,
     borderRadius: radius.panel,
-    borderColor: palette.line,
+    borderColor: palette.faint,
     backgroundColor: palette.surface,
     boxShadow: `0 4px 16px ${palette.shadow}`,
   },

@@ -1,6 +1,11 @@
 // The libraries' native sides. Jest loads this before the code under test, whose
 // libraries then run their real JavaScript.
-import {AppState, DeviceEventEmitter, NativeModules} from 'react-native';
+import {
+  AppState,
+  DeviceEventEmitter,
+  Linking,
+  NativeModules,
+} from 'react-native';
 import {SERVICE_UUID} from '../../../src/radio/uuids';
 
 jest.mock('react-native-nitro-modules', () => require('./nitro'));
@@ -127,6 +132,8 @@ Object.assign(NativeModules, native);
 global.WebSocket = jest.fn();
 AppState.addEventListener = (type, listener) =>
   DeviceEventEmitter.addListener('appStateChange', listener);
+Linking.addEventListener = (type, listener) =>
+  DeviceEventEmitter.addListener(type, listener);
 
 const emit = (event, body) => DeviceEventEmitter.emit(event, body);
 

@@ -10,46 +10,39 @@ import {createTestCrypto} from './testCrypto';
 import {createTestInternet} from './testInternet';
 import {startTestServer} from './testServer';
 
-// Someone who has signed up and gone offline, running the whole app but its screens.
-const addApp = async ({room, server}, name, hardware) => {
-  const {air, clock} = room;
+// A fresh install of the whole app but its screens.
+const addPhone = async ({air, clock, server, internet}, name, hardware) => {
   const phone = createSimulatedPhone({air, clock, ...hardware});
-  const internet = createTestInternet();
   const crypto = createTestCrypto(name);
   let store;
 
-  const restart = async () => {
+  // Each action resolves once all that follows from it has been done.
+  const settled = action => async argument => {
+    await action(argument);
+    await internet.whenQuiet();
+    await clock.advance(0);
+  };
+
+  const restart = settled(async () => {
     store = await launchHeadless(phone, {
       crypto,
       internet,
       serverUrl: server.url,
     });
-    await room.wait(0);
-  };
-  const dispatch = async thunk => {
-    await store.dispatch(thunk);
-    await room.wait(0);
-  };
+  });
+  const dispatch = settled(thunk => store.dispatch(thunk));
 
   await restart();
-  await dispatch(signUp(signupForm()));
-  await dispatch(
-    saveProfile({
-      displayName: name,
-      headline: '',
-      interests: LIKE_MINDED.interests,
-      contactEmail: null,
-      contactPhone: null,
-    }),
-  );
-  await dispatch(askForBluetooth());
-  await internet.whenQuiet();
-  phone.setOnline(false);
-
   return {
     ...phone,
     dispatch,
     restart,
+    select: selector => selector(store.getState()),
+    setOnline: settled(phone.setOnline),
+    sync: settled(() => {
+      phone.setOnline(false);
+      phone.setOnline(true);
+    }),
     setIntent: (labels = LIKE_MINDED.tags, hours = 2) =>
       dispatch(saveIntent({labels, hours})),
     notifications: phone.tray.shown.get,
@@ -57,17 +50,41 @@ const addApp = async ({room, server}, name, hardware) => {
   };
 };
 
-// A fresh radio room for each test of the file, with `addApp` beside `add`.
+const signUpAndGoOffline = async (phone, displayName) => {
+  await phone.dispatch(signUp(signupForm()));
+  await phone.dispatch(
+    saveProfile({
+      displayName,
+      headline: '',
+      interests: LIKE_MINDED.interests,
+      contactEmail: null,
+      contactPhone: null,
+    }),
+  );
+  await phone.dispatch(askForBluetooth());
+  await phone.setOnline(false);
+  return phone;
+};
+
+// A fresh radio room and server for each test of the file. `add` brings a bare
+// radio, `addPhone` a fresh install, and `addApp` someone signed up and offline.
 const headlessRoomForEachTest = () => {
-  const room = {};
-  let server;
+  const room = {
+    addPhone: (name, hardware) => addPhone(room, name, hardware),
+    addApp: async (name, hardware) =>
+      signUpAndGoOffline(await room.addPhone(name, hardware), name),
+  };
   beforeEach(async () => {
     Object.assign(room, createRadioRoom());
-    server = await startTestServer({clock: room.clock});
+    room.internet = createTestInternet();
+    room.server = await startTestServer({clock: room.clock});
   });
-  afterEach(() => server.close());
-  room.addApp = (name, hardware) => addApp({room, server}, name, hardware);
+  afterEach(() => room.server.close());
   return room;
 };
 
-export {headlessRoomForEachTest};
+// The names of all that a phone has in its storage and keystore.
+const storedNames = ({disk: {contents}}) =>
+  [contents.keys, ...Object.values(contents.stores)].flatMap(Object.keys);
+
+export {headlessRoomForEachTest, storedNames};

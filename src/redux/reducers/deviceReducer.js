@@ -38,7 +38,6 @@ const deviceSlice = createSlice({
   selectors: {
     selectIsOnline: state => state.isOnline,
     selectIsOnScreen: state => state.isOnScreen,
-    selectWasEverOnScreen: state => state.wasEverOnScreen,
     // Android may start the app only to show a notification. No foreground
     // service can start then, so our timers would stop and leave one id on air
     // for good. iOS starts it unseen for a Bluetooth event, which needs the radio.
@@ -64,7 +63,6 @@ const {
 const {
   selectIsOnline,
   selectIsOnScreen,
-  selectWasEverOnScreen,
   selectMayStartRadio,
   selectHasPasscode,
   selectHasPasskeys,
@@ -84,7 +82,6 @@ export {
   toastHidden,
   selectIsOnline,
   selectIsOnScreen,
-  selectWasEverOnScreen,
   selectMayStartRadio,
   selectHasPasscode,
   selectHasPasskeys,

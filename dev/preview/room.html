@@ -40,6 +40,8 @@
     }
     output {
       display: block;
+      max-height: 4.5em;
+      overflow: auto;
       overflow-wrap: anywhere;
     }
   </style>

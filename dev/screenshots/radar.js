@@ -1,4 +1,5 @@
 import {SECOND} from '@earshot/contract/time';
+import {signIn, signUp} from './steps.js';
 
 const tourObstacles = async ({phone, advance, shoot}) => {
   await phone.set('Bluetooth', false);
@@ -27,6 +28,8 @@ const tourObstacles = async ({phone, advance, shoot}) => {
 
 const tourRadar = async tour => {
   const {phone, iphone, advance, shoot} = tour;
+  await signUp(phone);
+  await signIn(iphone, 'olga@example.com');
   await shoot('radar-no-intent');
   await phone.press('Requests');
   await shoot('requests-empty');
@@ -44,12 +47,19 @@ const tourRadar = async tour => {
   });
   await iphone.press('Add tag', '8 h');
   await shoot('set-intent-iphone-error', iphone);
+  await iphone.fill({'Add your own tag': ''});
+  await iphone.press('ai', 'jobs', 'investing', 'speaker', 'mentoring');
+  await iphone.press('co-founder');
+  await shoot('set-intent-sixth-tag', iphone);
   await iphone.press('Back');
+  await shoot('set-intent-discard', iphone);
 
   await tourObstacles(tour);
   await phone.set('In the room', true);
   await advance(45 * SECOND);
   await shoot('radar');
+  await phone.press('Stealth');
+  await shoot('radar-stealth');
 };
 
 export {tourRadar};

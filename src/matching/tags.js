@@ -1,4 +1,4 @@
-import {splitTags, tagError, tagKey, tagSchema} from '@earshot/contract/tag';
+import {splitTags, tagError, tagKey} from '@earshot/contract/tag';
 import {SECOND} from '@earshot/contract/time';
 
 // Few, since more of them split a room, and worded so that both sides of a
@@ -57,5 +57,4 @@ export {
   isTagOn,
   lastExpiry,
   readTypedTags,
-  tagSchema,
 };

@@ -1,37 +1,40 @@
 import {ScrollView} from 'react-native';
 import {useSelector} from 'react-redux';
+import {activeTags} from '../../matching/tags';
 import {setStealth} from '../../redux/actions/preferenceActions';
+import {selectTags} from '../../redux/reducers/intentReducer';
 import {selectWaitingCount} from '../../redux/reducers/matchReducer';
-import {selectRadioStatus} from '../../redux/reducers/radioReducer';
+import {useNow} from '../hooks/useNow';
 import {useTask} from '../hooks/useTask';
 import ActionButton from '../parts/ActionButton';
 import EmptyState from '../parts/EmptyState';
 import Icon from '../parts/Icon';
-import IconLabel from '../parts/IconLabel';
 import Notice from '../parts/Notice';
 import Panel from '../parts/Panel';
 import Row from '../parts/Row';
 import {scrolling} from '../parts/scrolling';
 import TitleAndDetail from '../parts/TitleAndDetail';
 import {plural} from '../wording';
+import EventsHere from './EventsHere';
+import OwnTags from './OwnTags';
 
 const HiddenState = () => {
   const waiting = useSelector(selectWaitingCount);
-  const {eventNames} = useSelector(selectRadioStatus);
+  const now = useNow();
+  const tags = activeTags(useSelector(selectTags), now);
   const {run} = useTask();
   return (
     <ScrollView {...scrolling}>
       <Panel>
         <Row>
-          <Icon name="visibility-off" size={40} tone="stealth" />
+          <Icon name="visibility-off" size={40} tone="text" />
           <TitleAndDetail
             title="You are hidden"
             detail="No one can find or reach you."
           />
         </Row>
-        {eventNames.length > 0 && (
-          <IconLabel icon="event" text={`At ${eventNames.join(', ')}`} />
-        )}
+        <OwnTags tags={tags} now={now} />
+        <EventsHere />
       </Panel>
       {waiting > 0 && (
         <Notice

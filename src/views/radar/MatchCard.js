@@ -1,28 +1,42 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
+import {openTags} from '../../matching/matchStatus';
+import {maskObscenity} from '../../utils/maskObscenity';
+import MatchStatus, {statusLabel} from '../connections/MatchStatus';
 import BandBadge from '../parts/BandBadge';
 import IconLabel from '../parts/IconLabel';
 import Panel from '../parts/Panel';
 import PeerSummary from '../parts/PeerSummary';
 import Pills from '../parts/Pills';
+import Row from '../parts/Row';
 import Tappable from '../parts/Tappable';
 
-const MatchCard = ({match}) => {
+// An earlier match has no band, and shows the tags that the two met on.
+// Shared tags are in the user's own words, so they need no masking.
+const MatchCard = ({match, tags, now}) => {
   const navigation = useNavigation();
-  const {peerKey, peerName, band, sharedTags, currentEvent: event} = match;
+  const {peerKey, peerName, band, currentEvent: event} = match;
+  const sharedNow = openTags(match, tags, now);
+  const isCurrent = sharedNow.length > 0;
+  const labels = isCurrent ? sharedNow : match.metOnTags;
+
   return (
     <Tappable
-      aria-label={`${peerName}, ${band} match`}
+      aria-label={`${peerName}, ${isCurrent ? band : 'earlier'} match`}
+      accessibilityHint={statusLabel(match, now)}
       onPress={() => navigation.navigate('match', {peerKey})}>
       <Panel>
         <PeerSummary match={match}>
-          <BandBadge band={band} />
+          {isCurrent && <BandBadge band={band} />}
         </PeerSummary>
-        <Pills labels={sharedTags}>
-          {event && (
-            <IconLabel icon="event" text={event.name} style={styles.event} />
-          )}
+        <Pills labels={labels} isMuted={!isCurrent}>
+          <Row wraps style={styles.remarks}>
+            {isCurrent && event && (
+              <IconLabel icon="event" text={maskObscenity(event.name)} />
+            )}
+            <MatchStatus match={match} now={now} />
+          </Row>
         </Pills>
       </Panel>
     </Tappable>
@@ -30,7 +44,7 @@ const MatchCard = ({match}) => {
 };
 
 const styles = StyleSheet.create({
-  event: {marginLeft: 'auto'},
+  remarks: {flexShrink: 1, justifyContent: 'flex-end', marginLeft: 'auto'},
 });
 
 export default memo(MatchCard);

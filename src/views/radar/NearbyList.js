@@ -1,23 +1,86 @@
 import {FlatList, StyleSheet} from 'react-native';
+import {shallowEqual, useSelector} from 'react-redux';
 import {spacing} from '../../assets/spacing';
+import {isCurrentMatch} from '../../matching/matchStatus';
+import {activeTags} from '../../matching/tags';
+import {selectTags} from '../../redux/reducers/intentReducer';
+import {selectNearby} from '../../redux/reducers/matchReducer';
+import {selectRoom} from '../../redux/reducers/radioReducer';
+import AppText from '../parts/AppText';
 import {scrolling} from '../parts/scrolling';
+import {plural} from '../wording';
+import Advice from './Advice';
 import MatchCard from './MatchCard';
 import NoMatches from './NoMatches';
 import ScanStatus from './ScanStatus';
-import {useNearbyMatches} from './useNearbyMatches';
+import {useOutlook} from './useOutlook';
+import {usePacedSelector} from './usePacedSelector';
+
+const selectSurroundings = state => ({
+  matches: selectNearby(state),
+  room: selectRoom(state),
+});
+
+const isSameSurroundings = (one, other) =>
+  one.room === other.room && shallowEqual(one.matches, other.matches);
+
+const titleRow = (key, title) => (
+  <AppText key={key} role="heading" kind="label" tone="muted">
+    {title}
+  </AppText>
+);
 
 const NearbyList = () => {
-  const matches = useNearbyMatches();
+  const [{matches, room}, now] = usePacedSelector(
+    selectSurroundings,
+    isSameSurroundings,
+  );
+  const tags = activeTags(useSelector(selectTags), now);
+  const hasTags = tags.length > 0;
+  const current = matches.filter(match => isCurrentMatch(match, tags, now));
+  const earlier = matches.filter(match => !isCurrentMatch(match, tags, now));
+  const {advice, comingCount} = useOutlook({
+    hasTags,
+    people: room.people,
+    shownCount: current.length,
+  });
+
+  const cardRow = match => (
+    <MatchCard key={match.peerKey} match={match} tags={tags} now={now} />
+  );
+  const rows = [
+    current.length > 0 &&
+      titleRow(
+        'current',
+        `${plural(current.length, 'match', 'matches')} nearby`,
+      ),
+    ...current.map(cardRow),
+    // With no one to list, the empty state gives the advice.
+    advice && matches.length > 0 && (
+      <Advice key="advice" advice={advice} room={room} />
+    ),
+    earlier.length > 0 && titleRow('earlier', 'Earlier matches nearby'),
+    ...earlier.map(cardRow),
+  ].filter(Boolean);
+
   return (
     <FlatList
       {...scrolling}
       aria-label="Matches nearby"
-      data={matches}
-      keyExtractor={match => match.peerKey}
-      renderItem={({item}) => <MatchCard match={item} />}
-      ListHeaderComponent={<ScanStatus matchCount={matches.length} />}
+      data={rows}
+      renderItem={({item}) => item}
+      ListHeaderComponent={
+        <ScanStatus tags={tags} heardCount={room.heardCount} now={now} />
+      }
       ListHeaderComponentStyle={styles.header}
-      ListEmptyComponent={NoMatches}
+      ListEmptyComponent={
+        <NoMatches
+          hasTags={hasTags}
+          room={room}
+          advice={advice}
+          comingCount={comingCount}
+        />
+      }
     />
   );
 };

@@ -3,35 +3,40 @@ import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {selectRadioStatus} from '../../redux/reducers/radioReducer';
 import {selectObstacle} from '../../redux/selectors';
+import UnheardEventNotice from '../events/UnheardEventNotice';
 import ActionButton from '../parts/ActionButton';
-import AppText from '../parts/AppText';
-import Notice from '../parts/Notice';
 import Panel from '../parts/Panel';
-import Pills from '../parts/Pills';
-import Rings from '../parts/Rings';
 import Row from '../parts/Row';
 import TitleAndDetail from '../parts/TitleAndDetail';
-import {plural, timeLeft} from '../wording';
+import {plural} from '../wording';
+import EventsHere from './EventsHere';
 import ObstacleNotice from './ObstacleNotice';
 import {CANNOT_ADVERTISE, OBSTACLES} from './obstacles';
-import {useActiveTags} from './useActiveTags';
+import OwnTags from './OwnTags';
+import ScanRings from './ScanRings';
 
-const ScanStatus = ({matchCount}) => {
+const selectCannotAdvertise = state => selectRadioStatus(state).cannotAdvertise;
+
+// What the radio is doing, and whatever stands in its way.
+const ScanStatus = ({tags, heardCount, now}) => {
   const navigation = useNavigation();
-  const tags = useActiveTags();
-  const {eventNames, cannotAdvertise} = useSelector(selectRadioStatus);
   const obstacle = OBSTACLES[useSelector(selectObstacle)];
+  const cannotAdvertise = useSelector(selectCannotAdvertise);
   const warning = obstacle ?? (cannotAdvertise && CANNOT_ADVERTISE);
+  const hasTags = tags.length > 0;
 
   return (
     <>
       <Panel>
         <Row gap="tiny" wraps>
           <Row style={styles.state}>
-            <Rings size={52} tone={obstacle ? 'faint' : 'accent'} />
+            <ScanRings isScanning={hasTags && !obstacle} />
             <TitleAndDetail
-              title={obstacle?.title ?? 'Scanning'}
-              detail={eventNames.length > 0 && `At ${eventNames.join(', ')}`}
+              title={obstacle?.title ?? (hasTags ? 'Scanning' : 'No tags on')}
+              detail={
+                heardCount > 0 &&
+                `${plural(heardCount, 'person', 'people')} nearby`
+              }
             />
           </Row>
           <ActionButton
@@ -40,23 +45,10 @@ const ScanStatus = ({matchCount}) => {
             onPress={() => navigation.navigate('setIntent')}
           />
         </Row>
-        {tags.length > 0 && (
-          <Pills
-            labels={tags.map(
-              tag => `${tag.label} · ${timeLeft(tag.remaining)}`,
-            )}
-          />
-        )}
+        <OwnTags tags={tags} now={now} />
+        <EventsHere />
       </Panel>
-      {warning && <ObstacleNotice obstacle={warning} />}
-      {matchCount > 0 && tags.length === 0 && (
-        <Notice text="You have no tags on. Set an intent to find new people." />
-      )}
-      {matchCount > 0 && (
-        <AppText kind="label" tone="muted">
-          {plural(matchCount, 'match', 'matches')} nearby
-        </AppText>
-      )}
+      {warning ? <ObstacleNotice obstacle={warning} /> : <UnheardEventNotice />}
     </>
   );
 };

@@ -1,7 +1,8 @@
 import {limits} from '@earshot/contract/limits';
+import {uniqueTags} from '@earshot/contract/tag';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import {PRESET_TAGS, readTypedTags} from '../../matching/tags';
+import {readTypedTags} from '../../matching/tags';
 import {selectTags} from '../../redux/reducers/intentReducer';
 import {selectProfile} from '../../redux/reducers/profileReducer';
 
@@ -9,15 +10,24 @@ const TOO_MANY = `You can have at most ${limits.activeTags} tags. Take one off f
 
 const union = (one, other) => [...new Set([...one, ...other])];
 
-// The tags being picked on Set intent, starting from the last choice.
-const useTagChoice = () => {
+const isSameSet = (one, other) =>
+  one.length === other.length && one.every(item => other.includes(item));
+
+// The tags being picked on Set intent, starting from the last choice. `offered`
+// are the labels that already have a chip, and `custom` gives the rest.
+const useTagChoice = offered => {
   const {contactPhone} = useSelector(selectProfile);
-  // The phone number may have been added since these were checked.
-  const lastChoice = useSelector(selectTags)
-    .map(tag => tag.label)
-    .filter(label => !readTypedTags(label, contactPhone).error);
+  const storedTags = useSelector(selectTags);
+  // Checked again, since the phone number may have been added after them.
+  const [lastChoice] = useState(() =>
+    uniqueTags(
+      storedTags.flatMap(
+        tag => readTypedTags(tag.label, contactPhone, offered).labels ?? [],
+      ),
+    ).slice(0, limits.activeTags),
+  );
   const [chosen, setChosen] = useState(lastChoice);
-  const [options, setOptions] = useState(union(PRESET_TAGS, lastChoice));
+  const [options, setOptions] = useState(union(offered, lastChoice));
   const [typed, setTyped] = useState('');
   const [error, setError] = useState(null);
 
@@ -31,17 +41,22 @@ const useTagChoice = () => {
     return isAllowed;
   };
 
+  const type = text => {
+    setTyped(text);
+    setError(null);
+  };
+
   // Gives the choice with whatever is in the box, or null if that was refused.
   const addTyped = () => {
     if (typed.trim() === '') {
       return chosen;
     }
-    const tag = readTypedTags(typed, contactPhone);
-    if (tag.error) {
-      setError(tag.error);
+    const result = readTypedTags(typed, contactPhone, options);
+    if (result.error) {
+      setError(result.error);
       return null;
     }
-    const labels = union(chosen, tag.labels);
+    const labels = uniqueTags([...chosen, ...result.labels]);
     if (!choose(labels)) {
       return null;
     }
@@ -49,7 +64,16 @@ const useTagChoice = () => {
     return labels;
   };
 
-  return {options, chosen, choose, typed, setTyped, addTyped, error};
+  return {
+    chosen,
+    custom: options.filter(label => !offered.includes(label)),
+    typed,
+    error,
+    isChanged: !isSameSet(chosen, lastChoice) || typed.trim() !== '',
+    choose,
+    type,
+    addTyped,
+  };
 };
 
 export {useTagChoice};

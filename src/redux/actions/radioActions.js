@@ -6,10 +6,7 @@ import {
   selectMayStartRadio,
   selectMayUseBluetooth,
 } from '../reducers/deviceReducer';
-import {
-  selectPublicEvents,
-  selectUnlockedEvents,
-} from '../reducers/eventReducer';
+import {selectKnownEvents} from '../reducers/eventReducer';
 import {selectTags} from '../reducers/intentReducer';
 import {matchSlice} from '../reducers/matchReducer';
 import {selectIsOwnAnchor} from '../reducers/organiserReducer';
@@ -31,11 +28,6 @@ const selectIsPermitted = state =>
   selectMayUseBluetooth(state) &&
   selectMayStartRadio(state) &&
   selectPreferences(state).wasAskedForBluetooth;
-
-const selectKnownEvents = createSelector(
-  [selectPublicEvents, selectUnlockedEvents],
-  (publicEvents, unlockedEvents) => ({publicEvents, unlockedEvents}),
-);
 
 const selectRadioSettings = createSelector(
   [

@@ -13,6 +13,7 @@ const rateLimitRules = {
 
   // By account.
   eventCodeGuess: {max: 20, window: 15 * MINUTE},
+  eventChange: {max: 1000, window: HOUR},
   matchReceipt: {max: 1000, window: HOUR},
   peerKey: {max: 100, window: DAY},
   report: {max: 20, window: DAY},

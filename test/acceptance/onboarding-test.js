@@ -23,11 +23,12 @@ it('check 1: a birth date 17 years ago blocks sign-up with the age message', asy
 it('check 2: a tag for 1 hour is gone from Radar after 61 minutes', async () => {
   const ana = await signedIn(room, 'Ana');
   await setIntent(ana, ['ai', '1 h']);
-  expect(ana).toShow('ai · 1 h');
+  expect(ana).toShow('ai');
+  expect(ana).toShow('1 h left');
 
   await room.wait(61 * MINUTE);
 
-  expect(ana).not.toShow(/^ai ·/);
+  expect(ana).not.toShow('ai');
   expect(ana).toShow('What are you open to?');
 });
 

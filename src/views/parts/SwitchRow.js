@@ -15,7 +15,7 @@ const SwitchRow = ({isOn, onChange, ...props}) => {
         <Switch
           value={isOn}
           trackColor={{false: palette.outline, true: palette.primary}}
-          thumbColor={palette.surface}
+          thumbColor={palette.onPrimary}
         />
       </View>
     </MenuRow>

@@ -23,19 +23,22 @@ const addPhone = async ({air, clock, server, internet}, name, hardware) => {
     await clock.advance(0);
   };
 
-  const restart = settled(async () => {
+  // For the system to call while the clock is moving. A test calls `restart`.
+  const relaunch = async () => {
     store = await launchHeadless(phone, {
       crypto,
       internet,
       serverUrl: server.url,
     });
-  });
+  };
+  const restart = settled(relaunch);
   const dispatch = settled(thunk => store.dispatch(thunk));
 
   await restart();
   return {
     ...phone,
     dispatch,
+    relaunch,
     restart,
     select: selector => selector(store.getState()),
     setOnline: settled(phone.setOnline),

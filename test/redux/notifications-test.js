@@ -74,6 +74,15 @@ it('does not announce the end of an intent that was renewed', async () => {
   expect(ana.notificationTitles()).not.toContain('Your tags have expired');
 });
 
+it('does not announce the end of tags that a change of the clock has ended', async () => {
+  ana.system.clockOffset -= HOUR;
+  ana.setOnScreen(true);
+
+  await room.skip(4 * HOUR);
+
+  expect(ana.notifications()).toEqual([]);
+});
+
 it('says so when Bluetooth goes off in the pocket', async () => {
   ana.setBluetooth(false);
   await room.wait(SECOND);

@@ -1,7 +1,7 @@
 import {MINUTE} from '@earshot/contract/time';
 import {lastExpiry} from '../../matching/tags';
 import {APP_STOPPED, INTENT_ENDED, RADIO_STOPPED} from '../notificationContent';
-import {selectTags} from '../reducers/intentReducer';
+import {selectIntent} from '../reducers/intentReducer';
 import {selectNeedsBackground} from '../reducers/radioReducer';
 import {selectNotifies, selectObstacle} from '../selectors';
 import {selectShouldNotify} from './matchNotificationActions';
@@ -19,8 +19,13 @@ const STOP_WARNING_DELAY = 25 * MINUTE;
 const STOP_WARNING_RENEWAL = 5 * MINUTE;
 
 // When the last tag expires, or 0 if there is nothing to announce.
-const selectIntentEnd = state =>
-  selectNotifies(state) ? lastExpiry(selectTags(state)) : 0;
+const selectIntentEnd = state => {
+  const {tags, checkedAt} = selectIntent(state);
+  const endsAt = lastExpiry(tags);
+  // Putting the clock back ends the tags early, and a toast says so.
+  const hasEndedEarly = checkedAt < endsAt && tags.every(tag => tag.hasEnded);
+  return selectNotifies(state) && !hasEndedEarly ? endsAt : 0;
+};
 
 const announceIntentEnd =
   () =>

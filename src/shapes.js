@@ -58,7 +58,8 @@ const newMatch = ({peerKey, publicKey}, now) => ({
     // When their present details came, and whether they replaced others.
     revealedAt: null,
     isCorrected: false,
-    wasSuggested: false,
+    // Where in the chat the swap is suggested: just after the first reply.
+    suggestionPosition: null,
   },
 
   messageCount: 0,

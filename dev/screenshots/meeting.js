@@ -1,4 +1,5 @@
-import {DAY, SECOND} from '@earshot/contract/time';
+import {DAY, MINUTE, SECOND} from '@earshot/contract/time';
+import {signUp} from './steps.js';
 
 const SAME_AS_OURS = {
   tags: ['co-founder', 'ai'],
@@ -39,86 +40,85 @@ const tourFirstChat = async ({phone, advance, shoot}) => {
   await shoot('requests-accepted');
   await phone.press('Open chat');
   await shoot('chat-empty');
-  await say(phone, 'Hi Mira! We seem to be after the same thing.');
+  await say(phone, 'Hi Mira! Our pilot is at example.com/clinics.');
   await advance(10 * SECOND);
-  await phone.press('Share contact');
-  await phone.fill({'Contact e-mail': 'sam@example.com'});
+  await shoot('chat-swap-suggested');
+  await phone.press('example.com/clinics');
+  await shoot('chat-link');
+  await phone.press('Cancel', 'Share contact');
   await shoot('own-contact');
-  await phone.press('Save and share');
-  await shoot('chat-contact-waiting');
+  await phone.press('Use sam@example.com', 'Save and share');
+  await shoot('chat-offer-queued');
   await advance(10 * SECOND);
   await say(phone, 'On my way after this talk.');
   await advance(SECOND);
   await shoot('chat');
   await phone.press('Find each other');
   await shoot('find-each-other');
-  await phone.press('Close', 'Back', 'Radar');
+  await phone.press('Ask them to show theirs');
+  await advance(15 * SECOND);
+  await shoot('find-each-other-asked');
+  await phone.press('Close');
+  await say(phone, 'I can see you!');
+  await phone.text('Hi Mira!').scrollIntoViewIfNeeded();
+  await shoot('chat-scrolled-up');
+  await advance(10 * SECOND);
+  await shoot('chat-new-message');
+  await phone.press('Back', 'Radar');
 };
 
-const tourRequests = async ({phone, advance, addPerson, shoot}) => {
-  const people = await Promise.all([LONG_NAMED, RIGHT_TO_LEFT].map(addPerson));
-  await advance(40 * SECOND);
+const tourRequests = async ({phone, advance, shoot}, people) => {
   for (const person of people) {
     await towardsUs(person, 'sendRequest');
   }
   await advance(20 * SECOND);
-  await phone.control(/^Maximiliana/).scrollIntoViewIfNeeded();
-  await shoot('radar-long-names');
+  await phone.press(/^Requests/);
+  await shoot('requests');
   await phone.press(new RegExp(`^${RIGHT_TO_LEFT.name}`));
   await shoot('match-right-to-left');
-  await phone.press('Back', /^Requests/);
-  await shoot('requests');
-  await phone.press('Radar', /^Maximiliana/, 'Accept');
+  await phone.press('Decline');
+  await shoot('match-declined');
+  await phone.press('Back', 'Accept');
   await advance(15 * SECOND);
-  await towardsUs(people[0], 'offerContact');
+};
+
+const tourTheirOffer = async ({phone, advance, shoot}, person) => {
+  await towardsUs(person, 'offerContact');
   await say(phone, 'Where are you sitting?');
   await advance(10 * SECOND);
   await shoot('chat-contact-offered');
-  await phone.set('In the room', false);
   await phone.press('Accept and share mine');
   await shoot('chat-contact-agreed');
-  await phone.set('In the room', true);
   await advance(20 * SECOND);
-  await phone.press('Back', 'Back', /^Connections/);
-  await towardsUs(people[0], 'sendMessage', 'Third row, on the left.');
-  await advance(10 * SECOND);
-  await shoot('connections');
-  await phone.fill({Search: 'nobody'});
-  await shoot('connections-no-one-found');
-  await phone.fill({Search: ''});
 };
 
-const tourSafety = async ({phone, advance, shoot}) => {
-  await phone.press(new RegExp(`^${RIGHT_TO_LEFT.name}`), 'Decline');
-  await shoot('match-declined');
-  await phone.press('More');
-  await shoot('match-menu');
-  await phone.press('Block');
-  await shoot('block-question');
-  await phone.press('Cancel', 'More', 'Remove');
-  await shoot('remove-question');
-  await phone.press('Cancel', 'More', 'Report', 'Spam or scam');
-  await shoot('report');
-  await phone.text("Their phone's key").scrollIntoViewIfNeeded();
-  await shoot('report-preview');
-  await phone.press('Send report');
-  await shoot('report-sent');
-  await advance(10 * SECOND);
-};
-
-const tourTheDayAfter = async ({phone, jump, shoot}) => {
-  await phone.press('Radar', 'Stealth', /^Connections/, /^Maximiliana/);
+const tourObstacles = async ({phone, advance, shoot}) => {
+  await phone.set('Bluetooth', false);
+  await phone.press('More', 'Details and note');
+  await shoot('match-bluetooth-off');
+  await phone.set('In the room', false);
+  await phone.set('Bluetooth', true);
+  await phone.press('Back', 'Back', 'Radar', 'Stealth');
+  await phone.press(/^Connections/, /^Maximiliana/);
   await say(phone, 'Are you still here?');
   await shoot('chat-stealth');
-  await phone.press('Back', 'Radar');
-  await shoot('radar-stealth');
-  await phone.set('In the room', false);
-  await phone.press('Be visible', /^Connections/, /^Maximiliana/);
+  await phone.press('Back', 'Radar', 'Be visible');
+  await phone.press(/^Connections/, /^Maximiliana/);
+  await advance(10 * SECOND);
+  await shoot('chat-out-of-range');
+  await phone.press('Find each other');
+  await shoot('find-each-other-out-of-range');
+  await phone.press('Close');
+};
+
+const tourTheDayAfter = async ({phone, advance, jump, shoot}, person) => {
   await jump(DAY);
+  await towardsUs(person, 'sendMessage', 'Sorry, I had to run.');
+  await jump(10 * MINUTE);
   await say(phone, 'Good to meet you yesterday.');
   await shoot('chat-failed-and-queued');
   await phone.press('More', 'Details and note');
-  await shoot('match-out-of-range');
+  await shoot('match-earlier');
   await phone.press(/Private note/);
   await phone.fill({Note: 'Send her the clinic pilot results.'});
   await shoot('note');
@@ -127,14 +127,31 @@ const tourTheDayAfter = async ({phone, jump, shoot}) => {
   await phone.press('Cancel', 'Save');
   await phone.text('Private note').scrollIntoViewIfNeeded();
   await shoot('match-with-note');
-  await phone.press('More', 'Block', 'Block');
+  await phone.press('Back');
+  await phone.set('In the room', true);
+  await advance(MINUTE);
+  await shoot('chat-late-message');
+};
+
+const tourClosedChat = async ({phone, shoot}) => {
+  await phone.press('More', 'Block', 'Block', 'Settings', 'Blocked people');
+  await phone.press(/^Unblock/, 'Back', /^Connections/, /^Maximiliana/);
+  await shoot('chat-closed');
 };
 
 const tourMeeting = async tour => {
+  const {phone, addPerson, advance} = tour;
+  await signUp(phone);
+  await phone.press('Set intent', 'co-founder', 'ai', 'Save');
+  const people = await Promise.all([LONG_NAMED, RIGHT_TO_LEFT].map(addPerson));
+  await advance(MINUTE);
+
   await tourFirstChat(tour);
-  await tourRequests(tour);
-  await tourSafety(tour);
-  await tourTheDayAfter(tour);
+  await tourRequests(tour, people);
+  await tourTheirOffer(tour, people[0]);
+  await tourObstacles(tour);
+  await tourTheDayAfter(tour, people[0]);
+  await tourClosedChat(tour);
 };
 
 export {tourMeeting};

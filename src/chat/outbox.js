@@ -37,6 +37,9 @@ const queueMessage = (match, position, now) => {
 // What a new message does to its match: ours is queued, and theirs is unread.
 const noteMessage = (match, {position, body, fromSelf}, now) => {
   match.messageCount = position + 1;
+  if (match.lastMessage && match.lastMessage.fromSelf !== fromSelf) {
+    match.contact.suggestionPosition ??= match.messageCount;
+  }
   match.lastMessage = {body, fromSelf, passedAt: now};
   if (fromSelf) {
     queueMessage(match, position, now);

@@ -142,8 +142,8 @@ const openMatchStorage = async ({records, clock}) => {
         return match ? store(edited(match, edit)) : add(peer, edit);
       }),
 
-    // Stores the message and the edited match in one write. A message that the
-    // peer has sent again is stored only the first time.
+    // Stores the message and the edited match in one write, and resolves to the
+    // stored message. One that the peer has sent before is not stored again.
     addMessage: (peerKey, message, edit = () => {}) =>
       withMatch(peerKey, async before => {
         const match = edited(before, edit);
@@ -151,10 +151,11 @@ const openMatchStorage = async ({records, clock}) => {
           return store(match);
         }
         const placed = {...message, position: match.messageCount};
-        return store(
+        await store(
           edited(match, (draft, now) => noteMessage(draft, placed, now)),
           placed,
         );
+        return placed;
       }),
 
     // These three resolve to `{saveError}`, as the block list's `save` does.

@@ -24,6 +24,23 @@ it.each([
   expect(parse({peerName}).getFirstPropertyValue('fn')).toBe(peerName);
 });
 
+it.each([
+  ['Helen Brandt', 'Brandt', 'Helen'],
+  ['Mary Jane Okafor', 'Okafor', 'Mary Jane'],
+  ['Anouk van der Berg', 'van der Berg', 'Anouk'],
+  ['helen brandt', 'brandt', 'helen'],
+  ['Helen Brandt 🚀', 'Brandt 🚀', 'Helen'],
+  ['Helen Brandt, PhD', 'Brandt, PhD', 'Helen'],
+  ['Okafor, Ben', 'Okafor', 'Ben'],
+  ['山田 太郎', '山田', '太郎'],
+  ['Ben', '', 'Ben'],
+])('gives "%s" the family name "%s"', (peerName, family, given) => {
+  expect(parse({peerName}).getFirstPropertyValue('n').slice(0, 2)).toEqual([
+    family,
+    given,
+  ]);
+});
+
 it.each(['One, two\n\nthree', 'Позвонить завтра. '.repeat(20).trim()])(
   'brings the note %j back whole',
   note => {

@@ -27,6 +27,44 @@ it('reveals both contacts when the offers cross', async () => {
   ]);
 });
 
+describe('details that are sent again', () => {
+  beforeEach(async () => {
+    await ben.radio.offerContact(ana.key);
+    await room.settle();
+  });
+
+  it('replace the first ones, as a correction', async () => {
+    ana.editProfile({contactEmail: 'ana@example.org', contactPhone: null});
+
+    await ana.radio.offerContact(ben.key);
+    await room.settle();
+
+    expect(ben.matchWith(ana).contact).toMatchObject({
+      peerEmail: 'ana@example.org',
+      peerPhone: null,
+      isCorrected: true,
+    });
+  });
+
+  it('change nothing when they are the same', async () => {
+    const before = ben.matchWith(ana).contact;
+
+    await ana.radio.offerContact(ben.key);
+    await room.settle();
+
+    expect(ben.matchWith(ana).contact).toEqual(before);
+  });
+
+  it('go only when the user sends them', async () => {
+    ana.editProfile({contactEmail: 'ana@example.org'});
+
+    await ana.send(ben, 'Hello');
+    await room.settle();
+
+    expect(ben.hasDecrypted('ana@example.org')).toBe(false);
+  });
+});
+
 it('finishes a swap when the two meet days later, with no tags on', async () => {
   await room.settle();
   [ana, ben].forEach(person => person.setTags([]));

@@ -15,7 +15,7 @@ describe('Chat', () => {
 
   const benSays = async (...texts) => {
     await Promise.all(texts.map(text => ben.send(ana, text)));
-    await room.wait(MINUTE);
+    await room.wait(TIME_TO_DELIVER);
   };
 
   const reopen = async () => {
@@ -139,57 +139,5 @@ describe('Chat', () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       'Message delivered',
     );
-  });
-
-  it('does not let the contact be emptied while it is on offer', async () => {
-    await ana.press('Share contact', 'Back', 'Settings', 'Edit profile');
-    await ana.fill({'Contact e-mail': ''});
-
-    await ana.press('Save');
-
-    expect(ana).toShow(/You have offered your contact to Ben/);
-  });
-
-  it("shows the safety number that the other's phone works out", async () => {
-    await ana.press('Find each other');
-
-    expect(ana).toShow(ben.radio.meetingSign(ana.key).safetyNumber.join(' '));
-  });
-
-  it("says when the other's details are still to come", async () => {
-    await ben.radio.offerContact(ana.key);
-    await room.wait(TIME_TO_DELIVER);
-
-    await ana.press('Accept and share mine');
-
-    expect(ana).toShow(/details are still to come/);
-  });
-});
-
-describe('someone with no contact details', () => {
-  let ana, ben;
-  beforeEach(async () => {
-    ({ana, ben} = await chattingWithBen(room, {
-      ana: {fields: {'Contact e-mail': ''}},
-    }));
-    await ana.press('Share contact');
-    await ben.radio.offerContact(ana.key);
-  });
-
-  it('cannot offer an empty contact', async () => {
-    await ana.press('Save and share');
-
-    expect(ana).toShow('Enter an e-mail address or a phone number.');
-  });
-
-  it('shares what they then enter, and never their login', async () => {
-    await ana.fill({Phone: '+44 20 7946 0000'});
-    await ana.press('Save and share');
-    await room.wait(TIME_TO_DELIVER);
-
-    expect(ben.matchWith(ana).contact).toMatchObject({
-      peerEmail: null,
-      peerPhone: '+442079460000',
-    });
   });
 });

@@ -1,76 +1,62 @@
-import {useSelector} from 'react-redux';
+import {StyleSheet} from 'react-native';
+import {swapStage} from '../../chat/contacts';
 import {canChat} from '../../matching/matchState';
-import {selectIsStealth} from '../../redux/reducers/preferenceReducer';
-import {selectObstacle} from '../../redux/selectors';
 import PeerMenu from '../connections/PeerMenu';
 import {withMatch} from '../connections/withMatch';
 import ActionButton from '../parts/ActionButton';
-import IconButton from '../parts/IconButton';
-import Notice from '../parts/Notice';
+import Row from '../parts/Row';
 import ScreenFrame from '../parts/ScreenFrame';
 import TitleBar from '../parts/TitleBar';
-import {OBSTACLES} from '../radar/obstacles';
 import ChatInput from './ChatInput';
+import ClosedNotice from './ClosedNotice';
+import DeliveryNotice from './DeliveryNotice';
 import ShareContactButton from './ShareContactButton';
 import Timeline from './Timeline';
 
-const whyMessagesWait = ({isStealth, obstacle, isInRange}) => {
-  if (isStealth) {
-    return 'Stealth is on. Messages will go when you are visible again.';
-  }
-  if (isInRange) {
-    return null;
-  }
-  return obstacle
-    ? `${OBSTACLES[obstacle].title}. Messages wait until Radar is scanning again.`
-    : 'Messages wait for up to 24 hours, and go when you are near each other again.';
-};
-
-const ChatScreen = ({navigation, match, isInRange}) => {
-  const {peerKey, contact} = match;
+const ChatScreen = ({navigation, match, isInRange, obstacle}) => {
+  const {peerKey} = match;
   const isOpen = canChat(match);
-  const delay = whyMessagesWait({
-    isInRange,
-    isStealth: useSelector(selectIsStealth),
-    obstacle: useSelector(selectObstacle),
-  });
-  const open = screen => navigation.navigate(screen, {peerKey}, {pop: true});
-
   const notice = isOpen ? (
-    delay && <Notice icon="schedule" text={delay} />
+    !isInRange && <DeliveryNotice match={match} obstacle={obstacle} />
   ) : (
-    <Notice text="This chat is closed until a new request is accepted.">
-      <ActionButton label="Go to the match" onPress={() => open('match')} />
-    </Notice>
+    <ClosedNotice match={match} isInRange={isInRange} />
   );
 
   return (
     <ScreenFrame tone="surface">
       <TitleBar
         title={match.peerName}
-        subtitle={isInRange ? 'In range' : 'Out of range'}>
-        {isOpen && (
-          <IconButton
-            icon="emoji-people"
-            label="Find each other"
-            tone="onPrimary"
-            onPress={() => open('findEachOther')}
-          />
-        )}
+        subtitle={isInRange ? 'In range' : (obstacle?.title ?? 'Out of range')}>
         <PeerMenu match={match} />
       </TitleBar>
-      {isOpen && !contact.selfOffered && !contact.peerOffered && (
-        <ShareContactButton
-          peerKey={peerKey}
-          kind="link"
-          icon="contact-mail"
-          label="Share contact"
-        />
+      {isOpen && (
+        <Row wraps style={styles.actions}>
+          <ActionButton
+            kind="link"
+            icon="emoji-people"
+            label="Find each other"
+            onPress={() =>
+              navigation.navigate('findEachOther', {peerKey}, {pop: true})
+            }
+          />
+          {swapStage(match) === null && (
+            <ShareContactButton
+              peerKey={peerKey}
+              kind="link"
+              icon="contact-mail"
+              label="Share contact"
+            />
+          )}
+        </Row>
       )}
       <Timeline match={match} notice={notice} />
       {isOpen && <ChatInput peerKey={peerKey} />}
     </ScreenFrame>
   );
 };
+
+const styles = StyleSheet.create({
+  actions: {justifyContent: 'space-evenly', rowGap: 0},
+});
 
 export default withMatch(ChatScreen);

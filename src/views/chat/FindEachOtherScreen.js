@@ -4,14 +4,13 @@ import {SafeAreaView} from 'react-native-safe-area-context';
 import {useDispatch} from 'react-redux';
 import {hues} from '../../assets/palette';
 import {spacing} from '../../assets/spacing';
-import {getMeetingSign, sendMessage} from '../../redux/actions/matchActions';
+import {getMeetingSign} from '../../redux/actions/matchActions';
 import {withMatch} from '../connections/withMatch';
-import {useTask} from '../hooks/useTask';
-import ActionButton from '../parts/ActionButton';
 import AppText from '../parts/AppText';
 import Icon from '../parts/Icon';
 import IconButton from '../parts/IconButton';
 import {scrolling} from '../parts/scrolling';
+import AskToShowSign from './AskToShowSign';
 
 // Two phones pick from these by the same bytes, so their order is protocol.
 const COLOURS = [
@@ -43,21 +42,15 @@ const SYMBOLS = [
   ['snowflake', 'ac-unit'],
 ];
 
-const FindEachOtherScreen = ({navigation, match: {peerKey}}) => {
+const FindEachOtherScreen = ({navigation, match, isInRange, obstacle}) => {
   const dispatch = useDispatch();
   const {height} = useWindowDimensions();
-  const {run, isBusy} = useTask();
-  const [hasAsked, setHasAsked] = useState(false);
   const [{colourByte, symbolByte, safetyNumber}] = useState(() =>
-    dispatch(getMeetingSign(peerKey)),
+    dispatch(getMeetingSign(match.peerKey)),
   );
   const colour = COLOURS[colourByte % COLOURS.length];
   const [symbol, icon] = SYMBOLS[symbolByte % SYMBOLS.length];
-
-  const askThem = async () => {
-    const text = `I am holding up a ${colour} ${symbol}. Tap the waving figure above to show yours.`;
-    setHasAsked(await run(sendMessage(peerKey, text)));
-  };
+  const signName = `${colour} ${symbol}`;
 
   return (
     <SafeAreaView style={[styles.screen, {backgroundColor: hues[colour]}]}>
@@ -70,21 +63,20 @@ const FindEachOtherScreen = ({navigation, match: {peerKey}}) => {
       />
       <ScrollView {...scrolling}>
         <View style={styles.sign}>
-          <Icon name={icon} size={Math.round(height * 0.3)} tone="onPrimary" />
+          <Icon name={icon} size={Math.round(height * 0.25)} tone="onPrimary" />
           <AppText role="heading" kind="title" tone="onPrimary" isCentred>
-            Look for the {colour} {symbol}
+            Look for the {signName}
           </AppText>
           <AppText tone="onPrimary" isCentred>
-            Hold your phone up. Theirs shows the same.
+            Hold your phone up. They get the same sign when they open this
+            screen.
           </AppText>
         </View>
-        <ActionButton
-          kind="outline"
-          label={hasAsked ? 'Asked in the chat' : 'Ask them to show theirs'}
-          isBusy={isBusy}
-          disabled={hasAsked}
-          onPress={askThem}
-          style={styles.ask}
+        <AskToShowSign
+          match={match}
+          isInRange={isInRange}
+          obstacle={obstacle}
+          signName={signName}
         />
         <AppText kind="heading" tone="onPrimary" isCentred>
           {safetyNumber.slice(0, 3).join('  ')}
@@ -92,8 +84,8 @@ const FindEachOtherScreen = ({navigation, match: {peerKey}}) => {
           {safetyNumber.slice(3).join('  ')}
         </AppText>
         <AppText kind="detail" tone="onPrimary" isCentred>
-          If this safety number is the same on both phones, no one is in
-          between.
+          If this safety number is the same on both phones, no one else can read
+          your chat.
         </AppText>
       </ScrollView>
     </SafeAreaView>
@@ -109,7 +101,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.small,
   },
-  ask: {borderWidth: 0},
 });
 
 export default withMatch(FindEachOtherScreen);

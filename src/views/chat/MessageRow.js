@@ -1,12 +1,10 @@
 import {StyleSheet} from 'react-native';
-import {spacing} from '../../assets/spacing';
 import {canChat, deliveryState} from '../../matching/matchState';
 import {sendAgain} from '../../redux/actions/matchActions';
 import {useTask} from '../hooks/useTask';
 import ActionButton from '../parts/ActionButton';
-import AppText from '../parts/AppText';
 import SpeechBubble from '../parts/SpeechBubble';
-import {clockTime} from '../wording';
+import {timeLabel} from './messageTimes';
 
 const STATE_LABELS = {
   queued: 'Queued',
@@ -15,26 +13,15 @@ const STATE_LABELS = {
   failed: 'Failed',
 };
 
-// `dayLabel` is given for the first message of a day.
-const MessageRow = ({match, message, dayLabel}) => {
+const MessageRow = ({match, message}) => {
   const {run, isBusy} = useTask();
   const state = message.fromSelf ? deliveryState(match, message) : null;
-  const footnote = [clockTime(message.sentAt), STATE_LABELS[state]]
+  const footnote = [timeLabel(message), STATE_LABELS[state]]
     .filter(Boolean)
     .join(' · ');
 
   return (
     <>
-      {dayLabel && (
-        <AppText
-          role="heading"
-          kind="caption"
-          tone="muted"
-          isCentred
-          style={styles.day}>
-          {dayLabel}
-        </AppText>
-      )}
       <SpeechBubble
         text={message.body}
         footnote={footnote}
@@ -55,7 +42,6 @@ const MessageRow = ({match, message, dayLabel}) => {
 };
 
 const styles = StyleSheet.create({
-  day: {paddingVertical: spacing.small},
   again: {alignSelf: 'flex-end'},
 });
 

@@ -1,32 +1,47 @@
 import {StyleSheet} from 'react-native';
 import {spacing} from '../../assets/spacing';
+import {maskObscenity} from '../../utils/maskObscenity';
 import AppText from '../parts/AppText';
 import Avatar from '../parts/Avatar';
 import BandBadge from '../parts/BandBadge';
 import IconLabel from '../parts/IconLabel';
 import Panel from '../parts/Panel';
 import Row from '../parts/Row';
+import {isolated} from '../wording';
 
 const STATES = {
   active: {icon: 'bluetooth', text: 'In range', tone: 'success'},
   out_of_range: {icon: 'bluetooth-disabled', text: 'Out of range'},
-  expired: {icon: 'history', text: 'Out of range · Expired'},
+  expired: {icon: 'bluetooth-disabled', text: 'Out of range · Expired'},
 };
 
-const MatchPortrait = ({match, state}) => (
+const MatchPortrait = ({match, state, isCurrent, obstacle}) => (
   <Panel style={styles.portrait}>
-    <Avatar name={match.peerName} size={92} />
+    <Avatar name={match.peerName} colourKey={match.peerKey} size={92} />
     <AppText role="heading" kind="title" isCentred style={styles.text}>
       {match.peerName}
     </AppText>
-    {Boolean(match.peerHeadline) && (
-      <AppText kind="detail" tone="muted" isCentred style={styles.text}>
-        {match.peerHeadline}
+    {match.nameChanges.length > 0 && (
+      <AppText kind="caption" tone="muted" isCentred style={styles.text}>
+        Was called {isolated(match.nameChanges.at(-1).from)}
       </AppText>
     )}
-    <Row wraps style={styles.standing}>
-      <BandBadge band={match.band} />
-      <IconLabel {...STATES[state]} />
+    {Boolean(match.peerHeadline) && (
+      <AppText kind="detail" tone="muted" isCentred style={styles.text}>
+        {maskObscenity(match.peerHeadline)}
+      </AppText>
+    )}
+    <Row wraps style={styles.status}>
+      {isCurrent ? (
+        <BandBadge band={match.band} />
+      ) : (
+        <IconLabel icon="history" text="Earlier match" />
+      )}
+      {obstacle ? (
+        <IconLabel icon="bluetooth-disabled" text={obstacle.title} />
+      ) : (
+        <IconLabel {...STATES[state]} />
+      )}
     </Row>
   </Panel>
 );
@@ -34,7 +49,7 @@ const MatchPortrait = ({match, state}) => (
 const styles = StyleSheet.create({
   portrait: {alignItems: 'center', gap: spacing.small},
   text: {alignSelf: 'stretch'},
-  standing: {justifyContent: 'center'},
+  status: {justifyContent: 'center'},
 });
 
 export default MatchPortrait;

@@ -1,20 +1,14 @@
 import {SectionList} from 'react-native';
 import {useSelector} from 'react-redux';
-import {canChat, isPending} from '../../matching/matchState';
+import {canChat} from '../../matching/matchState';
 import {selectConnections} from '../../redux/reducers/matchReducer';
 import {useNow} from '../hooks/useNow';
 import AppText from '../parts/AppText';
 import EmptyState from '../parts/EmptyState';
-import Panel from '../parts/Panel';
-import PeerSummary from '../parts/PeerSummary';
-import Pills from '../parts/Pills';
 import ScreenFrame from '../parts/ScreenFrame';
 import {scrolling} from '../parts/scrolling';
 import TitleBar from '../parts/TitleBar';
-import OpenChatButton from './OpenChatButton';
-import PeerMenu from './PeerMenu';
-import RequestAnswer from './RequestAnswer';
-import {describeRequest} from './requestWording';
+import RequestCard from './RequestCard';
 
 const SECTION_TITLES = {in: 'Incoming', out: 'Outgoing'};
 
@@ -39,26 +33,6 @@ const RequestsScreen = () => {
   const now = useNow();
   const sections = sectionsOf(useSelector(selectConnections));
 
-  const renderRequest = ({item: match}) => {
-    const needsAnswer = isPending(match, 'in', now);
-    return (
-      <Panel>
-        <PeerSummary
-          match={match}
-          detail={
-            needsAnswer ? match.peerHeadline : describeRequest(match, now)
-          }>
-          <PeerMenu match={match} tone="muted" />
-        </PeerSummary>
-        {needsAnswer && <Pills labels={match.sharedTags} />}
-        {needsAnswer && <RequestAnswer peerKey={match.peerKey} />}
-        {canChat(match) && (
-          <OpenChatButton peerKey={match.peerKey} kind="outline" />
-        )}
-      </Panel>
-    );
-  };
-
   return (
     <ScreenFrame>
       <TitleBar title="Requests" isRoot />
@@ -67,7 +41,7 @@ const RequestsScreen = () => {
         sections={sections}
         stickySectionHeadersEnabled={false}
         keyExtractor={match => match.peerKey}
-        renderItem={renderRequest}
+        renderItem={({item}) => <RequestCard match={item} now={now} />}
         renderSectionHeader={({section}) => (
           <AppText role="heading" kind="label" tone="muted">
             {section.title}

@@ -1,3 +1,4 @@
+import {maskObscenity} from '../../utils/maskObscenity';
 import InfoRow from '../parts/InfoRow';
 import Panel from '../parts/Panel';
 import {clockTime, dayName} from '../wording';
@@ -13,7 +14,7 @@ const WhereAndWhen = ({
       {here && (
         <InfoRow
           icon="event"
-          title={here.name}
+          title={maskObscenity(here.name)}
           detail={
             here.isShared
               ? 'You are both at this event'
@@ -21,13 +22,17 @@ const WhereAndWhen = ({
           }
         />
       )}
-      {event && event.name !== here?.name && (
-        <InfoRow icon="event" title={event.name} detail="Where you met" />
+      {event && event.eventId !== here?.eventId && (
+        <InfoRow
+          icon="event"
+          title={maskObscenity(event.name)}
+          detail="Where you first matched"
+        />
       )}
       <InfoRow
         icon="schedule"
         title={`${dayName(createdAt, now)}, ${clockTime(createdAt)}`}
-        detail="When you met"
+        detail="When you first matched"
       />
     </Panel>
   );

@@ -1,3 +1,4 @@
+import {isWaiting} from '../../chat/outbox';
 import {requestState} from '../../matching/matchState';
 
 const WORDING = {
@@ -17,10 +18,7 @@ const WORDING = {
 
 const describeRequest = (match, now) => {
   const state = requestState(match, now);
-  const isUnsent = match.outbox.some(
-    item => item.kind === 'request' && !item.isGivenUp,
-  );
-  return state === 'pending' && isUnsent
+  return state === 'pending' && isWaiting(match, 'request')
     ? 'Request queued'
     : WORDING[match.request.direction][state];
 };

@@ -8,7 +8,10 @@ import {scrolling} from './scrolling';
 const BubbleList = ({data, empty, last, ...props}) => {
   const styles = useStyles();
   return data.length === 0 ? (
-    <ScrollView {...scrolling} style={styles.list}>
+    <ScrollView
+      {...scrolling}
+      keyboardDismissMode="on-drag"
+      style={styles.list}>
       {empty}
       {last}
     </ScrollView>
@@ -18,6 +21,7 @@ const BubbleList = ({data, empty, last, ...props}) => {
       data={data}
       ListHeaderComponent={last}
       ListHeaderComponentStyle={styles.last}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       style={styles.list}
       contentContainerStyle={styles.content}

@@ -1,33 +1,76 @@
+import {useMemo, useState} from 'react';
 import {radius, spacing} from '../../assets/spacing';
 import {themedStyles} from '../../assets/theme';
-import {copyText} from '../../redux/actions/deviceActions';
+import {splitLinks} from '../../chat/links';
+import {copyText, openUrl} from '../../redux/actions/deviceActions';
 import {useTask} from '../hooks/useTask';
 import AppText from './AppText';
+import ConfirmDialog from './ConfirmDialog';
 import Tappable from './Tappable';
-
-const COPY_ACTION = [{name: 'longpress', label: 'Copy'}];
 
 const SpeechBubble = ({text, footnote, isOwn}) => {
   const styles = useStyles();
   const {run} = useTask();
+  const [tappedLink, setTappedLink] = useState(null);
+  const pieces = useMemo(() => splitLinks(text), [text]);
+  const links = pieces.map(({link}) => link).filter(Boolean);
   const copy = () => run(copyText(text));
-  return (
-    <Tappable
-      role="listitem"
-      onLongPress={copy}
-      accessibilityActions={COPY_ACTION}
-      onAccessibilityAction={copy}
-      style={[styles.bubble, isOwn && styles.own]}>
-      <AppText tone={isOwn ? 'onPrimary' : 'text'} style={styles.text}>
-        {text}
-      </AppText>
+
+  // A screen reader takes the bubble as one element, so its links are actions.
+  const actions = [
+    {name: 'longpress', label: 'Copy'},
+    ...links.map(({url}) => ({name: url, label: `Open ${url}`})),
+  ];
+  const onAction = ({nativeEvent: {actionName}}) =>
+    actionName === 'longpress'
+      ? copy()
+      : setTappedLink(links.find(({url}) => url === actionName));
+
+  const renderPiece = (piece, index) =>
+    piece.link ? (
       <AppText
-        kind="caption"
-        tone={isOwn ? 'onPrimary' : 'muted'}
-        style={styles.footnote}>
-        {footnote}
+        key={index}
+        role="link"
+        tone={isOwn ? 'onPrimary' : 'accent'}
+        onPress={() => setTappedLink(piece.link)}
+        onLongPress={copy}
+        style={styles.link}>
+        {piece.text}
       </AppText>
-    </Tappable>
+    ) : (
+      piece.text
+    );
+
+  return (
+    <>
+      <Tappable
+        role="listitem"
+        onLongPress={copy}
+        accessibilityActions={actions}
+        onAccessibilityAction={onAction}
+        style={[styles.bubble, isOwn && styles.own]}>
+        <AppText tone={isOwn ? 'onPrimary' : 'text'} style={styles.text}>
+          {pieces.map(renderPiece)}
+        </AppText>
+        <AppText
+          kind="caption"
+          tone={isOwn ? 'onPrimary' : 'muted'}
+          style={styles.footnote}>
+          {footnote}
+        </AppText>
+      </Tappable>
+      {tappedLink && (
+        <ConfirmDialog
+          isOpen
+          kind="solid"
+          title={`Open ${tappedLink.host}?`}
+          text={tappedLink.url}
+          confirmLabel="Open"
+          onConfirm={() => run(openUrl(tappedLink.url))}
+          onClose={() => setTappedLink(null)}
+        />
+      )}
+    </>
   );
 };
 
@@ -43,6 +86,7 @@ const useStyles = themedStyles(palette => ({
   },
   own: {alignSelf: 'flex-end', backgroundColor: palette.primary},
   text: {textAlign: 'auto'},
+  link: {textAlign: 'auto', textDecorationLine: 'underline'},
   footnote: {textAlign: 'right'},
 }));
 

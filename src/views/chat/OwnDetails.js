@@ -1,0 +1,70 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import {hasContactDetails} from '../../chat/contacts';
+import {saveProfileAndOfferContact} from '../../redux/actions/profileActions';
+import {
+  selectLoginEmail,
+  selectProfile,
+} from '../../redux/reducers/profileReducer';
+import {useTask} from '../hooks/useTask';
+import ActionButton from '../parts/ActionButton';
+import AppText from '../parts/AppText';
+import Row from '../parts/Row';
+
+const describeDetails = ({contactEmail, contactPhone}, showsValues) =>
+  [
+    contactEmail && (showsValues ? contactEmail : 'your e-mail'),
+    contactPhone && (showsValues ? contactPhone : 'your phone number'),
+  ]
+    .filter(Boolean)
+    .join(' and ');
+
+// What a swap will give the peer. Someone with nothing to give is offered their
+// sign-in e-mail.
+const OwnDetails = ({peerKey, showsValues}) => {
+  const navigation = useNavigation();
+  const profile = useSelector(selectProfile);
+  const loginEmail = useSelector(selectLoginEmail);
+  const {run, isBusy} = useTask();
+
+  if (hasContactDetails(profile)) {
+    return (
+      <Row gap="small">
+        <AppText kind="detail" style={styles.details}>
+          They will get {describeDetails(profile, showsValues)}
+        </AppText>
+        <ActionButton
+          kind="link"
+          label="Review"
+          aria-label="Review my details"
+          onPress={() => navigation.navigate('ownContact', {peerKey})}
+        />
+      </Row>
+    );
+  }
+
+  const shareLoginEmail = () =>
+    run(
+      saveProfileAndOfferContact(
+        {...profile, contactEmail: loginEmail},
+        peerKey,
+      ),
+    );
+  return (
+    loginEmail && (
+      <ActionButton
+        kind="outline"
+        label={`Share ${loginEmail}`}
+        isBusy={isBusy}
+        onPress={shareLoginEmail}
+      />
+    )
+  );
+};
+
+const styles = StyleSheet.create({
+  details: {flex: 1},
+});
+
+export default OwnDetails;

@@ -77,4 +77,3 @@ const unblock = match => {
 };
 
 export {applyExchange, block, unblock, unpair};
-export {newMatch} from '../shapes';

@@ -115,26 +115,8 @@ const openMatchStorage = async ({records, clock}) => {
       matches.get(peerKey)?.isBlocked || blockList.refuses(peerKey),
 
     // `edit(draft, now)` changes a draft of the match.
-    change: (peerKey, edit, blank) =>
-      serially(() => {
-        const before = matches.get(peerKey);
-        if (!before) {
-          return blank && add(blank, edit);
-        }
-        let message;
-        const match = edited(before, (draft, now) => {
-          message = edit(draft, now)?.message;
-          if (draft.receivedCount > before.receivedCount) {
-            draft.lastDeliveryAt = now;
-          }
-        });
-        if (match.isBlocked !== before.isBlocked) {
-          blockList[match.isBlocked ? 'addBlock' : 'deleteBlock'](peerKey);
-          blockList.save();
-        }
-        return store(match, message);
-      }),
-    settle: () => serially(blockList.close),
+    change: (peerKey, edit) =>
+      withMatch(peerKey, match => store(edited(match, edit))),
 
     changeOrAdd: (peer, edit) =>
       serially(() => {

@@ -9,9 +9,9 @@ import {LOCKED_IPHONE_LIMIT} from '../radar/obstacles';
 
 const BLUETOOTH = {
   icon: 'bluetooth',
-  title: 'Bluetooth, also in the background',
+  title: 'Bluetooth finds people',
   detail:
-    'Earshot finds people and carries chats from phone to phone. It goes on scanning in the background while you have tags on, a recent chat or something waiting.',
+    'It carries your chats too. Earshot goes on scanning in the background while you have tags on, a recent chat or a message to deliver.',
 };
 
 // Google Play wants the words "location" and "when the app is closed" to be read
@@ -19,13 +19,13 @@ const BLUETOOTH = {
 const BY_PLATFORM = {
   android: {
     icon: 'location-off',
-    title: 'Why Android asks for location',
+    title: 'Android asks for location',
     detail:
-      'Android needs the Precise location permission for that scan, even when the app is closed. Earshot never reads or stores your position.',
+      'It needs the Precise location permission for that scan, even when the app is closed. Earshot never reads or stores your position.',
   },
   ios: {
     icon: 'screen-lock-portrait',
-    title: 'When your iPhone is locked',
+    title: 'Locked iPhones',
     detail: LOCKED_IPHONE_LIMIT,
   },
 };

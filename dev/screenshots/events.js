@@ -56,12 +56,10 @@ const tourEvents = async ({page, phone, shoot, jump, databaseUrl}) => {
   await phone.press('Forget Founders Dinner', 'Forget');
   await shoot('empty');
 
-  await phone.frame.evaluate(
-    (frame, end) => (frame.src = `/join#${end}`),
-    code,
-  );
-  await phone.see(code);
-  await shoot('page-without-the-app');
+  const {width, height} = await phone.frame.boundingBox();
+  await page.goto(new URL(`/join#${code}`, page.url()).href);
+  await page.setViewportSize({width, height});
+  await shoot('page-without-the-app', {frame: page});
 };
 
 export {tourEvents};

@@ -2,6 +2,7 @@ import {anchorSchema, beaconIdSchema} from '@earshot/contract/anchor';
 import {eventChangesSchema, eventSchema} from '@earshot/contract/event';
 import {z} from 'zod';
 import {requireUser} from '../auth/requireUser.js';
+import {countTry} from '../rateLimits/rateLimits.js';
 import {addAnchor, removeAnchor} from './anchors.js';
 import {replaceCode} from './codes.js';
 import {
@@ -59,6 +60,12 @@ const ownEventRoutes = async (app, context) => {
 
 const organiserRoutes = async (app, context) => {
   app.addHook('onRequest', requireUser(context));
+  // Every phone fetches each change to a public event.
+  app.addHook('preHandler', async ({method, user}) => {
+    if (method !== 'GET') {
+      await countTry(context, 'eventChange', user.id);
+    }
+  });
 
   app.get('/events', async ({user}) => ({
     events: await listOwnEvents(context, user),

@@ -1,35 +1,23 @@
 import {DAY, SECOND} from '@earshot/contract/time';
-import {launchHeadless} from '../../dev/standIns/headlessApp';
-import {createSimulatedPhone} from '../../dev/standIns/simulatedPhone';
 import {TIMEOUT} from '../../src/api/http';
-import {signUp} from '../../src/redux/actions/sessionActions';
 import {selectPublicEvents} from '../../src/redux/reducers/eventReducer';
-import {signupForm} from '../server/support/client';
 import {addPublicEvents, organiseEvent} from '../server/support/events';
-import {createRadioRoom} from '../support/radioRoom';
-import {createTestCrypto} from '../support/testCrypto';
-import {createTestInternet} from '../support/testInternet';
-import {startTestServer} from '../support/testServer';
+import {headlessRoomForEachTest} from '../support/headlessRoom';
 
 const VENUE_BYTES_PER_SECOND = 500000 / 8;
 
-let room, server, internet, phone, store, pageSizes;
+const room = headlessRoomForEachTest();
 
-const launch = async () => {
-  store = await launchHeadless(phone, {
-    crypto: createTestCrypto(),
-    serverUrl: server.url,
-    internet,
-  });
-  await internet.whenQuiet();
-};
-
-const isListCall = call => call === 'GET /events/public';
+let server, phone, pageSizes;
+beforeEach(async () => {
+  server = room.server;
+  phone = await room.addApp('Ana');
+});
 
 // Notes the bytes that each page of the list takes on the wire.
 const weighPages = async ({call, pass}) => {
   const answer = await pass();
-  if (isListCall(call)) {
+  if (call === 'GET /events/public') {
     pageSizes.push(Number(answer.headers.get('content-length')));
   }
   return answer;
@@ -37,25 +25,12 @@ const weighPages = async ({call, pass}) => {
 
 const sync = async (intercept = weighPages) => {
   pageSizes = [];
-  internet.intercept = intercept;
-  phone.setOnline(true);
-  await internet.whenQuiet();
-  phone.setOnline(false);
+  room.internet.intercept = intercept;
+  await phone.setOnline(true);
+  await phone.setOnline(false);
 };
 
-const names = () => selectPublicEvents(store.getState()).map(({name}) => name);
-
-beforeEach(async () => {
-  room = createRadioRoom();
-  internet = createTestInternet();
-  server = await startTestServer({clock: room.clock});
-  phone = createSimulatedPhone(room);
-  await launch();
-  await store.dispatch(signUp(signupForm()));
-  await internet.whenQuiet();
-  phone.setOnline(false);
-});
-afterEach(() => server.close());
+const names = () => phone.select(selectPublicEvents).map(({name}) => name);
 
 describe('with 10,000 public events', () => {
   let organiser, event;
@@ -94,7 +69,7 @@ describe('a first sync that breaks off after one page', () => {
   });
 
   it('goes on from there after a restart', async () => {
-    await launch();
+    await phone.restart();
 
     await sync();
 
@@ -126,7 +101,7 @@ describe('a phone that has the list', () => {
     await organiser.call(`DELETE /events/${event.id}`);
     await sync();
 
-    await launch();
+    await phone.restart();
 
     expect(names()).toHaveLength(50);
     expect(names()).not.toContain(event.name);

@@ -1,6 +1,5 @@
 import {fireEvent} from '@testing-library/react-native';
-import {organiseEvent as organiseOnServer} from '../server/support/events';
-import {sampleAnchor} from '../server/support/samples';
+import {hostEvent} from '../server/support/events';
 import {signedIn} from './appSteps';
 
 const BEACON_ID = 'A1B2C3D4E5F6';
@@ -40,20 +39,6 @@ const organiseEvent = async (room, audience) => {
     namespace: shownNamespace(olga),
   });
   return {olga, beacon, code: shownCode(olga)};
-};
-
-// The same through the server's calls, for tests that need only an attendee.
-const hostEvent = async ({server, air}, details) => {
-  const {organiser, event} = await organiseOnServer(server, details);
-  const {body} = await organiser.call('POST /anchors', sampleAnchor(event));
-  return {
-    organiser,
-    event,
-    beacon: air.addBeacon({beaconId: body.id, namespace: body.namespace}),
-    edit: changes => organiser.call(`PUT /events/${event.id}`, changes),
-    renewCode: () => organiser.call(`POST /events/${event.id}/code`),
-    cancel: () => organiser.call(`DELETE /events/${event.id}`),
-  };
 };
 
 const enterCode = async (phone, code) => {

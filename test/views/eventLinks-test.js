@@ -49,6 +49,15 @@ describe('for someone who is signed in', () => {
     expect(ana).toShow('No unlocked events');
   });
 
+  it('does not ask about an event that is unlocked already', async () => {
+    await openLink(ana);
+    await ana.press('Unlock');
+
+    await openLink(ana);
+
+    expect(ana).toShow('You have already unlocked this event');
+  });
+
   it('waits until the phone is online', async () => {
     await ana.setOnline(false);
     await openLink(ana);

@@ -1,4 +1,5 @@
 import {limits} from '@earshot/contract/limits';
+import {nullOn} from '../../api/apiErrors';
 import {selectWaitingCode} from '../reducers/eventLinkReducer';
 import {
   publicEventSlice,
@@ -37,9 +38,19 @@ const syncPublicEvents =
     } while (page.next);
   };
 
+// Version 1.0 stored an event's code, and no pass.
+const tradeCodesForPasses = () => async (dispatch, getState) => {
+  for (const {code} of selectUnlockedEvents(getState())) {
+    if (code) {
+      await dispatch(unlockEvent({code})).catch(nullOn(404));
+    }
+  }
+};
+
 const syncUnlockedEvents =
   () =>
   async (dispatch, getState, {api, clock}) => {
+    await dispatch(tradeCodesForPasses());
     const asked = selectUnlockedEvents(getState())
       .slice(0, limits.eventsPerRefresh)
       .map(({eventId, eventKey, pass}) => ({eventId, eventKey, pass}));

@@ -44,24 +44,6 @@ const watchEventLinks =
     }
   };
 
-// Finds the event, so that the question can name it. The server stores nothing
-// about an unlock, and the phone stores nothing until the user agrees.
-const lookUpEventLink =
-  () =>
-  async (dispatch, getState, {api}) => {
-    const code = selectWaitingCode(getState());
-    if (!code) {
-      return;
-    }
-    try {
-      const event = await api.unlockEvent(code).catch(nullOn(404));
-      dispatch(lookedUp({code, event, status: event ? 'found' : 'unknown'}));
-    } catch (error) {
-      dispatch(lookedUp({code, error: dispatch(explainError(error))}));
-      throw error;
-    }
-  };
-
 const dismissEventLink =
   () =>
   async (dispatch, getState, {keystore}) => {
@@ -76,5 +58,24 @@ const acceptEventLink = () => async (dispatch, getState) => {
   );
   await dispatch(dismissEventLink());
 };
+
+// Finds the event, so that the question can name it. The server stores nothing
+// about an unlock, and the phone stores nothing until the user agrees.
+const lookUpEventLink =
+  () =>
+  async (dispatch, getState, {api}) => {
+    const code = selectWaitingCode(getState());
+    if (!code) {
+      return;
+    }
+    const event = await api
+      .unlockEvent(code)
+      .catch(nullOn(404))
+      .catch(error => {
+        dispatch(lookedUp({code, error: dispatch(explainError(error))}));
+        throw error;
+      });
+    dispatch(lookedUp({code, event, status: event ? 'found' : 'unknown'}));
+  };
 
 export {acceptEventLink, dismissEventLink, lookUpEventLink, watchEventLinks};

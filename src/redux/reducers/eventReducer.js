@@ -30,6 +30,8 @@ const unlockedEventSlice = createStoredSlice({
     unlocked: (events, {payload: event}) => latestFirst(merge([event], events)),
     refreshed: (events, {payload: {askedIds, found, now}}) => {
       for (const event of events) {
+        // A code that version 1.0 stored has been tried by now.
+        delete event.code;
         const current = found.find(({eventId}) => eventId === event.eventId);
         if (current) {
           Object.assign(event, current);

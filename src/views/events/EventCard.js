@@ -44,12 +44,14 @@ const AttendeeActions = ({event, shownName}) => {
           onPress={dialog.open}
         />
       )}
-      <ActionButton
-        kind="link"
-        label="Report"
-        aria-label={`Report ${shownName}`}
-        onPress={report}
-      />
+      {!event.cancelledAt && (
+        <ActionButton
+          kind="link"
+          label="Report"
+          aria-label={`Report ${shownName}`}
+          onPress={report}
+        />
+      )}
       <ConfirmDialog
         {...dialog.props}
         title="Forget this event?"

@@ -4,6 +4,7 @@ import {
   dismissEventLink,
 } from '../../redux/actions/eventLinkActions';
 import {selectIsOnline} from '../../redux/reducers/deviceReducer';
+import {selectIsUnlocked} from '../../redux/reducers/eventReducer';
 import {useAnnounced} from '../hooks/useAnnounced';
 import {useTask} from '../hooks/useTask';
 import ActionButton from '../parts/ActionButton';
@@ -13,8 +14,6 @@ import TitleAndDetail from '../parts/TitleAndDetail';
 import EventSummary from './EventSummary';
 import {maskEvent} from './maskEvent';
 
-const OFFLINE = 'Needs connection.';
-
 const wordingOf = ({status, code, error}, isOnline) => {
   switch (status) {
     case 'found':
@@ -23,6 +22,8 @@ const wordingOf = ({status, code, error}, isOnline) => {
         detail:
           'It helps you match with the people there. The organiser is not told who you are.',
       };
+    case 'unlocked':
+      return {title: 'You have already unlocked this event'};
     case 'unknown':
       return {
         title: 'This link does not work',
@@ -39,13 +40,17 @@ const wordingOf = ({status, code, error}, isOnline) => {
         ? {title: 'Opening your event link…'}
         : {
             title: 'Your event link is saved',
-            detail: `${isOnline ? error : OFFLINE} Earshot will open it here as soon as it can.`,
+            detail: `${isOnline ? error : 'Needs connection.'} Earshot will open it here as soon as it can.`,
           };
   }
 };
 
 const EventLinkPanel = ({link}) => {
-  const wording = wordingOf(link, useSelector(selectIsOnline));
+  // Many people open the link in the invitation, and then scan the slide too.
+  const status = useSelector(state =>
+    selectIsUnlocked(state, link.event?.eventId) ? 'unlocked' : link.status,
+  );
+  const wording = wordingOf({...link, status}, useSelector(selectIsOnline));
   const {run, isBusy} = useTask();
   useAnnounced(wording.title);
 
@@ -56,11 +61,11 @@ const EventLinkPanel = ({link}) => {
       <ButtonRow>
         <ActionButton
           kind="outline"
-          label={link.status === 'waiting' ? 'Forget the link' : 'Dismiss'}
+          label={status === 'waiting' ? 'Forget the link' : 'Dismiss'}
           disabled={isBusy}
           onPress={() => run(dismissEventLink())}
         />
-        {link.event && (
+        {status === 'found' && (
           <ActionButton
             label="Unlock"
             isBusy={isBusy}

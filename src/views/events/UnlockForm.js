@@ -1,6 +1,8 @@
 import {unlockSchema} from '@earshot/contract/event';
 import {Keyboard} from 'react-native';
+import {useDispatch} from 'react-redux';
 import {unlockEvent} from '../../redux/actions/eventActions';
+import {toastShown} from '../../redux/reducers/deviceReducer';
 import {useCheckedForm} from '../hooks/useCheckedForm';
 import CodeField from '../parts/CodeField';
 import Panel from '../parts/Panel';
@@ -8,6 +10,7 @@ import SubmitButton from '../parts/SubmitButton';
 import TitleAndDetail from '../parts/TitleAndDetail';
 
 const UnlockForm = () => {
+  const dispatch = useDispatch();
   const form = useCheckedForm({
     schema: unlockSchema,
     defaultValues: {code: ''},
@@ -15,6 +18,7 @@ const UnlockForm = () => {
     onDone: () => {
       form.reset();
       Keyboard.dismiss();
+      dispatch(toastShown('Event unlocked'));
     },
   });
 

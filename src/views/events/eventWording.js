@@ -2,19 +2,21 @@ import dayjs from 'dayjs';
 import {hasEnded, isOnNow} from '../../matching/anchors';
 import {clockTime, isSameDay, plural} from '../wording';
 
-const formatTimes = ({startsAt, endsAt}, dateFormat) => {
-  // With no-break spaces, so that a line never ends inside a date.
-  const inFull = time =>
-    `${dayjs(time).format(dateFormat).replace(/ /g, '\u00A0')}, ${clockTime(time)}`;
+// With no-break spaces, so that a line never ends inside a date.
+const THIS_YEAR = 'ddd\u00A0D\u00A0MMM,\u00A0HH:mm';
+const WITH_YEAR = 'ddd\u00A0D\u00A0MMM\u00A0YYYY, HH:mm';
+
+const formatTimes = ({startsAt, endsAt}, format) => {
+  const inFull = time => dayjs(time).format(format);
   const end = isSameDay(startsAt, endsAt) ? clockTime(endsAt) : inFull(endsAt);
   return `${inFull(startsAt)} – ${end}`;
 };
 
-const timesWithYear = event => formatTimes(event, 'ddd D MMM YYYY');
+const timesWithYear = event => formatTimes(event, WITH_YEAR);
 
 const eventTimes = (event, now) =>
   [event.startsAt, event.endsAt].every(time => dayjs(time).isSame(now, 'year'))
-    ? formatTimes(event, 'ddd D MMM')
+    ? formatTimes(event, THIS_YEAR)
     : timesWithYear(event);
 
 const eventStatus = (event, now) => {

@@ -1,6 +1,7 @@
 import {limits} from '@earshot/contract/limits';
 import {HOUR} from '@earshot/contract/time';
 import {randomUUID} from 'node:crypto';
+import {rateLimitRules} from '../../../server/rateLimits/rules.js';
 import {refusal, tallyStatuses} from '../support/answers.js';
 import {atOnce, signUp, signUpOrganiser} from '../support/client.js';
 import {organiseEvent} from '../support/events.js';
@@ -167,6 +168,15 @@ it('keeps the key of an event that stays private', async () => {
   expect(await edit({isPrivate: true, name: 'Dinner'})).toMatchObject({
     eventKey,
   });
+});
+
+it('refuses a flood of changes', async () => {
+  await server.query('UPDATE rate_limits SET used = $1 WHERE rule = $2', [
+    rateLimitRules.eventChange.max,
+    'eventChange',
+  ]);
+
+  expect(await edit({name: 'Dinner'})).toMatchObject({error: 'rate_limited'});
 });
 
 it('deletes an event', async () => {

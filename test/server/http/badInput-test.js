@@ -70,6 +70,10 @@ const GOOD_BODIES = {
   }),
   'POST /events/matches': () => ({eventId: event.id, receipt: randomUUID()}),
   'POST /anchors': () => sampleAnchor(event),
+  'POST /peer-keys': () => ({
+    publicKey: 'ab'.repeat(32),
+    proof: 'ab'.repeat(32),
+  }),
   'POST /reports': () => sampleReport(),
 };
 

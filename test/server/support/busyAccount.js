@@ -4,6 +4,7 @@ import {createAuthenticator} from './authenticator.js';
 import {call, logIn} from './client.js';
 import {organiseEvent} from './events.js';
 import {QUESTION} from './helpPages.js';
+import {registerPeerKey} from './moderation.js';
 import {sampleAnchor, sampleProfile, sampleReport} from './samples.js';
 
 // An account that has used everything that the server offers.
@@ -19,6 +20,7 @@ const busyAccount = async server => {
     receipt: randomUUID(),
   });
   await user.call('POST /reports', sampleReport());
+  await registerPeerKey(user);
   await ask(server, user, QUESTION);
 
   const askToRegister = () => user.call('POST /auth/passkey/register/options');

@@ -1,6 +1,6 @@
 import {DAY} from '@earshot/contract/time';
 import {signUpOrganiser} from './client.js';
-import {fromNow, sampleEvent} from './samples.js';
+import {fromNow, sampleAnchor, sampleEvent} from './samples.js';
 
 const organiseEvent = async (server, changes) => {
   const organiser = await signUpOrganiser(server);
@@ -9,6 +9,20 @@ const organiseEvent = async (server, changes) => {
     sampleEvent(server, changes),
   );
   return {organiser, event: body};
+};
+
+// An event with a beacon in a room's air.
+const hostEvent = async ({server, air}, details) => {
+  const {organiser, event} = await organiseEvent(server, details);
+  const {body} = await organiser.call('POST /anchors', sampleAnchor(event));
+  return {
+    organiser,
+    event,
+    beacon: air.addBeacon({beaconId: body.id, namespace: body.namespace}),
+    edit: changes => organiser.call(`PUT /events/${event.id}`, changes),
+    renewCode: () => organiser.call(`POST /events/${event.id}/code`),
+    cancel: () => organiser.call(`DELETE /events/${event.id}`),
+  };
 };
 
 // Each with one anchor. By SQL, since so many would take long through calls.
@@ -32,4 +46,4 @@ const setSuspended = (server, {userId}, isSuspended) =>
     isSuspended ? fromNow(server, 0) : null,
   ]);
 
-export {addPublicEvents, organiseEvent, setSuspended};
+export {addPublicEvents, hostEvent, organiseEvent, setSuspended};

@@ -72,6 +72,11 @@ const hues = {
   gold: '#7D5F14',
   red: '#B3261E',
   pink: '#B82E75',
+  teal: '#0B6A80',
+  indigo: '#4343A8',
+  brown: '#6B4536',
+  olive: '#55691A',
+  orange: '#A84A0C',
   grey: '#55657A',
   black: '#241C19',
 };

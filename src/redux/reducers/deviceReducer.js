@@ -22,7 +22,10 @@ const deviceSlice = createSlice({
     permissionsChanged: (state, {payload}) => {
       Object.assign(state.permissions, payload);
     },
-    toastShown: (state, {payload: text}) => ({...state, toast: {text}}),
+    // An action that leaves its screen says what happened. That toast is kept
+    // over any error that follows from the same action.
+    toastShown: (state, {payload: text}) =>
+      state.toast?.isForNextScreen ? state : {...state, toast: {text}},
     // For an action that also leaves its screen.
     toastShownOnNextScreen: (state, {payload: text}) => ({
       ...state,

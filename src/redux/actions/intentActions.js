@@ -1,17 +1,26 @@
 import {MINUTE} from '@earshot/contract/time';
 import {isClockPutBack} from '../../matching/tags';
-import {selectIsOnScreen, toastShown} from '../reducers/deviceReducer';
-import {intentSlice, selectIntent, selectTags} from '../reducers/intentReducer';
+import {INTENT_ENDED} from '../notificationContent';
+import {toastShown} from '../reducers/deviceReducer';
+import {
+  intentSlice,
+  selectIntent,
+  selectIsIntentRunning,
+} from '../reducers/intentReducer';
 import {selectPreferences} from '../reducers/preferenceReducer';
+import {selectShouldNotify} from './matchNotificationActions';
+import {pollWhile} from './pollActions';
 import {turnOnNotifications} from './preferenceActions';
 import {applyThenSave, save} from './storageActions';
-import {watch, watchChanges} from './watchActions';
 
-const CHECK_EVERY = MINUTE;
-const CLOCK_PUT_BACK =
-  "This phone's clock was put back, so your tags are off. Set them again.";
+const STORE_TIME_EVERY = MINUTE;
+const CLOCK_PUT_BACK = {
+  ...INTENT_ENDED,
+  id: 'clockPutBack',
+  body: "This phone's clock was put back, so your tags are off. Set them again.",
+};
 
-const {checked, chosen, labelsReplaced} = intentSlice.actions;
+const {checked, chosen, cutShort, labelsReplaced} = intentSlice.actions;
 
 const saveIntent =
   ({labels, hours}) =>
@@ -31,31 +40,41 @@ const saveIntent =
 // The new tags end when the present ones would have.
 const replaceTags = labels => save(intentSlice, labelsReplaced(labels));
 
-// While tags are on, notes the time every minute. That is how a clock that was
-// put back is noticed, even if the app was closed meanwhile.
-const watchTagExpiry =
+// This runs unasked, so a full disk is logged and not shown.
+const applyQuietly =
+  action =>
+  (dispatch, getState, {log}) =>
+    dispatch(applyThenSave(intentSlice, action)).catch(error =>
+      log.error('Could not store the state of the tags', error),
+    );
+
+const endTagsEarly =
   () =>
-  (dispatch, getState, {account, clock, log}) => {
-    let timer = null;
-
-    const check = () => {
-      clock.clearTimeout(timer);
-      const {tags, checkedAt} = selectIntent(getState());
-      if (tags.every(tag => tag.hasEnded)) {
-        return;
-      }
-      timer = clock.setTimeout(check, CHECK_EVERY);
-      if (isClockPutBack(checkedAt, clock.now())) {
-        dispatch(toastShown(CLOCK_PUT_BACK));
-      }
-      dispatch(applyThenSave(intentSlice, checked(clock.now()))).catch(error =>
-        log.error('Could not store the state of the tags', error),
-      );
-    };
-
-    account.onClose(() => clock.clearTimeout(timer));
-    dispatch(watch(selectTags, check));
-    dispatch(watchChanges(selectIsOnScreen, check));
+  async (dispatch, getState, {notifications}) => {
+    await dispatch(applyQuietly(cutShort()));
+    dispatch(toastShown(CLOCK_PUT_BACK.body));
+    if (selectShouldNotify(getState())) {
+      await notifications.show(CLOCK_PUT_BACK);
+    }
   };
+
+const checkClock =
+  () =>
+  async (dispatch, getState, {clock}) => {
+    if (!selectIsIntentRunning(getState())) {
+      return;
+    }
+    const {checkedAt} = selectIntent(getState());
+    const now = clock.now();
+    if (isClockPutBack(checkedAt, now)) {
+      await dispatch(endTagsEarly());
+    } else if (now - checkedAt >= STORE_TIME_EVERY) {
+      await dispatch(applyQuietly(checked(now)));
+    }
+  };
+
+// While tags are on, the time is stored every minute. That is how a clock that
+// was put back is noticed, even if the app was closed meanwhile.
+const watchTagExpiry = () => pollWhile(selectIsIntentRunning, checkClock());
 
 export {replaceTags, saveIntent, watchTagExpiry};

@@ -1,5 +1,5 @@
 import {HOUR} from '@earshot/contract/time';
-import {isClockPutBack, isTagOn} from '../../matching/tags';
+import {isTagOn} from '../../matching/tags';
 import {storedIntent} from '../../storage/intentStorage';
 import {createStoredSlice} from './storedSlice';
 
@@ -24,19 +24,25 @@ const intentSlice = createStoredSlice({
     }),
     // An end is stored, so that no later change of the clock can undo it.
     checked: (state, {payload: now}) => {
-      for (const tag of state.tags) {
-        tag.hasEnded =
-          isClockPutBack(state.checkedAt, now) || !isTagOn(tag, now);
-      }
       state.checkedAt = now;
+      for (const tag of state.tags) {
+        tag.hasEnded = !isTagOn(tag, now);
+      }
+    },
+    cutShort: state => {
+      for (const tag of state.tags) {
+        tag.hasEnded = true;
+        tag.expiresAt = 0;
+      }
     },
   },
   selectors: {
     selectIntent: state => state,
     selectTags: state => state.tags,
+    selectIsIntentRunning: state => state.tags.some(tag => !tag.hasEnded),
   },
 });
 
-const {selectIntent, selectTags} = intentSlice.selectors;
+const {selectIntent, selectIsIntentRunning, selectTags} = intentSlice.selectors;
 
-export {intentSlice, selectIntent, selectTags};
+export {intentSlice, selectIntent, selectIsIntentRunning, selectTags};

@@ -9,7 +9,7 @@ const UNPRINTABLE = /(?![\n\t])\p{Cc}|\p{Cs}/u;
 // Text that draws nothing: only spaces, joiners, fillers and the blank braille cell.
 const INVISIBLE = /^[\s\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]+$/u;
 const DIGIT = /\p{Nd}/u;
-const LATIN_LETTERS = /(?:\p{Script=Latin}\p{M}*)+/gu;
+const ACCENTED_LATIN = /[A-Za-z]\p{M}+|(?![A-Za-z])\p{Script=Latin}\p{M}*/gu;
 
 const countCharacters = text => [...text].length;
 
@@ -26,7 +26,7 @@ const tidyParagraphs = text =>
 
 // "Łukasz's café" as "Lukasz's cafe". Other scripts keep their marks, since
 // there a mark usually makes another word.
-const foldLatin = text => text.replace(LATIN_LETTERS, deburr);
+const foldLatin = text => text.replace(ACCENTED_LATIN, deburr);
 
 // Unicode lays every script's digits out in runs from 0 to 9.
 const digitValue = digit => {

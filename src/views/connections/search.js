@@ -1,17 +1,14 @@
 import {phoneSchema} from '@earshot/contract/profile';
-import {foldLatin, tidyLine} from '@earshot/contract/text';
+import {foldLatin} from '@earshot/contract/text';
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {canChat} from '../../matching/matchState';
 
-// Marks, apostrophes and all punctuation but the # that ends a word, as in "c#".
-const IGNORED = /[\p{M}ʼ`]|(?!\b#)\p{P}/gu;
+// Marks, hidden characters, and all punctuation but the # of "c#".
+const IGNORED = /[\p{M}\p{Cf}ʼ`]|(?!\b#)\p{P}/gu;
 
 // "lukasz" finds "Łukasz", and "o’neil" finds "O'Neil".
 const simplify = text =>
-  foldLatin(tidyLine(text).normalize('NFKD').toLowerCase()).replace(
-    IGNORED,
-    '',
-  );
+  foldLatin(text.normalize('NFKD').toLowerCase()).replace(IGNORED, '');
 
 // Worked out once for each match, and not again at each key press.
 const searchableText = weakMapMemoize(match =>

@@ -69,7 +69,8 @@ const addSimulatedPerson = async ({air, clock}, person) => {
     clock.setTimeout(checkPhone, ANSWER_EVERY);
   };
   checkPhone();
-  return {phone, radio};
+  const rename = name => radio.configure(radioSettings({...person, name}));
+  return {phone, radio, rename};
 };
 
 export {SIMULATED_PEOPLE, addSimulatedPerson};

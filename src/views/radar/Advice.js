@@ -11,6 +11,9 @@ const listOf = tags =>
     ? `${tags.slice(0, -1).join(', ')} and ${tags.at(-1)}`
     : tags[0];
 
+// With no-break spaces, so that a narrow button wraps after the colon.
+const unbroken = text => text.replace(/ /g, '\u00A0');
+
 const WORDING = {
   keep: {
     reason: 'Fewer tags match more people here.',
@@ -29,13 +32,13 @@ const WORDING = {
 const Advice = ({advice: {kind, tags, matchCount}, room, isMainAction}) => {
   const {run, isBusy} = useTask();
   const {reason, change} = WORDING[kind];
-  const result = atLeast(room, plural(matchCount, 'match', 'matches'));
+  const count = atLeast(room, plural(matchCount, 'match', 'matches'));
   return (
     <Panel>
       <IconLabel icon="lightbulb-outline" text={reason} />
       <ActionButton
         kind={isMainAction ? 'solid' : 'outline'}
-        label={`${change(tags)}: ${result}`}
+        label={`${change(tags)}: ${unbroken(count)}`}
         isBusy={isBusy}
         onPress={() => run(replaceTags(tags))}
       />

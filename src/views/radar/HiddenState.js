@@ -15,8 +15,7 @@ import Row from '../parts/Row';
 import {scrolling} from '../parts/scrolling';
 import TitleAndDetail from '../parts/TitleAndDetail';
 import {plural} from '../wording';
-import EventsHere from './EventsHere';
-import OwnTags from './OwnTags';
+import TagsAndEvents from './TagsAndEvents';
 
 const HiddenState = () => {
   const waiting = useSelector(selectWaitingCount);
@@ -33,8 +32,7 @@ const HiddenState = () => {
             detail="No one can find or reach you."
           />
         </Row>
-        <OwnTags tags={tags} now={now} />
-        <EventsHere />
+        <TagsAndEvents tags={tags} now={now} />
       </Panel>
       {waiting > 0 && (
         <Notice

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
+import {shallowEqual} from 'react-redux';
 import {openTags} from '../../matching/matchStatus';
 import {maskObscenity} from '../../utils/maskObscenity';
 import MatchStatus, {statusLabel} from '../connections/MatchStatus';
@@ -31,11 +32,11 @@ const MatchCard = ({match, tags, now}) => {
           {isCurrent && <BandBadge band={band} />}
         </PeerSummary>
         <Pills labels={labels} isMuted={!isCurrent}>
-          <Row wraps style={styles.remarks}>
+          <Row gap="small" wraps style={styles.details}>
             {isCurrent && event && (
               <IconLabel icon="event" text={maskObscenity(event.name)} />
             )}
-            <MatchStatus match={match} now={now} />
+            <MatchStatus match={match} now={now} style={styles.status} />
           </Row>
         </Pills>
       </Panel>
@@ -44,7 +45,14 @@ const MatchCard = ({match, tags, now}) => {
 };
 
 const styles = StyleSheet.create({
-  remarks: {flexShrink: 1, justifyContent: 'flex-end', marginLeft: 'auto'},
+  details: {flexGrow: 1, flexShrink: 1},
+  status: {marginLeft: 'auto'},
 });
 
-export default memo(MatchCard);
+// `now` is new at each render of the list, and seldom changes a card.
+const looksTheSame = (one, other) =>
+  one.match === other.match &&
+  shallowEqual(one.tags, other.tags) &&
+  statusLabel(one.match, one.now) === statusLabel(other.match, other.now);
+
+export default memo(MatchCard, looksTheSame);

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
 import {selectRadioStatus} from '../../redux/reducers/radioReducer';
 import {selectObstacle} from '../../redux/selectors';
@@ -9,17 +9,20 @@ import Panel from '../parts/Panel';
 import Row from '../parts/Row';
 import TitleAndDetail from '../parts/TitleAndDetail';
 import {plural} from '../wording';
-import EventsHere from './EventsHere';
 import ObstacleNotice from './ObstacleNotice';
 import {CANNOT_ADVERTISE, OBSTACLES} from './obstacles';
-import OwnTags from './OwnTags';
 import ScanRings from './ScanRings';
+import TagsAndEvents from './TagsAndEvents';
+
+// It grows with the text, so that large text sends the button to its own line.
+const STATE_WIDTH = 160;
 
 const selectCannotAdvertise = state => selectRadioStatus(state).cannotAdvertise;
 
 // What the radio is doing, and whatever stands in its way.
 const ScanStatus = ({tags, heardCount, now}) => {
   const navigation = useNavigation();
+  const {fontScale} = useWindowDimensions();
   const obstacle = OBSTACLES[useSelector(selectObstacle)];
   const cannotAdvertise = useSelector(selectCannotAdvertise);
   const warning = obstacle ?? (cannotAdvertise && CANNOT_ADVERTISE);
@@ -29,7 +32,7 @@ const ScanStatus = ({tags, heardCount, now}) => {
     <>
       <Panel>
         <Row gap="tiny" wraps>
-          <Row style={styles.state}>
+          <Row style={[styles.state, {flexBasis: STATE_WIDTH * fontScale}]}>
             <ScanRings isScanning={hasTags && !obstacle} />
             <TitleAndDetail
               title={obstacle?.title ?? (hasTags ? 'Scanning' : 'No tags on')}
@@ -45,8 +48,7 @@ const ScanStatus = ({tags, heardCount, now}) => {
             onPress={() => navigation.navigate('setIntent')}
           />
         </Row>
-        <OwnTags tags={tags} now={now} />
-        <EventsHere />
+        <TagsAndEvents tags={tags} now={now} />
       </Panel>
       {warning ? <ObstacleNotice obstacle={warning} /> : <UnheardEventNotice />}
     </>
@@ -54,8 +56,7 @@ const ScanStatus = ({tags, heardCount, now}) => {
 };
 
 const styles = StyleSheet.create({
-  // With large text, the button drops to a line of its own.
-  state: {flexGrow: 1, flexShrink: 1, flexBasis: 160},
+  state: {flexGrow: 1, flexShrink: 1},
 });
 
 export default ScanStatus;

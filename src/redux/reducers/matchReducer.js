@@ -3,44 +3,53 @@ import {countWaitingMessages, lastActivity} from '../../matching/matchState';
 
 const sum = numbers => numbers.reduce((total, number) => total + number, 0);
 
+// Redux copies each object that it changes, so the matches are spread over
+// sixteen, by the first hex digit of the peer's key.
+const bucketOf = peerKey => peerKey[0];
+const findMatch = (buckets, peerKey) => buckets[bucketOf(peerKey)]?.[peerKey];
+
 const selectAll = createSelector(
-  state => state.byKey,
-  byKey =>
-    Object.values(byKey).sort((a, b) => lastActivity(b) - lastActivity(a)),
+  state => state.buckets,
+  buckets =>
+    Object.values(buckets)
+      .flatMap(Object.values)
+      .sort((a, b) => lastActivity(b) - lastActivity(a)),
 );
 
 const selectUnblocked = createSelector(selectAll, matches =>
   matches.filter(match => !match.isBlocked),
 );
 
-// A copy of what the radio has stored, kept up by radioActions.js.
+// The screens' copy of the stored matches, kept up by `followMatches`.
 const matchSlice = createSlice({
   name: 'matches',
-  initialState: {byKey: {}, keysInRange: []},
+  initialState: {buckets: {}, keysInRange: []},
   reducers: {
     changed: (state, {payload: matches}) => {
       matches.forEach(match => {
-        state.byKey[match.peerKey] = match;
+        const bucket = bucketOf(match.peerKey);
+        state.buckets[bucket] ??= {};
+        state.buckets[bucket][match.peerKey] = match;
       });
     },
     removed: (state, {payload: peerKey}) => {
-      delete state.byKey[peerKey];
+      delete state.buckets[bucketOf(peerKey)][peerKey];
     },
     rangeChanged: (state, {payload: keysInRange}) => ({...state, keysInRange}),
   },
   selectors: {
-    selectMatch: (state, peerKey) => state.byKey[peerKey],
+    selectMatch: (state, peerKey) => findMatch(state.buckets, peerKey),
     selectIsInRange: (state, peerKey) => state.keysInRange.includes(peerKey),
     selectConnections: selectUnblocked,
     selectBlocked: createSelector(selectAll, matches =>
       matches.filter(match => match.isBlocked),
     ),
     selectNearby: createSelector(
-      state => state.byKey,
+      state => state.buckets,
       state => state.keysInRange,
-      (byKey, keys) =>
+      (buckets, keys) =>
         keys
-          .map(key => byKey[key])
+          .map(key => findMatch(buckets, key))
           .sort((a, b) => b.score - a.score || a.createdAt - b.createdAt),
     ),
     selectUnreadCount: createSelector(selectUnblocked, matches =>

@@ -47,9 +47,11 @@ const tourFirstChat = async ({phone, advance, shoot}) => {
   await shoot('chat-link');
   await phone.press('Cancel', 'Share contact');
   await shoot('own-contact');
+  await phone.set('In the room', false);
   await phone.press('Use sam@example.com', 'Save and share');
   await shoot('chat-offer-queued');
-  await advance(10 * SECOND);
+  await phone.set('In the room', true);
+  await advance(30 * SECOND);
   await say(phone, 'On my way after this talk.');
   await advance(SECOND);
   await shoot('chat');
@@ -87,8 +89,10 @@ const tourTheirOffer = async ({phone, advance, shoot}, person) => {
   await say(phone, 'Where are you sitting?');
   await advance(10 * SECOND);
   await shoot('chat-contact-offered');
+  await phone.set('In the room', false);
   await phone.press('Accept and share mine');
   await shoot('chat-contact-agreed');
+  await phone.set('In the room', true);
   await advance(20 * SECOND);
 };
 

@@ -14,16 +14,16 @@ const openBlockList = async ({records, clock}) => {
   const currentRemovals = () =>
     removals.filter(({until}) => clock.now() < until);
 
-  // Never rejects. After a failure it gives the error, and keeps trying to
-  // store the list.
+  // Resolves to the error if the write failed, and otherwise to null. After a
+  // failure it keeps trying to store the list.
   const save = async (otherRecords = {}) => {
     clock.clearTimeout(retryTimer);
     try {
       await records.write({...otherRecords, blocks: [...blocks], removals});
-      return {saveError: null};
-    } catch (saveError) {
+      return null;
+    } catch (error) {
       retryTimer = clock.setTimeout(() => save(), RETRY_SAVE_AFTER);
-      return {saveError};
+      return error;
     }
   };
 

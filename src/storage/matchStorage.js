@@ -100,7 +100,7 @@ const openMatchStorage = async ({records, clock}) => {
 
   // A match can be removed while a task waits its turn. The task is then skipped.
   const withMatch = (peerKey, task) =>
-    serially(() => (matches.has(peerKey) ? task(matches.get(peerKey)) : {}));
+    serially(() => (matches.has(peerKey) ? task(matches.get(peerKey)) : null));
 
   // Finishes a removal that a kill cut short.
   for (const {peerKey} of loaded.filter(blockList.wasRemoved)) {
@@ -140,7 +140,7 @@ const openMatchStorage = async ({records, clock}) => {
         return placed;
       }),
 
-    // These three resolve to `{saveError}`, as the block list's `save` does.
+    // These three resolve to an error if the block list has yet to be stored.
     block: peerKey =>
       withMatch(peerKey, before => {
         const match = edited(before, pairing.block);
@@ -159,10 +159,10 @@ const openMatchStorage = async ({records, clock}) => {
     remove: peerKey =>
       withMatch(peerKey, async match => {
         blockList.addRemoval(match);
-        const saved = await blockList.save();
+        const saveError = await blockList.save();
         await erase(peerKey);
         // Erasing may have made the room that the list lacked.
-        return saved.saveError ? blockList.save() : saved;
+        return saveError ? blockList.save() : null;
       }),
 
     subscribe: listener => {
@@ -170,7 +170,7 @@ const openMatchStorage = async ({records, clock}) => {
       return () => listeners.delete(listener);
     },
 
-    // Resolves once the changes under way are stored.
+    // Resolves once the changes under way have ended.
     close: () => serially(blockList.close),
   };
 };

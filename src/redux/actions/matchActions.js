@@ -82,44 +82,34 @@ const sendMessage =
 const sendAgain = (peerKey, {position}) =>
   changeMatch(peerKey, (match, now) => outbox.sendAgain(match, position, now));
 
-// Block and Remove both lead away from the match's screens.
-const warnIfUnsaved =
-  (text, saveError) =>
-  (dispatch, getState, {log}) => {
+// A change to the block list is in force even when it could not be stored.
+const changeBlockList =
+  (change, warningIfUnsaved) =>
+  async (dispatch, getState, {account, log}) => {
+    const saveError = await change(account.matches());
     if (saveError) {
       log.error('The block list was not saved', saveError);
-      dispatch(toastShownOnNextScreen(text));
+      dispatch(toastShownOnNextScreen(warningIfUnsaved));
     }
   };
 
-const blockPeer =
-  peerKey =>
-  async (dispatch, getState, {account}) => {
-    const {saveError} = await account.matches().block(peerKey);
-    dispatch(
-      warnIfUnsaved(
-        'Blocked, but not saved yet. Free some space, or the block ends when Earshot restarts.',
-        saveError,
-      ),
-    );
-  };
+const blockPeer = peerKey =>
+  changeBlockList(
+    matches => matches.block(peerKey),
+    'Blocked, but not saved yet. Free some space, or the block ends when Earshot restarts.',
+  );
 
-const unblockPeer =
-  peerKey =>
-  (dispatch, getState, {account}) =>
-    account.matches().unblock(peerKey);
+const unblockPeer = peerKey =>
+  changeBlockList(
+    matches => matches.unblock(peerKey),
+    'Unblocked, but not saved yet. Free some space, or the block returns when Earshot restarts.',
+  );
 
-const removeMatch =
-  peerKey =>
-  async (dispatch, getState, {account}) => {
-    const {saveError} = await account.matches().remove(peerKey);
-    dispatch(
-      warnIfUnsaved(
-        'Removed. Free some more space, or you may match again when Earshot restarts.',
-        saveError,
-      ),
-    );
-  };
+const removeMatch = peerKey =>
+  changeBlockList(
+    matches => matches.remove(peerKey),
+    'Removed. Free some more space, or you may match again when Earshot restarts.',
+  );
 
 const getMeetingSign =
   peerKey =>

@@ -2,18 +2,17 @@ import {isWaiting} from '../../chat/outbox';
 import InfoRow from '../parts/InfoRow';
 import Panel from '../parts/Panel';
 import OwnDetails from './OwnDetails';
-import ShareContactButton from './ShareContactButton';
 
 const STAGES = {
   suggested: {
     title: 'Swap before you part',
     detail: 'Chat works only while you are near each other.',
-    action: 'Offer my contact',
+    shareLabel: 'Offer my contact',
   },
   theyOffered: {
     title: 'Contact offered',
     detail: "Accept, and you each see the other's details.",
-    action: 'Accept and share mine',
+    shareLabel: 'Accept and share mine',
   },
   weOffered: {
     title: 'You offered your contact',
@@ -33,7 +32,7 @@ const STAGES = {
 // A swap of contacts that is not finished. An open offer shows no address, not
 // even our own, which could be taken for one that has been shared.
 const ContactOffer = ({match, stage}) => {
-  const {title, detail, detailWhileQueued, action} = STAGES[stage];
+  const {title, detail, detailWhileQueued, shareLabel} = STAGES[stage];
   return (
     <Panel aria-live="polite">
       <InfoRow
@@ -44,10 +43,10 @@ const ContactOffer = ({match, stage}) => {
       {stage !== 'agreed' && (
         <OwnDetails
           peerKey={match.peerKey}
+          shareLabel={shareLabel}
           showsValues={stage === 'suggested'}
         />
       )}
-      {action && <ShareContactButton peerKey={match.peerKey} label={action} />}
     </Panel>
   );
 };

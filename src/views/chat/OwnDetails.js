@@ -11,6 +11,7 @@ import {useTask} from '../hooks/useTask';
 import ActionButton from '../parts/ActionButton';
 import AppText from '../parts/AppText';
 import Row from '../parts/Row';
+import ShareContactButton from './ShareContactButton';
 
 const describeDetails = ({contactEmail, contactPhone}, showsValues) =>
   [
@@ -20,46 +21,48 @@ const describeDetails = ({contactEmail, contactPhone}, showsValues) =>
     .filter(Boolean)
     .join(' and ');
 
-// What a swap will give the peer. Someone with nothing to give is offered their
-// sign-in e-mail.
-const OwnDetails = ({peerKey, showsValues}) => {
+// What a swap will give the peer and, with a `shareLabel`, the button that
+// agrees to it. Someone with nothing to give is offered their sign-in e-mail.
+const OwnDetails = ({peerKey, shareLabel, showsValues}) => {
   const navigation = useNavigation();
   const profile = useSelector(selectProfile);
   const loginEmail = useSelector(selectLoginEmail);
   const {run, isBusy} = useTask();
+  const edit = () => navigation.navigate('ownContact', {peerKey});
 
-  if (hasContactDetails(profile)) {
+  if (!hasContactDetails(profile) && loginEmail) {
+    const fields = {...profile, contactEmail: loginEmail};
     return (
-      <Row gap="small">
-        <AppText kind="detail" style={styles.details}>
-          They will get {describeDetails(profile, showsValues)}
-        </AppText>
+      <>
         <ActionButton
-          kind="link"
-          label="Review"
-          aria-label="Review my details"
-          onPress={() => navigation.navigate('ownContact', {peerKey})}
+          label={`Share ${loginEmail}`}
+          isBusy={isBusy}
+          onPress={() => run(saveProfileAndOfferContact(fields, peerKey))}
         />
-      </Row>
+        <ActionButton kind="link" label="Enter other details" onPress={edit} />
+      </>
     );
   }
 
-  const shareLoginEmail = () =>
-    run(
-      saveProfileAndOfferContact(
-        {...profile, contactEmail: loginEmail},
-        peerKey,
-      ),
-    );
   return (
-    loginEmail && (
-      <ActionButton
-        kind="outline"
-        label={`Share ${loginEmail}`}
-        isBusy={isBusy}
-        onPress={shareLoginEmail}
-      />
-    )
+    <>
+      {hasContactDetails(profile) && (
+        <Row gap="small">
+          <AppText kind="detail" style={styles.details}>
+            They will get {describeDetails(profile, showsValues)}
+          </AppText>
+          <ActionButton
+            kind="link"
+            label="Review"
+            aria-label="Review my details"
+            onPress={edit}
+          />
+        </Row>
+      )}
+      {shareLabel && (
+        <ShareContactButton peerKey={peerKey} label={shareLabel} />
+      )}
+    </>
   );
 };
 

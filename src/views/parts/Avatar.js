@@ -3,14 +3,8 @@ import {hues} from '../../assets/palette';
 import {radius} from '../../assets/spacing';
 import AppText from './AppText';
 
-const COLOURS = [
-  hues.purple,
-  hues.blue,
-  hues.green,
-  hues.gold,
-  hues.pink,
-  hues.grey,
-];
+// Black would be lost on a dark card.
+const COLOURS = Object.values(hues).filter(hue => hue !== hues.black);
 
 const initialsOf = name =>
   name

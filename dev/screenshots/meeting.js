@@ -137,10 +137,18 @@ const tourTheDayAfter = async ({phone, advance, jump, shoot}, person) => {
   await shoot('chat-late-message');
 };
 
-const tourClosedChat = async ({phone, shoot}) => {
+const tourClosedChat = async ({phone, advance, shoot}, person) => {
   await phone.press('More', 'Block', 'Block', 'Settings', 'Blocked people');
-  await phone.press(/^Unblock/, 'Back', /^Connections/, /^Maximiliana/);
+  await phone.press(/^Unblock/, 'Back', 'Radar', 'Set intent', 'Save');
+  await phone.press(/^Connections/, /^Maximiliana/);
   await shoot('chat-closed');
+  await person.evaluate(({rename}) => rename('Mira Haddad'));
+  await advance(MINUTE);
+  await towardsUs(person, 'sendRequest');
+  await advance(20 * SECOND);
+  await shoot('chat-new-name-and-request');
+  await phone.press('More', 'Details and note');
+  await shoot('match-new-name');
 };
 
 const tourMeeting = async tour => {
@@ -155,7 +163,7 @@ const tourMeeting = async tour => {
   await tourTheirOffer(tour, people[0]);
   await tourObstacles(tour);
   await tourTheDayAfter(tour, people[0]);
-  await tourClosedChat(tour);
+  await tourClosedChat(tour, people[0]);
 };
 
 export {tourMeeting};

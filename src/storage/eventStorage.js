@@ -33,8 +33,7 @@ const storedOrganiser = {
 
 // The public list is stored in groups, by the first two digits of an event's id.
 // Android cannot read a value of 2 MB, and an edit then rewrites only its group.
-const GROUP_PREFIX = 'publicEventGroup/';
-const groupOf = ({eventId}) => GROUP_PREFIX + eventId.slice(0, 2);
+const groupOf = ({eventId}) => `publicEventGroup/${eventId.slice(0, 2)}`;
 
 // Version 1.0 stored an `etag`, and numbered pages of 200 events.
 const PAGE_PREFIX = 'publicEvents/';
@@ -54,10 +53,7 @@ const storedPublicEvents = {
 
   read: async records => {
     const head = (await records.read('publicEvents')) ?? {};
-    const names =
-      'etag' in head
-        ? pageNames(head.count)
-        : await records.namesUnder(GROUP_PREFIX);
+    const names = 'etag' in head ? pageNames(head.count) : (head.groups ?? []);
     const events = (await records.readMany(names)).filter(Boolean).flat();
     // With no version, the next sync brings back what a damaged record held.
     const {version = null, resume = null} =
@@ -77,7 +73,12 @@ const storedPublicEvents = {
 
     await records.write({
       ...groups,
-      publicEvents: {version, resume, count: events.length},
+      publicEvents: {
+        version,
+        resume,
+        count: events.length,
+        groups: [...new Set(events.map(groupOf))],
+      },
     });
     if (isFirstPage) {
       await records.removeUnder(PAGE_PREFIX);

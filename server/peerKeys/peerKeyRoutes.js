@@ -20,16 +20,28 @@ const checkProof = (sharedSecret, user, proof) => {
   }
 };
 
-// A key stays with its first account, so that no one can pass the reports about
-// them on to another.
-const registerPeerKey = async ({database}, user, publicKey) => {
-  const registered = await database.queryOne(
-    `INSERT INTO peer_keys (peer_key, user_id) VALUES ($1, $2)
-     ON CONFLICT (peer_key) DO UPDATE SET user_id = $2
-     WHERE peer_keys.user_id = $2 RETURNING user_id`,
-    [createHash('sha256').update(publicKey).digest('hex'), user.id],
+const ownerOf = async ({database}, peerKey) => {
+  const row = await database.queryOne(
+    'SELECT user_id FROM peer_keys WHERE peer_key = $1',
+    [peerKey],
   );
-  if (!registered) {
+  return row?.user_id;
+};
+
+// A key stays with its first account, so that no one can pass the reports about
+// them on to another. A repeat writes nothing: it comes at each launch, together
+// with the phone's match receipts, and the rows' xmin would join the two.
+const registerPeerKey = async (context, user, publicKey) => {
+  const peerKey = createHash('sha256').update(publicKey).digest('hex');
+  if (!(await ownerOf(context, peerKey))) {
+    await countTry(context, 'peerKey', user.id);
+    await context.database.query(
+      `INSERT INTO peer_keys (peer_key, user_id) VALUES ($1, $2)
+       ON CONFLICT DO NOTHING`,
+      [peerKey, user.id],
+    );
+  }
+  if ((await ownerOf(context, peerKey)) !== user.id) {
     throw keyTaken();
   }
 };
@@ -46,7 +58,6 @@ const peerKeyRoutes = async (app, context) => {
     '/peer-keys',
     {schema: {body: peerKeyClaimSchema}},
     async ({user, body}) => {
-      await countTry(context, 'peerKey', user.id);
       const publicKey = Buffer.from(body.publicKey, 'hex');
       checkProof(serverKey.sharedSecretWith(publicKey), user, body.proof);
       await registerPeerKey(context, user, publicKey);

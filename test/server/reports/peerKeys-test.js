@@ -40,6 +40,19 @@ it('takes the same key again', async () => {
   expect(await registerPeerKey(owner, phoneKey)).toMatchObject({status: 200});
 });
 
+it('writes nothing for a repeat, which could be joined to a match receipt', async () => {
+  const rowVersions = () =>
+    server.query(
+      'SELECT xmin::text FROM peer_keys UNION SELECT xmin::text FROM rate_limits ORDER BY 1',
+    );
+  await registerPeerKey(owner, phoneKey);
+  const before = await rowVersions();
+
+  await registerPeerKey(owner, phoneKey);
+
+  expect(await rowVersions()).toEqual(before);
+});
+
 it("keeps an earlier phone's key when a new phone registers", async () => {
   await registerPeerKey(owner, phoneKey);
 

@@ -3,7 +3,9 @@ import {
   TIME_TO_DELIVER,
   chattingWithBen,
   matchedWithBen,
+  signedIn,
 } from '../support/appSteps';
+import {enterCode, hostEvent} from '../support/eventSteps';
 import {TIME_TO_MEET} from '../support/radioRoom';
 
 const room = appRoomForEachTest();
@@ -132,4 +134,16 @@ describe('from a match', () => {
     expect(ana).toShow('Cy');
     expect(ana).not.toHaveControl('Block');
   });
+});
+
+it('a report of an event quotes its name unmasked', async () => {
+  const {event} = await hostEvent(room, {name: 'Shit show'});
+  const ana = await signedIn(room, 'Ana');
+  await enterCode(ana, event.code);
+
+  await ana.press('Report **** show', 'Offensive content', 'Send report');
+
+  expect(
+    await room.server.query('SELECT event_id, reported_text FROM reports'),
+  ).toEqual([{event_id: event.id, reported_text: 'Shit show'}]);
 });

@@ -43,11 +43,11 @@ describe('the advice', () => {
   });
 
   it('never adds a sixth tag', () => {
-    const interests = ['Art'];
-    const own = {tags: ['a', 'b', 'c', 'd', 'e'], interests};
-    const people = several(3, 'a', 'f').map(other => ({...other, interests}));
+    const alike = {interests: ['Art'], sameEvent: true};
+    const own = {...card('a', 'b', 'c', 'd', 'e'), ...alike};
+    const people = several(3, 'f').map(other => ({...other, ...alike}));
 
-    expect(adviseOnTags(own, people).tags.length).toBeLessThanOrEqual(5);
+    expect(adviseOnTags(own, people).tags).toEqual(['f']);
   });
 
   it("switches to a tag from the room when no one shares the user's", () => {

@@ -42,6 +42,17 @@ describe('Radar', () => {
     expect(ana).toShow(/2 matches are on the way/);
   });
 
+  it('still advises someone who has one match', async () => {
+    await room.addRadio('Ben', {
+      tags: ['investing', 'ai', 'jobs'],
+      interests: [],
+    });
+    await room.wait(TIME_TO_MEET);
+
+    expect(ana).toShow('1 match nearby');
+    expect(ana).toHaveControl(ADVICE);
+  });
+
   it('keeps the time at which the tags end', async () => {
     await ana.press(ADVICE);
 

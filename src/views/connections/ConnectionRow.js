@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 import {radius, spacing} from '../../assets/spacing';
 import {themedStyles} from '../../assets/theme';
 import {LIMITED_FONT_SCALE} from '../../assets/type';
@@ -12,8 +12,7 @@ import {timeOrDate} from '../wording';
 import MatchStatus, {statusLabel} from './MatchStatus';
 import {hasChat} from './search';
 
-// Past the avatar, so that these lines start under the name.
-const NAME_INDENT = 48 + spacing.medium;
+const AVATAR_SIZE = 48;
 
 // What is most worth knowing: a new message, else how to reach them, else the
 // last message, else where the two met.
@@ -31,6 +30,7 @@ const ConnectionRow = ({match, now, isFirst, isLast}) => {
   const styles = useStyles();
   const navigation = useNavigation();
   const {peerKey, peerName, peerHeadline} = match;
+  const hasLargeText = useWindowDimensions().fontScale > LIMITED_FONT_SCALE;
   const summary = summaryOf(match);
   const spoken = [
     peerName,
@@ -55,9 +55,12 @@ const ConnectionRow = ({match, now, isFirst, isLast}) => {
           {timeOrDate(lastActivity(match), now)}
         </AppText>
       </PeerSummary>
-      <View style={styles.latest}>
+      <View style={[styles.latest, !hasLargeText && styles.underName]}>
         {summary && (
-          <AppText kind="detail" numberOfLines={1}>
+          <AppText
+            kind="detail"
+            tone={match.unreadCount > 0 ? 'text' : 'muted'}
+            numberOfLines={1}>
             {summary}
           </AppText>
         )}
@@ -84,7 +87,8 @@ const useStyles = themedStyles(palette => ({
     borderBottomRightRadius: radius.panel,
   },
   time: {flexShrink: 0, alignSelf: 'flex-start', marginTop: spacing.small},
-  latest: {gap: 2, marginLeft: NAME_INDENT},
+  latest: {gap: 2},
+  underName: {marginLeft: AVATAR_SIZE + spacing.medium},
 }));
 
 export default ConnectionRow;

@@ -3,8 +3,7 @@ import {useTask} from '../hooks/useTask';
 import ActionButton from '../parts/ActionButton';
 import IconLabel from '../parts/IconLabel';
 import Panel from '../parts/Panel';
-import {plural} from '../wording';
-import {atLeast} from './roomWording';
+import {atLeast, formatMatches} from './roomWording';
 
 const listOf = tags =>
   tags.length > 1
@@ -32,7 +31,7 @@ const WORDING = {
 const Advice = ({advice: {kind, tags, matchCount}, room, isMainAction}) => {
   const {run, isBusy} = useTask();
   const {reason, change} = WORDING[kind];
-  const count = atLeast(room, plural(matchCount, 'match', 'matches'));
+  const count = atLeast(room, formatMatches(matchCount));
   return (
     <Panel>
       <IconLabel icon="lightbulb-outline" text={reason} />

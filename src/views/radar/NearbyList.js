@@ -8,10 +8,10 @@ import {selectNearby} from '../../redux/reducers/matchReducer';
 import {selectRoom} from '../../redux/reducers/radioReducer';
 import AppText from '../parts/AppText';
 import {scrolling} from '../parts/scrolling';
-import {plural} from '../wording';
 import Advice from './Advice';
 import MatchCard from './MatchCard';
 import NoMatches from './NoMatches';
+import {listTitle} from './roomWording';
 import ScanStatus from './ScanStatus';
 import {useOutlook} from './useOutlook';
 import {usePacedSelector} from './usePacedSelector';
@@ -49,16 +49,9 @@ const NearbyList = () => {
     <MatchCard key={match.peerKey} match={match} tags={tags} now={now} />
   );
   const rows = [
-    current.length > 0 &&
-      titleRow(
-        'current',
-        `${plural(current.length, 'match', 'matches')} nearby`,
-      ),
+    hasTags && titleRow('current', listTitle(current.length, comingCount)),
     ...current.map(cardRow),
-    // With no one to list, the empty state gives the advice.
-    advice && matches.length > 0 && (
-      <Advice key="advice" advice={advice} room={room} />
-    ),
+    advice && <Advice key="advice" advice={advice} room={room} />,
     earlier.length > 0 && titleRow('earlier', 'Earlier matches nearby'),
     ...earlier.map(cardRow),
   ].filter(Boolean);
@@ -67,7 +60,7 @@ const NearbyList = () => {
     <FlatList
       {...scrolling}
       aria-label="Matches nearby"
-      data={rows}
+      data={matches.length > 0 ? rows : []}
       renderItem={({item}) => item}
       ListHeaderComponent={
         <ScanStatus tags={tags} heardCount={room.heardCount} now={now} />

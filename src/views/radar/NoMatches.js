@@ -7,9 +7,7 @@ import ActionButton from '../parts/ActionButton';
 import AppText from '../parts/AppText';
 import EmptyState from '../parts/EmptyState';
 import Advice from './Advice';
-import {searchProgress} from './roomWording';
-
-const TITLE = 'No one nearby matches yet.';
+import {NO_MATCHES, searchProgress} from './roomWording';
 
 const NoMatches = ({hasTags, room, advice, comingCount}) => {
   const navigation = useNavigation();
@@ -34,12 +32,12 @@ const NoMatches = ({hasTags, room, advice, comingCount}) => {
   return advice ? (
     <View style={styles.advised}>
       <AppText role="heading" kind="label" tone="muted">
-        {TITLE}
+        {NO_MATCHES}
       </AppText>
       <Advice advice={advice} room={room} isMainAction />
     </View>
   ) : (
-    <EmptyState title={TITLE} text={searchProgress(room, comingCount)} />
+    <EmptyState title={NO_MATCHES} text={searchProgress(room, comingCount)} />
   );
 };
 

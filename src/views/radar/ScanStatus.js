@@ -8,9 +8,9 @@ import ActionButton from '../parts/ActionButton';
 import Panel from '../parts/Panel';
 import Row from '../parts/Row';
 import TitleAndDetail from '../parts/TitleAndDetail';
-import {plural} from '../wording';
 import ObstacleNotice from './ObstacleNotice';
 import {CANNOT_ADVERTISE, OBSTACLES} from './obstacles';
+import {formatPeople} from './roomWording';
 import ScanRings from './ScanRings';
 import TagsAndEvents from './TagsAndEvents';
 
@@ -36,10 +36,7 @@ const ScanStatus = ({tags, heardCount, now}) => {
             <ScanRings isScanning={hasTags && !obstacle} />
             <TitleAndDetail
               title={obstacle?.title ?? (hasTags ? 'Scanning' : 'No tags on')}
-              detail={
-                heardCount > 0 &&
-                `${plural(heardCount, 'person', 'people')} nearby`
-              }
+              detail={heardCount > 0 && `${formatPeople(heardCount)} nearby`}
             />
           </Row>
           <ActionButton

@@ -8,17 +8,26 @@ const MAX_REPLY_LENGTH = 4000;
 // The log holds an error's code, and never its message.
 const modelFault = code => Object.assign(new Error(code), {code});
 
-const openStream = async ({modelUrl, modelName}, messages, signal) => {
+const openStream = async (
+  {modelUrl, modelName, modelKey},
+  messages,
+  signal,
+) => {
   const base = modelUrl.replace(/(\/v1)?(\/chat\/completions)?\/?$/, '');
   const response = await fetch(`${base}/v1/chat/completions`, {
     method: 'POST',
-    headers: {'content-type': 'application/json'},
+    headers: {
+      'content-type': 'application/json',
+      ...(modelKey && {authorization: `Bearer ${modelKey}`}),
+    },
     body: JSON.stringify({
       model: modelName,
       messages,
       stream: true,
       temperature: 0,
       max_tokens: MAX_REPLY_TOKENS,
+      // Or a reasoning model spends every token on thinking, and says nothing.
+      chat_template_kwargs: {enable_thinking: false},
     }),
     signal,
   });
@@ -44,8 +53,12 @@ const readStream = async (events, onText) => {
     if (choice?.delta?.content) {
       onText(choice.delta.content);
     }
-    if (choice?.finish_reason) {
+    if (choice?.finish_reason === 'stop') {
       return;
+    }
+    // Such as 'length', when the model ran out of tokens in mid-sentence.
+    if (choice?.finish_reason) {
+      throw modelFault('MODEL_REPLY_UNFINISHED');
     }
   }
   throw modelFault('MODEL_STREAM_CUT');

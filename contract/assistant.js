@@ -1,5 +1,6 @@
 import {limits} from './limits.js';
 import {paragraphsSchema} from './text.js';
+import {DAY, utcDay} from './time.js';
 
 const questionSchema = paragraphsSchema('A question', {
   min: 1,
@@ -14,4 +15,7 @@ const assistantErrors = {
   unavailable: 'unavailable',
 };
 
-export {assistantErrors, questionSchema};
+// The day is UTC's, so that an account's phones and the server agree on it.
+const quotaResetsAt = now => Date.parse(utcDay(now)) + DAY;
+
+export {assistantErrors, questionSchema, quotaResetsAt};

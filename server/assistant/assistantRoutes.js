@@ -1,8 +1,10 @@
 import {SECOND} from '@earshot/contract/time';
 import websocket from '@fastify/websocket';
+import {requireUser} from '../auth/requireUser.js';
 import {startConversation} from './conversation.js';
 import {readHelpPages} from './helpPages.js';
 import {createHelpSearch} from './helpSearch.js';
+import {countQuestionsLeft} from './quota.js';
 
 // Room for the longest question, even if it is all emoji written as JSON escapes.
 const MAX_FRAME_BYTES = 8 * 1024;
@@ -20,9 +22,9 @@ const assistantRoutes = async (app, context) => {
   let search;
   const assistantContext = {
     ...context,
-    searchHelp: question => {
+    searchHelp: (question, options) => {
       search ??= createHelpSearch(helpPages ?? readHelpPages());
-      return search(question);
+      return search(question, options);
     },
     timeouts: {...DEFAULT_TIMEOUTS, ...timeouts},
   };
@@ -36,6 +38,14 @@ const assistantRoutes = async (app, context) => {
       await Promise.all([...conversations].map(({stop}) => stop()));
     },
   });
+
+  app.get(
+    '/assistant/quota',
+    {onRequest: requireUser(context)},
+    async ({user}) => ({
+      remaining: await countQuestionsLeft(context, user),
+    }),
+  );
 
   app.get('/assistant', {websocket: true}, (socket, request) => {
     const conversation = startConversation(

@@ -67,7 +67,8 @@ const startConversation = (context, socket, log) => {
   };
 
   const reportFailure = error => {
-    if (error.status === 401) {
+    // The app then refreshes its session, and so learns of a suspension too.
+    if (error.status === 401 || error.status === 403) {
       sendError(assistantErrors.unauthorized);
       socket.close(POLICY_VIOLATION);
     } else {

@@ -1,10 +1,18 @@
+import {quotaResetsAt} from '@earshot/contract/assistant';
 import {limits} from '@earshot/contract/limits';
-import {DAY, utcDay} from '@earshot/contract/time';
+
+const countQuestionsLeft = async ({database, clock}, user) => {
+  const quota = await database.queryOne(
+    'SELECT used FROM assistant_quotas WHERE user_id = $1 AND expires_at = $2',
+    [user.id, new Date(quotaResetsAt(clock.now()))],
+  );
+  return limits.questionsPerDay - (quota?.used ?? 0);
+};
 
 // Takes one of today's questions, or gives null if none is left. It is one
 // statement, so questions asked together cannot share the last one.
 const reserveQuestion = async ({database, clock}, user) => {
-  const endOfDay = new Date(Date.parse(utcDay(clock.now())) + DAY);
+  const endOfDay = new Date(quotaResetsAt(clock.now()));
   const quota = await database.queryOne(
     `INSERT INTO assistant_quotas AS held VALUES ($1, $2, 1)
      ON CONFLICT (user_id, expires_at) DO UPDATE SET used = held.used + 1
@@ -23,4 +31,4 @@ const reserveQuestion = async ({database, clock}, user) => {
   return {remaining: limits.questionsPerDay - quota.used, giveBack};
 };
 
-export {reserveQuestion};
+export {countQuestionsLeft, reserveQuestion};

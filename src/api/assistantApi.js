@@ -1,7 +1,9 @@
 import {Unreachable} from './apiErrors';
 import {DailyLimitReached, askOverSocket} from './assistantSocket';
 
-const createAssistantApi = ({session}, {server, clock}) => ({
+const createAssistantApi = ({call, session}, {server, clock}) => ({
+  getAssistantQuota: () => call('GET', '/assistant/quota'),
+
   askAssistant: (text, onProgress) =>
     session
       .withAccessToken(accessToken =>

@@ -63,8 +63,8 @@ const askOverSocket = ({server, clock}, {accessToken, text, onProgress}) => {
     socket.onmessage = ({data}) => {
       try {
         handle(eventSchema.parse(JSON.parse(data)));
-      } catch {
-        giveUp();
+      } catch (cause) {
+        reject(new Error('The socket sent an unknown event', {cause}));
       }
     };
   });

@@ -23,6 +23,12 @@ it('labels a reply as AI-generated', async () => {
   expect(ana.count('AI-generated')).toBe(1);
 });
 
+it('opens a report of a reply', async () => {
+  await ana.press(QUESTION, 'Report this reply');
+
+  expect(ana).toShow('Report reply');
+});
+
 it('shows a reply as it streams in', async () => {
   await askWithScript(
     {type: 'token', text: 'Stealth '},
@@ -38,13 +44,30 @@ it('keeps the history and the count through a restart', async () => {
     {type: 'done', remaining: 7},
   );
 
+  await ana.setOnline(false);
   await ana.restart();
   await ana.press('Settings', 'Assistant');
 
-  expect([
-    ana.shows('It hides you.'),
-    ana.shows('7 questions left today'),
-  ]).toEqual([true, true]);
+  expect(ana).toShow('It hides you.');
+  expect(ana).toShow('7 questions left today');
+});
+
+it('counts the questions that another phone has asked', async () => {
+  await ana.press(QUESTION, 'Back');
+  await room.server.query('UPDATE assistant_quotas SET used = 5');
+
+  await ana.press('Assistant');
+
+  expect(ana).toShow('15 questions left today');
+});
+
+it('says at what local time the count starts again', async () => {
+  const midnightUtc = new Date('2030-05-15T00:00:00Z');
+
+  await askWithScript({type: 'done', remaining: 0});
+
+  const localTime = midnightUtc.toTimeString().slice(0, 5);
+  expect(ana).toShow(new RegExp(`You can ask again at ${localTime}`));
 });
 
 it('has all 20 questions again the next day', async () => {

@@ -1,47 +1,58 @@
-import {limits} from '@earshot/contract/limits';
 import {DailyLimitReached} from '../../api/assistantSocket';
 import {newUuid} from '../../crypto/keys';
-import {UserFacingError} from '../../utils/userFacingError';
-import {
-  assistantSlice,
-  selectQuestionsLeft,
-} from '../reducers/assistantReducer';
-import {save} from './storageActions';
+import {assistantSlice, selectQuota} from '../reducers/assistantReducer';
+import {save, saveIfChanged} from './storageActions';
 
-const LIMIT_MESSAGE = `You have reached the limit of ${limits.questionsPerDay} questions a day. The count starts again at midnight UTC.`;
+const {answered, counted} = assistantSlice.actions;
 
-const {answered, ranOut} = assistantSlice.actions;
+// Only the server knows of questions asked on another phone, or of one whose
+// reply was cut off. Without its answer, the stored count stands.
+const refreshQuota =
+  () =>
+  async (dispatch, getState, {api, clock, log}) => {
+    const quotaBefore = selectQuota(getState());
+    try {
+      const {remaining} = await api.getAssistantQuota();
+      // A reply that came meanwhile has brought a newer count.
+      if (selectQuota(getState()) === quotaBefore) {
+        await dispatch(
+          saveIfChanged(assistantSlice, counted({remaining, now: clock.now()})),
+        );
+      }
+    } catch (error) {
+      log.error('The count of questions was not fetched', error);
+    }
+  };
 
+// Resolves to false if today's questions turn out to be used up.
 const askAssistant =
-  (text, onProgress) =>
+  (question, onProgress) =>
   async (dispatch, getState, {api, clock, crypto}) => {
     const now = clock.now();
-    if (selectQuestionsLeft(getState(), now) === 0) {
-      throw new UserFacingError(LIMIT_MESSAGE);
-    }
-    const said = (role, words) => ({
+    const newMessage = (role, text) => ({
       id: newUuid(crypto),
       role,
-      text: words,
+      text,
       createdAt: now,
     });
     try {
-      const {reply, remaining} = await api.askAssistant(text, onProgress);
+      const {reply, remaining} = await api.askAssistant(question, onProgress);
       const exchange = {
-        question: said('user', text),
-        reply: said('assistant', reply),
+        question: newMessage('user', question),
+        reply: newMessage('assistant', reply),
       };
       await dispatch(
         save(assistantSlice, answered({...exchange, remaining, now})),
       );
+      return true;
     } catch (error) {
-      // The questions were used up on another phone.
       if (error instanceof DailyLimitReached) {
-        await dispatch(save(assistantSlice, ranOut(now)));
-        throw new UserFacingError(LIMIT_MESSAGE);
+        await dispatch(save(assistantSlice, counted({remaining: 0, now})));
+        return false;
       }
+      dispatch(refreshQuota());
       throw error;
     }
   };
 
-export {askAssistant};
+export {askAssistant, refreshQuota};

@@ -22,18 +22,22 @@ const assistantSlice = createStoredSlice({
       ),
       quota: quotaAfter(payload),
     }),
-    ranOut: (state, {payload: now}) => ({
-      ...state,
-      quota: quotaAfter({remaining: 0, now}),
-    }),
+    counted: (state, {payload}) => ({...state, quota: quotaAfter(payload)}),
   },
   selectors: {
     selectAssistantMessages: state => state.messages,
+    selectQuota: state => state.quota,
     selectQuestionsLeft: ({quota}, now) =>
       limits.questionsPerDay - (quota.date === utcDay(now) ? quota.used : 0),
   },
 });
 
-const {selectAssistantMessages, selectQuestionsLeft} = assistantSlice.selectors;
+const {selectAssistantMessages, selectQuestionsLeft, selectQuota} =
+  assistantSlice.selectors;
 
-export {assistantSlice, selectAssistantMessages, selectQuestionsLeft};
+export {
+  assistantSlice,
+  selectAssistantMessages,
+  selectQuestionsLeft,
+  selectQuota,
+};

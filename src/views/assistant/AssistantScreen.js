@@ -1,35 +1,36 @@
 import {questionSchema} from '@earshot/contract/assistant';
+import {limits} from '@earshot/contract/limits';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {spacing} from '../../assets/spacing';
-import {selectQuestionsLeft} from '../../redux/reducers/assistantReducer';
 import {selectIsOnline} from '../../redux/reducers/deviceReducer';
-import {useNow} from '../hooks/useNow';
 import AppText from '../parts/AppText';
 import BubbleList from '../parts/BubbleList';
 import Composer from '../parts/Composer';
+import Notice from '../parts/Notice';
 import OfflineNotice from '../parts/OfflineNotice';
 import ScreenFrame from '../parts/ScreenFrame';
 import SpeechBubble from '../parts/SpeechBubble';
 import TitleBar from '../parts/TitleBar';
 import {clockTime, plural} from '../wording';
+import Reply from './Reply';
 import Starters from './Starters';
 import {useQuestion} from './useQuestion';
+import {useQuota} from './useQuota';
 
-const renderMessage = ({item: {role, text, createdAt}}) => (
-  <SpeechBubble
-    text={text}
-    isOwn={role === 'user'}
-    footnote={role === 'user' ? clockTime(createdAt) : 'AI-generated'}
-  />
-);
+const renderMessage = ({item: {role, text, createdAt, isUnfinished}}) =>
+  role === 'user' ? (
+    <SpeechBubble text={text} footnote={clockTime(createdAt)} isOwn />
+  ) : (
+    <Reply text={text} isUnfinished={isUnfinished} />
+  );
 
 const AssistantScreen = () => {
-  const now = useNow();
   const isOnline = useSelector(selectIsOnline);
-  const questionsLeft = useSelector(state => selectQuestionsLeft(state, now));
+  const {questionsLeft, resetsAt} = useQuota();
   const {messages, isAsking, text, setText, error, ask} = useQuestion();
-  const canAsk = isOnline && !isAsking;
+  const canType = isOnline && !isAsking;
+  const canAsk = canType && questionsLeft > 0;
 
   return (
     <ScreenFrame tone="surface">
@@ -44,6 +45,12 @@ const AssistantScreen = () => {
       />
       <View style={styles.notes}>
         <OfflineNotice text="The assistant needs a connection." />
+        {questionsLeft === 0 && (
+          <Notice
+            icon="schedule"
+            text={`You have reached the limit of ${limits.questionsPerDay} questions a day. You can ask again at ${clockTime(resetsAt)}.`}
+          />
+        )}
         <AppText kind="caption" tone="muted" isCentred>
           Replies are made by AI and can be wrong.
         </AppText>
@@ -54,7 +61,7 @@ const AssistantScreen = () => {
         text={text}
         onChangeText={setText}
         error={error}
-        editable={canAsk}
+        editable={canType}
         canSend={canAsk}
         onSend={ask}
       />

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {askAssistant} from '../../redux/actions/assistantActions';
+import {explainError} from '../../redux/actions/errorActions';
 import {selectAssistantMessages} from '../../redux/reducers/assistantReducer';
 import {useServices} from '../hooks/useServices';
 
@@ -17,7 +18,7 @@ const useQuestion = () => {
     const createdAt = clock.now();
     const showReply = reply =>
       setWhileAsking([
-        {id: 'reply', role: 'assistant', text: reply, createdAt},
+        {id: 'reply', role: 'assistant', text: reply, isUnfinished: true},
         {id: 'question', role: 'user', text: question, createdAt},
         ...history,
       ]);
@@ -25,10 +26,11 @@ const useQuestion = () => {
     setError(null);
     showReply('…');
     try {
-      await dispatch(askAssistant(question, showReply));
+      const isAnswered = await dispatch(askAssistant(question, showReply));
+      setText(isAnswered ? '' : question);
     } catch (failure) {
       setText(question);
-      setError(failure.message);
+      setError(dispatch(explainError(failure)));
     }
     setWhileAsking(null);
   };

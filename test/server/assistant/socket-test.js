@@ -84,6 +84,17 @@ describe('the daily limit', () => {
     });
   });
 
+  it.each([0, 2])(
+    'can be read without asking, after %d questions',
+    async asked => {
+      await atOnce(asked, () => ask(server, user, QUESTION));
+
+      const {body} = await user.call('GET /assistant/quota');
+
+      expect(body).toEqual({remaining: 20 - asked});
+    },
+  );
+
   it('starts again at midnight UTC', async () => {
     const own = await startServer();
     own.clock.advance(12 * HOUR - MINUTE);
@@ -100,6 +111,13 @@ describe('a socket', () => {
   it.each([
     ['has expired', () => server.clock.advance(15 * MINUTE)],
     ['is of a deleted account', () => user.call('DELETE /account')],
+    [
+      'is of a suspended account',
+      () =>
+        server.query('UPDATE users SET suspended_at = now() WHERE id = $1', [
+          user.userId,
+        ]),
+    ],
   ])('is told when its token %s, and closed', async (_, spoilToken) => {
     await spoilToken();
 

@@ -5,21 +5,26 @@ import {serverPath} from '../serverPath.cjs';
 
 const HELP_FOLDER = serverPath('assistant', 'help');
 
-// A comment holds other words that people ask with. Only the search reads it.
-const KEYWORDS = /\s*<!--\s*(.*?)\s*-->/gs;
+// Only the search reads a comment. It holds other words that people ask with,
+// or else the names of the screens and features that the passage introduces.
+const TOPICS_LABEL = 'topics:';
+const COMMENT = /\s*<!--\s*(.*?)\s*-->/gs;
 
 // A chat bubble shows plain text, in which a list's dashes and numbers still read.
 const plainText = markdown =>
-  removeMarkdown(markdown.replace(KEYWORDS, ''), {
+  removeMarkdown(markdown.replace(COMMENT, ''), {
     stripListLeaders: false,
   }).trim();
 
 const parseSection = section => {
   const [heading, ...lines] = section.split('\n');
+  const comments = [...section.matchAll(COMMENT)].map(([, words]) => words);
+  const topics = comments.find(words => words.startsWith(TOPICS_LABEL));
   return {
     heading: plainText(heading),
     text: plainText(lines.join('\n')),
-    keywords: [...section.matchAll(KEYWORDS)].map(([, words]) => words).join(),
+    keywords: comments.filter(words => words !== topics).join(),
+    topics: topics?.slice(TOPICS_LABEL.length).trim().split(/,\s*/) ?? [],
   };
 };
 

@@ -1,66 +1,49 @@
-import MiniSearch from 'minisearch';
-import {hasEnoughEvidence} from './evidence.js';
-import {isEveryday, isPair, searchTerms, termPairs} from './searchTerms.js';
+import {readFileSync} from 'node:fs';
+import {serverPath} from '../serverPath.cjs';
+import {loadEnglish} from './english.js';
+import {createRanking} from './ranking.js';
+import {createTopicIndex} from './topics.js';
 import {createTypoMender} from './typos.js';
 
-// How passages rank. Measure a change with bench/assistant.js.
-const REPEATS = {title: 1, heading: 3, keywords: 2, text: 1};
-const BOOSTS = {pair: 0.25, everyday: 0.7, usual: 1};
-const BM25 = {k: 2, b: 0.5, d: 0};
+const OFF_TOPIC_FILE = serverPath('assistant', 'offTopicQuestions.txt');
+
+// Measure a change to either with bench/assistant.js.
+const SURE_ODDS = 350;
+const DOUBTFUL_ODDS = 10;
 
 const MAX_PAGES = 3;
 
-// One field with repeats, and not several with boosts. MiniSearch judges rarity
-// field by field, and even a common word is rare among headings.
-const contentOf = ({page, passage}) => {
-  const parts = {title: page.title, ...passage};
-  return Object.entries(REPEATS)
-    .map(([part, times]) => `${parts[part]}\n`.repeat(times))
-    .join('');
-};
+// A few plain words cannot earn long odds, and need none if the passage has them all.
+const isSure = ({odds, hasEveryTerm}) => odds >= SURE_ODDS || hasEveryTerm;
 
-const boostOf = term => {
-  if (isPair(term)) {
-    return BOOSTS.pair;
-  }
-  return isEveryday(term) ? BOOSTS.everyday : BOOSTS.usual;
-};
-
-// MiniSearch multiplies by the number of terms found, which favours small words.
-const scoreOf = ({score, queryTerms}) => score / queryTerms.length;
+const bestOfEachPage = found =>
+  found.filter(entry => entry === found.find(({page}) => page === entry.page));
 
 // Gives `search(question)`: the pages that fit, best first, each as
 // `{page, passage}` with its best passage. None means that it is off topic.
+// `includeDoubtful` is for a caller that has a better judge of that.
 const createHelpSearch = pages => {
-  const entries = pages.flatMap(page =>
-    page.passages.map(passage => ({page, passage})),
+  const english = loadEnglish();
+  const helpText = pages
+    .flatMap(page => page.passages.flatMap(Object.values))
+    .join('\n');
+  const offTopicExamples = readFileSync(OFF_TOPIC_FILE, 'utf8');
+  const mendTypos = createTypoMender(
+    `${helpText}\n${offTopicExamples}`,
+    english,
   );
-  const contents = entries.map(contentOf);
-  const knownTerms = new Set(contents.flatMap(searchTerms));
-  const mendTypos = createTypoMender(contents.join(''));
-  const index = new MiniSearch({
-    fields: ['content'],
-    tokenize: text => [...searchTerms(text), ...termPairs(text)],
-    searchOptions: {bm25: BM25, boostTerm: boostOf},
-  });
-  index.addAll(contents.map((content, id) => ({id, content})));
+  const lookUpTopic = createTopicIndex(pages);
+  const rank = createRanking({pages, offTopicExamples, english});
 
-  return typed => {
+  return (typed, {includeDoubtful = false} = {}) => {
     const question = mendTypos(typed);
-    const fits = ({queryTerms: foundTerms}) =>
-      hasEnoughEvidence(question, {foundTerms, knownTerms});
-
-    const ranked = index
-      .search(question)
-      .sort((a, b) => scoreOf(b) - scoreOf(a));
-    // Only the best passage decides. Among so many, some other often fits by luck.
-    if (ranked.length === 0 || !fits(ranked[0])) {
-      return [];
+    const topic = lookUpTopic(question);
+    if (topic) {
+      return [topic];
     }
-    const fitting = ranked.filter(fits).map(({id}) => entries[id]);
-    return fitting
-      .filter(entry => entry === fitting.find(({page}) => page === entry.page))
-      .slice(0, MAX_PAGES);
+    const likely = rank(question).filter(({odds}) => odds >= DOUBTFUL_ODDS);
+    const fits = likely.length > 0 && (includeDoubtful || isSure(likely[0]));
+    return fits ? bestOfEachPage(likely).slice(0, MAX_PAGES) : [];
   };
 };
 

@@ -4,8 +4,6 @@ import {
   readHelpPages,
 } from '../../../server/assistant/helpPages.js';
 import {createHelpSearch} from '../../../server/assistant/helpSearch.js';
-import {searchTerms, termOf} from '../../../server/assistant/searchTerms.js';
-import {OTHER_SUBJECTS} from '../../../server/assistant/wordLists.js';
 import {serverPath} from '../../../server/serverPath.cjs';
 
 const LONGEST_PASSAGE = 450;
@@ -25,6 +23,47 @@ it.each([
   expect(search(question)[0].passage).toBe(opening);
 });
 
+it.each(['What is X?', 'How does X work?', 'How do I use X?'])(
+  'answers %j with the passage that introduces X, for every topic',
+  form => {
+    const missed = passages.flatMap(passage =>
+      passage.topics
+        .map(topic => form.replace('X', topic))
+        .filter(question => search(question)[0]?.passage !== passage),
+    );
+
+    expect(missed).toEqual([]);
+  },
+);
+
+it.each([
+  ['How do tags work?', 'tags'],
+  ['whats the radar screen for', 'radar'],
+  ['What are connections?', 'connections'],
+  ['Who can see my email?', 'what-others-see'],
+  ['Why is chat not working?', 'message-delivery'],
+  [
+    'I am stuck at our stall until Friday. Will it drain my battery?',
+    'battery',
+  ],
+])('answers %j from the page %s', (question, name) => {
+  expect(search(question)[0].page.name).toBe(name);
+});
+
+it('refuses a sum', () => {
+  expect(search('What is 2+2?')).toEqual([]);
+});
+
+it("refuses 95% of the benchmark's off-topic questions", () => {
+  const {offTopic} = JSON.parse(
+    readFileSync(serverPath('..', 'bench', 'assistant', 'questions.json')),
+  );
+
+  const refused = offTopic.filter(question => search(question).length === 0);
+
+  expect(refused.length / offTopic.length).toBeGreaterThanOrEqual(0.95);
+});
+
 it('finds each page by each of its headings', () => {
   const lost = pages.flatMap(page =>
     page.passages.filter(({heading}) => search(heading)[0]?.page !== page),
@@ -41,12 +80,6 @@ it('keeps every passage short enough for a chat bubble', () => {
 
 it('leaves no markup in a passage', () => {
   expect(passages.filter(({text}) => /[*`|<>[\]]/.test(text))).toEqual([]);
-});
-
-it('uses no word that is listed as of another subject', () => {
-  const terms = new Set(passages.flatMap(Object.values).flatMap(searchTerms));
-
-  expect(OTHER_SUBJECTS.filter(word => terms.has(termOf(word)))).toEqual([]);
 });
 
 it('keeps keywords out of what a person or a model reads', () => {

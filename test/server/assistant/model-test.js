@@ -6,7 +6,12 @@ import {setImmediate} from 'node:timers/promises';
 import {REFUSAL} from '../../../server/assistant/answerQuestion.js';
 import {ask, startAsking} from '../support/assistantSocket.js';
 import {signUp} from '../support/client.js';
-import {OFF_TOPIC_QUESTION, QUESTION, helpPages} from '../support/helpPages.js';
+import {
+  DOUBTFUL_QUESTION,
+  OFF_TOPIC_QUESTION,
+  QUESTION,
+  helpPages,
+} from '../support/helpPages.js';
 import {
   listenOnLoopback,
   serverForFile,
@@ -21,7 +26,9 @@ const delta = content =>
 
 // As llama.cpp opens and ends a stream.
 const OPENING = event({choices: [{delta: {role: 'assistant', content: null}}]});
-const ENDING = `${event({choices: [{delta: {}, finish_reason: 'stop'}]})}data: [DONE]\n\n`;
+const ending = reason =>
+  `${event({choices: [{delta: {}, finish_reason: reason}]})}data: [DONE]\n\n`;
+const ENDING = ending('stop');
 
 const streamOf = (...pieces) => OPENING + pieces.map(delta).join('') + ENDING;
 const say =
@@ -33,17 +40,22 @@ const stallMidway = response => response.write(OPENING + delta('Tap'));
 // A server whose model is a local HTTP server that answers with `respond`.
 const serverWithModel = async (
   respond,
-  {path = '', modelStall = HOUR} = {},
+  {path = '', modelStall = HOUR, modelKey} = {},
 ) => {
   const requests = [];
   const model = http.createServer(async (request, response) => {
     const closed = once(response, 'close');
-    requests.push({url: request.url, body: await json(request), closed});
+    const {url, headers} = request;
+    requests.push({url, headers, body: await json(request), closed});
     respond(response);
   });
   const port = await listenOnLoopback(model);
   const server = await startSecondServer(modelless, {
-    settings: {modelUrl: `http://127.0.0.1:${port}${path}`, modelName: 'small'},
+    settings: {
+      modelUrl: `http://127.0.0.1:${port}${path}`,
+      modelName: 'small',
+      modelKey,
+    },
     assistant: {helpPages, timeouts: {modelStall}},
   });
   return {...server, requests};
@@ -135,6 +147,35 @@ it('calls no model when no page fits', async () => {
   expect(server.requests).toEqual([]);
 });
 
+it('lets the model judge a question that the search alone would refuse', async () => {
+  const server = await serverWithModel(say('Very little.'));
+
+  expect(await ask(server, user, DOUBTFUL_QUESTION)).toMatchObject({
+    text: 'Very little.',
+  });
+});
+
+it('asks a reasoning model not to think', async () => {
+  const server = await serverWithModel(say('Yes.'));
+
+  await ask(server, user, QUESTION);
+
+  expect(server.requests[0].body.chat_template_kwargs).toEqual({
+    enable_thinking: false,
+  });
+});
+
+it.each([
+  ['open-sesame', 'Bearer open-sesame'],
+  [undefined, undefined],
+])('with the API key %s, authorises with %s', async (modelKey, header) => {
+  const server = await serverWithModel(say('Yes.'), {modelKey});
+
+  await ask(server, user, QUESTION);
+
+  expect(server.requests[0].headers.authorization).toBe(header);
+});
+
 it("marks the model's own refusal as one", async () => {
   const server = await serverWithModel(say(REFUSAL, '\n'));
 
@@ -163,6 +204,10 @@ it.each([
   ],
   ['streams rubbish', response => response.end('data: {"choices\n\n')],
   ['says nothing', say()],
+  [
+    'runs out of tokens',
+    response => response.end(delta('Tap') + ending('length')),
+  ],
   ['says far too much', say(...Array(100).fill('words '.repeat(20)))],
 ])(
   'is unavailable, and counts nothing, when the model %s',

@@ -18,5 +18,6 @@ Messages wait until you are visible again.
 
 const QUESTION = 'How do I hide from everyone?';
 const OFF_TOPIC_QUESTION = 'What is the capital of Peru?';
+const DOUBTFUL_QUESTION = 'Will my battery cope?';
 
-export {OFF_TOPIC_QUESTION, QUESTION, helpPages};
+export {DOUBTFUL_QUESTION, OFF_TOPIC_QUESTION, QUESTION, helpPages};

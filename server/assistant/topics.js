@@ -1,0 +1,36 @@
+import {termsOf, wordsOf} from './searchTerms.js';
+
+// What stands around X in "What is X?", "How does X work?" and "How do I use X?"
+const OPENING =
+  /^(whats?( is| are| does| do)?|(how do i|how can i|how to|can i)( use)?|how (does|do)|explain|tell me about) /;
+const ENDING =
+  /( screen| tab| page| button| feature)?( works?| do| mean| for)?( (in|on) earshot)?$/;
+const DETERMINER = /\b(a|an|the|my|your)\b/g;
+
+const topicOf = text => {
+  const name = wordsOf(text)
+    .join(' ')
+    .replace(OPENING, '')
+    .replace(ENDING, '')
+    .replace(DETERMINER, '');
+  return termsOf(name).join(' ');
+};
+
+// Gives `lookUp(question)`: the `{page, passage}` that introduces the topic, if
+// the question asks for nothing more. Ranking cannot tell that, since every
+// passage of a page names its topic.
+const createTopicIndex = pages => {
+  const index = new Map(
+    pages.flatMap(page =>
+      page.passages.flatMap(passage =>
+        [passage.heading, ...passage.topics].map(name => [
+          topicOf(name),
+          {page, passage},
+        ]),
+      ),
+    ),
+  );
+  return question => index.get(topicOf(question));
+};
+
+export {createTopicIndex};

@@ -1,53 +1,72 @@
-const tourAssistant = async ({page, phone, shoot}) => {
-  await phone.press('Assistant');
-  await shoot('assistant-empty');
-  await phone.press('What does stealth do?');
-  await phone.see('19 questions left');
-  await shoot('assistant');
+import {queryOnce} from '../database.js';
+import {addVirtualAuthenticator} from '../virtualAuthenticator.js';
+import {signUp} from './steps.js';
+
+const tourPassword = async ({phone, shoot}) => {
+  await phone.press('Change password');
+  await phone.fill({
+    'Current password': 'a wrong guess',
+    'New password': 'another password',
+  });
+  await phone.press('Save');
+  await phone.see('not your current password');
+  await shoot('change-password-refused');
+  await phone.fill({'Current password': 'a long password'});
+  await phone.press('Save');
+  await phone.see('Password changed');
+  await shoot('password-changed');
+};
+
+const tourPasskeys = async ({page, phone, shoot}) => {
+  await addVirtualAuthenticator(page);
+  await phone.press('Passkeys');
+  await phone.see('No passkeys yet');
+  await shoot('passkeys-empty');
+  await phone.press('Add a passkey');
+  await phone.see('Passkey 1');
+  await shoot('passkeys');
+  await phone.press('Remove Passkey 1');
+  await shoot('remove-passkey');
+  await phone.press('Cancel');
   await phone.set('Internet', false);
-  await shoot('assistant-offline');
+  await shoot('passkeys-offline');
   await phone.set('Internet', true);
-  await page.context().setOffline(true);
-  await phone.fill({Question: 'How do I swap contacts?'});
-  await phone.press('Send');
-  await phone.see('Assistant unavailable');
-  await shoot('assistant-unavailable');
-  await page.context().setOffline(false);
-  for (let left = 19; left >= 0; left -= 1) {
-    await phone.fill({Question: 'How do I swap contacts?'});
-    await phone.press('Send');
-  }
-  await phone.see('reached the limit');
-  await shoot('assistant-limit');
   await phone.press('Back');
 };
 
-const tourSettings = async tour => {
-  const {phone, shoot} = tour;
-  await phone.press('Unlock with face or fingerprint');
-  await phone.text('Sam Rivera').scrollIntoViewIfNeeded();
+const tourSettings = async ({page, phone, shoot, databaseUrl}) => {
+  await signUp(phone);
+  await phone.press('Settings');
   await shoot('settings');
   await phone.press('Edit profile');
   await shoot('edit-profile');
-  await phone.change(
-    ({system}) => (system.permissions.notifications = 'blocked'),
-  );
-  await phone.press('Back', 'Notifications', 'Notifications');
-  await shoot('notifications-refused');
-  await phone.press('Cancel');
-  await tourAssistant(tour);
-  await phone.press('Blocked people');
-  await shoot('blocked');
-  await phone.press(/^Unblock Max/, /^Unblock [^M]/);
-  await shoot('blocked-empty');
-  await phone.press('Back', /^Connections/, /^Maximiliana/);
-  await shoot('chat-closed');
-  await phone.press('Go to the match');
-  await shoot('match-to-be-made-again');
-  await phone.press('Back', 'Back', 'Settings', 'Sign out');
+  await phone.press('Back', 'Ad consent', /^Connections/);
+  await shoot('ad-with-consent');
+  await phone.press('Settings');
+  await phone.control('Support').scrollIntoViewIfNeeded();
+  await shoot('settings-account');
+  await tourPassword({phone, shoot});
+  await tourPasskeys({page, phone, shoot});
+
+  await phone.press('Sign out');
   await shoot('sign-out-question');
   await phone.press('Cancel', 'Delete account', 'Delete my account');
   await shoot('delete-account');
+  await queryOnce(databaseUrl, 'DELETE FROM sessions');
+  await phone.fill({'Type DELETE to confirm': 'DELETE'});
+  await phone.press('Delete my account');
+  await phone.see('Nothing was deleted');
+  await shoot('not-deleted');
+
+  await phone.fill({'E-mail': 'sam@example.com', Password: 'another password'});
+  await phone.press('Sign in', 'Settings');
+  await queryOnce(
+    databaseUrl,
+    "UPDATE users SET suspended_at = now(), suspension_reason = 'Threats in a chat.'",
+  );
+  await phone.restart();
+  await phone.see('is suspended');
+  await shoot('suspended');
 };
 
 export {tourSettings};

@@ -26,4 +26,4 @@ const signIn = async (phone, email) => {
   await phone.press('Sign in', 'Continue', 'Not now');
 };
 
-export {signIn, signUp};
+export {passAgeGate, signIn, signUp};

@@ -1,3 +1,4 @@
+import {addVirtualAuthenticator} from '../../dev/virtualAuthenticator.js';
 import {refusal} from '../server/support/answers.js';
 import {call, signUp} from '../server/support/client.js';
 import {serverForFile, startSecondServer} from '../server/support/servers.js';
@@ -11,17 +12,7 @@ let page;
 beforeEach(async () => {
   user = await signUp(server);
   page = await openPage(`${server.url}/support`);
-  const devTools = await page.context().newCDPSession(page);
-  await devTools.send('WebAuthn.enable');
-  await devTools.send('WebAuthn.addVirtualAuthenticator', {
-    options: {
-      protocol: 'ctap2',
-      transport: 'internal',
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
+  await addVirtualAuthenticator(page);
 });
 
 const register = async () => {

@@ -17,7 +17,7 @@ const tourSignIn = async ({phone, shoot}) => {
   await phone.press('Back', 'Back', 'I am new');
 };
 
-const tourOnboarding = async ({phone, shoot}) => {
+const tourOnboarding = async ({phone, iphone, shoot}) => {
   await phone.see('When were you born?');
   await shoot('welcome');
   await tourSignIn({phone, shoot});
@@ -49,13 +49,21 @@ const tourOnboarding = async ({phone, shoot}) => {
   await phone.press('Save');
   await shoot('profile-setup-error');
   await phone.fill({Headline: 'Building tools for clinics'});
-  await phone.press('Save', 'Continue');
+  await phone.press('Save');
+  await shoot('permissions-android');
+  await phone.press('Continue');
   await shoot('lock-offer');
 
   await phone.press('Not now', 'Settings', 'Sign out', 'Sign me out');
   await shoot('signed-out');
   await phone.press('I am new');
   await shoot('welcome-with-back');
+
+  await iphone.press('I already have an account');
+  await iphone.fill({'E-mail': 'olga@example.com', Password: 'earshot-dev'});
+  await iphone.press('Sign in');
+  await iphone.see('Permissions');
+  await shoot('permissions-iphone', iphone);
 };
 
 export {tourOnboarding};

@@ -113,6 +113,16 @@ describe('Sign in', () => {
     expect(second.field('Password')).toHaveDisplayValue(PASSWORD);
   });
 
+  it("drops a sign-up's error on changing to signing in", async () => {
+    await signedIn(room, 'Ana');
+    const second = await room.addPhone('Second');
+    await createAccount(second, 'Ana');
+
+    await second.press('I have an account');
+
+    expect(second).not.toShow(/already has an account/);
+  });
+
   it('skips Profile setup on a second phone', async () => {
     await signedIn(room, 'Ana');
     const second = await room.addPhone('Second');

@@ -1,3 +1,6 @@
+import {useWatch} from 'react-hook-form';
+import {LIMITED_FONT_SCALE} from '../../assets/type';
+import AppText from '../parts/AppText';
 import FormField from '../parts/FormField';
 import FormPage from '../parts/FormPage';
 import Panel from '../parts/Panel';
@@ -12,12 +15,25 @@ const ProfileScreen = ({navigation, route}) => {
   // After the set-up, the next stage takes this screen's place by itself.
   const isSetup = route.name === 'profileSetup';
   const form = useProfileForm({onDone: () => !isSetup && navigation.goBack()});
+  const interests = useWatch({control: form.control, name: 'interests'});
+
+  // Save is always in view, and the interests start below the fold.
+  const interestsHint = isSetup && interests.length === 0 && (
+    <AppText
+      kind="detail"
+      tone="muted"
+      isCentred
+      maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+      Add interests below for more matches.
+    </AppText>
+  );
 
   return (
     <FormPage
       form={form}
       title={isSetup ? 'Profile setup' : 'Edit profile'}
-      isRoot={isSetup}>
+      isRoot={isSetup}
+      footer={interestsHint}>
       <Panel>
         <TitleAndDetail
           title="About you"

@@ -39,10 +39,14 @@ const SignInScreen = ({navigation, route}) => {
       isNew ? signUp({...values, birthDate}) : signIn(values),
   });
 
-  const changeMode = wantsNew =>
-    wantsNew && !birthDate
-      ? navigation.navigate('welcome', undefined, {pop: true})
-      : setIsNew(wantsNew);
+  const changeMode = wantsNew => {
+    form.clearErrors();
+    if (wantsNew && !birthDate) {
+      navigation.navigate('welcome', undefined, {pop: true});
+    } else {
+      setIsNew(wantsNew);
+    }
+  };
 
   return (
     <Page

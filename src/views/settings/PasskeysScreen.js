@@ -3,10 +3,14 @@ import {usePalette} from '../../assets/theme';
 import {addPasskey, removePasskey} from '../../redux/actions/passkeyActions';
 import {useTask} from '../hooks/useTask';
 import ActionButton from '../parts/ActionButton';
+import AppText from '../parts/AppText';
 import EmptyState from '../parts/EmptyState';
 import Page from '../parts/Page';
 import PasskeyRow from './PasskeyRow';
 import {usePasskeyList} from './usePasskeyList';
+
+const EXPLANATION =
+  'A passkey signs you in with your face, fingerprint or passcode, with no password to type.';
 
 const PasskeysScreen = () => {
   const palette = usePalette();
@@ -43,11 +47,12 @@ const PasskeysScreen = () => {
         </EmptyState>
       )}
       {passkeys?.length === 0 && (
-        <EmptyState
-          icon="key"
-          title="No passkeys yet"
-          text="A passkey signs you in with your face, fingerprint or passcode, with no password to type."
-        />
+        <EmptyState icon="key" title="No passkeys yet" text={EXPLANATION} />
+      )}
+      {passkeys?.length > 0 && (
+        <AppText kind="detail" tone="muted">
+          {EXPLANATION}
+        </AppText>
       )}
       {passkeys?.map((passkey, index) => (
         <PasskeyRow

@@ -1,7 +1,7 @@
 import {createAuthenticator} from '../server/support/authenticator';
-import {loginOf, signedIn} from './appSteps';
+import {PASSWORD, loginOf, signedIn} from './appSteps';
 
-const ANA = {email: loginOf('Ana')['E-mail']};
+const ANA = {email: loginOf('Ana')['E-mail'], password: PASSWORD};
 
 const signOut = phone => phone.press('Settings', 'Sign out', 'Sign me out');
 

@@ -65,6 +65,16 @@ const accountRows = [
     check: ({phone}) => expect(phone).toShow('Password changed'),
   },
   {
+    name: 'becomeOrganiser',
+    route: 'POST /account/organiser',
+    outcome: 'opens the console once the network is back',
+    prepare: onRadar,
+    act: ({phone}) =>
+      phone.press('Settings', 'Organiser console', 'Become an organiser'),
+    retry: null,
+    check: ({phone}) => expect(phone).toShow('No events yet'),
+  },
+  {
     name: 'deleteAccount',
     route: 'DELETE /account',
     outcome: 'says that the account is deleted once the network is back',

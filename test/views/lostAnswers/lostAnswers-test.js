@@ -1,4 +1,5 @@
 import {readdirSync} from 'node:fs';
+import {createApi} from '../../../src/api/api';
 import {appRoomForEachTest} from '../../support/appRoom';
 
 // The network is cut after the server has acted, at each call that the app makes.
@@ -17,6 +18,12 @@ const ROWS = readdirSync(__dirname)
   .flatMap(file => Object.values(require(`./${file}`)).flat());
 
 const room = appRoomForEachTest();
+
+it('has a row for every call that the app makes', () => {
+  const calls = Object.keys(createApi({server: {}}));
+
+  expect(new Set(ROWS.map(({name}) => name))).toEqual(new Set(calls));
+});
 
 it.each(ROWS)(
   '$route, with its answer lost, $outcome',

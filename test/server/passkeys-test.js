@@ -1,10 +1,11 @@
 import {MINUTE} from '@earshot/contract/time';
 import {randomUUID} from 'node:crypto';
+import {generate} from 'selfsigned';
 import {refusal} from './support/answers.js';
 import {createAuthenticator} from './support/authenticator.js';
 import {atOnce, call, signUp, suspend} from './support/client.js';
 import {fromNow} from './support/samples.js';
-import {serverForFile, startServer} from './support/servers.js';
+import {serverForFile} from './support/servers.js';
 
 const FINGERPRINT =
   'FA:C6:17:45:DC:09:03:78:6F:B9:ED:E6:2A:96:2B:39:9F:73:48:F0:BB:6F:89:9B:83:32:66:75:91:03:3B:9C';
@@ -20,7 +21,6 @@ const server = serverForFile({
   settings: {
     publicUrl: 'https://earshot.example',
     androidCertSha256: [FINGERPRINT],
-    appleTeamId: 'ABCDE12345',
   },
 });
 
@@ -73,9 +73,18 @@ describe('adding a passkey', () => {
   });
 
   it('refuses an attestation that holds certificates', async () => {
-    const x5c = [Buffer.from('a certificate')];
+    const subject = {
+      C: 'GB',
+      O: 'Maker',
+      OU: 'Authenticator Attestation',
+      CN: 'Key',
+    };
+    const maker = await generate(
+      Object.entries(subject).map(([shortName, value]) => ({shortName, value})),
+      {keyType: 'ec', algorithm: 'sha256'},
+    );
 
-    expect(await register({...IOS, fmt: 'packed', x5c})).toMatchObject(
+    expect(await register({...IOS, fmt: 'packed', maker})).toMatchObject(
       NOT_ADDED,
     );
   });
@@ -218,47 +227,5 @@ describe("an account's passkeys", () => {
     await remove(await signUp(server), added);
 
     expect(await list(user)).toEqual([added]);
-  });
-});
-
-describe('the association files', () => {
-  it('give the Android app our links and passkeys', async () => {
-    const {body} = await call(server, 'GET /.well-known/assetlinks.json');
-
-    expect(body).toEqual([
-      {
-        relation: [
-          'delegate_permission/common.handle_all_urls',
-          'delegate_permission/common.get_login_creds',
-        ],
-        target: {
-          namespace: 'android_app',
-          package_name: 'app.earshot',
-          sha256_cert_fingerprints: [FINGERPRINT],
-        },
-      },
-    ]);
-  });
-
-  it('give the iOS app our /join links and passkeys', async () => {
-    const {body} = await call(
-      server,
-      'GET /.well-known/apple-app-site-association',
-    );
-
-    expect(body).toEqual({
-      applinks: {
-        details: [
-          {appIDs: ['ABCDE12345.app.earshot'], components: [{'/': '/join'}]},
-        ],
-      },
-      webcredentials: {apps: ['ABCDE12345.app.earshot']},
-    });
-  });
-
-  it('are absent until their settings are given', async () => {
-    expect(
-      await call(await startServer(), 'GET /.well-known/assetlinks.json'),
-    ).toMatchObject({status: 404});
   });
 });

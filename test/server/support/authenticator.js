@@ -1,5 +1,11 @@
 import {isoCBOR} from '@simplewebauthn/server/helpers';
-import {createHash, generateKeyPairSync, randomBytes, sign} from 'node:crypto';
+import {
+  X509Certificate,
+  createHash,
+  generateKeyPairSync,
+  randomBytes,
+  sign,
+} from 'node:crypto';
 
 const USER_PRESENT = 0x01;
 const USER_VERIFIED = 0x04;
@@ -34,8 +40,8 @@ const createAuthenticator = () => {
   const header = (rpId, flags) =>
     Buffer.concat([sha256(rpId), Buffer.from([flags, 0, 0, 0, 0])]);
 
-  const signOver = (authData, clientData) =>
-    sign('sha256', Buffer.concat([authData, sha256(clientData)]), privateKey);
+  const signOver = (authData, clientData, key = privateKey) =>
+    sign('sha256', Buffer.concat([authData, sha256(clientData)]), key);
 
   const credential = response => ({
     id: base64url(id),
@@ -44,9 +50,11 @@ const createAuthenticator = () => {
     response,
   });
 
+  // A packed attestation is signed by `maker`, a certificate and its key in PEM,
+  // or else by the passkey itself.
   const create = (
     {rp, user, challenge},
-    {origin, crossOrigin, fmt = 'none', x5c},
+    {origin, crossOrigin, fmt = 'none', maker},
   ) => {
     userHandle = user?.id;
     const clientData = JSON.stringify({
@@ -62,10 +70,12 @@ const createAuthenticator = () => {
       id,
       coseKey(publicKey),
     ]);
-    const statement =
-      fmt === 'packed'
-        ? {alg: -7, sig: signOver(authData, clientData), ...(x5c && {x5c})}
-        : {};
+    const packed = {
+      alg: -7,
+      sig: signOver(authData, clientData, maker?.private),
+      ...(maker && {x5c: [new X509Certificate(maker.cert).raw]}),
+    };
+    const statement = fmt === 'packed' ? packed : {};
     const attestation = {
       fmt,
       attStmt: new Map(Object.entries(statement)),

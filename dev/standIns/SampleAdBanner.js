@@ -2,15 +2,20 @@ import {themedStyles} from '../../src/assets/theme';
 import AppText from '../../src/views/parts/AppText';
 import Row from '../../src/views/parts/Row';
 
-// Shows where a network's banner would stand, and what consent changes.
+// Shows where a network's banner would stand, and what consent changes. Like a
+// real one, it has a fixed size.
 const SampleAdBanner = ({hasConsent}) => {
   const styles = useStyles();
   return (
     <Row gap="small" style={styles.banner}>
-      <AppText kind="tag" tone="muted" style={styles.mark}>
+      <AppText
+        kind="tag"
+        tone="muted"
+        allowFontScaling={false}
+        style={styles.mark}>
         Ad
       </AppText>
-      <AppText kind="detail" tone="muted">
+      <AppText kind="detail" tone="muted" allowFontScaling={false}>
         {hasConsent ? 'Sample, personalised' : 'Sample, not personalised'}
       </AppText>
     </Row>
@@ -19,11 +24,12 @@ const SampleAdBanner = ({hasConsent}) => {
 
 const useStyles = themedStyles(palette => ({
   banner: {
-    minHeight: 50,
+    height: 50,
     justifyContent: 'center',
     backgroundColor: palette.sunken,
   },
   mark: {
+    flexShrink: 0,
     paddingHorizontal: 4,
     borderWidth: 1,
     borderRadius: 3,

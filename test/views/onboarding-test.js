@@ -91,7 +91,7 @@ describe('Sign in', () => {
 
     await passAgeGate(phone);
 
-    expect(phone).toShow('Create your account');
+    expect(phone).toShow('New account');
   });
 
   it('says offline that creating an account needs a connection', async () => {

@@ -19,7 +19,7 @@ const ForgotPasswordScreen = ({navigation, route}) => {
   });
 
   return (
-    <Page title="Forgotten password">
+    <Page title="Reset password">
       <Panel>
         <AppText tone="muted">
           We will e-mail you a code that lets you choose a new password.

@@ -22,11 +22,11 @@ const LockOfferScreen = () => {
     </>
   );
   return (
-    <Page title="Keep your chats private" isRoot footer={choices}>
+    <Page title="App lock" isRoot footer={choices}>
       <EmptyState
         icon="fingerprint"
         title="Unlock with face or fingerprint?"
-        text="Earshot then locks after a minute away, and your passcode works too. It goes on finding people while it is locked."
+        text="To keep your chats private, Earshot then locks after a minute away, and your passcode works too. It goes on finding people while it is locked."
       />
     </Page>
   );

@@ -49,9 +49,7 @@ const SignInScreen = ({navigation, route}) => {
   };
 
   return (
-    <Page
-      title={isNew ? 'Create your account' : 'Sign in'}
-      isRoot={isFirstScreen}>
+    <Page title={isNew ? 'New account' : 'Sign in'} isRoot={isFirstScreen}>
       {!isNew && <SessionEndedNotice />}
       <OfflineNotice
         text={`${isNew ? 'Creating an account' : 'Signing in'} needs a connection. After that, Earshot works offline.`}

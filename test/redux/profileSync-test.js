@@ -6,10 +6,10 @@ import {
   selectProfile,
 } from '../../src/redux/reducers/profileReducer';
 import {signupForm} from '../server/support/client';
-import {headlessPhonesForFile} from '../support/headlessPhones';
+import {headlessRoomForEachTest} from '../support/headlessRoom';
 import {answerWith} from '../support/testInternet';
 
-const room = headlessPhonesForFile();
+const room = headlessRoomForEachTest();
 
 // A minute passes before each edit.
 const edit = async (phone, changes) => {
@@ -107,6 +107,25 @@ it('keeps an edit that is made while the one before it is being sent', async () 
 
   await expectOnBothPhones({headline: 'Made meanwhile'});
 });
+
+it.each([
+  [
+    'an older profile',
+    "UPDATE profiles SET display_name = 'Old', last_edits = '{}', updated_at = '2020-01-01'",
+  ],
+  ['no profile', 'DELETE FROM profiles'],
+])(
+  'gives the profile back to a server that was restored with %s',
+  async (_, restore) => {
+    await room.server.query(restore);
+
+    await first.sync();
+
+    expect(
+      await room.server.query('SELECT display_name FROM profiles'),
+    ).toEqual([{display_name: 'Ana'}]);
+  },
+);
 
 it('sends an edit that the first release stored and had not sent', async () => {
   await room.clock.jump(MINUTE);

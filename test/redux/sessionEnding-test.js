@@ -4,9 +4,9 @@ import {
   selectSessionStatus,
 } from '../../src/redux/reducers/sessionReducer';
 import {call, signupForm, suspend} from '../server/support/client';
-import {headlessPhonesForFile, storedNames} from '../support/headlessPhones';
+import {headlessRoomForEachTest, storedNames} from '../support/headlessRoom';
 
-const room = headlessPhonesForFile();
+const room = headlessRoomForEachTest();
 
 let form;
 let phone;

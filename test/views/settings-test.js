@@ -4,7 +4,7 @@ import SampleAdBanner from '../../dev/standIns/SampleAdBanner';
 import {ANA, deleteAccount, onPasskeys} from '../support/accountSteps';
 import {appRoomForEachTest} from '../support/appRoom';
 import {chattingWithBen, signedIn} from '../support/appSteps';
-import {storedNames} from '../support/headlessPhones';
+import {storedNames} from '../support/headlessRoom';
 
 const room = appRoomForEachTest();
 

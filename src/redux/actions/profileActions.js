@@ -12,7 +12,7 @@ import {
   selectUnsyncedProfile,
 } from '../reducers/profileReducer';
 import {offerContact} from './matchActions';
-import {save} from './storageActions';
+import {save, saveIfChanged} from './storageActions';
 import {keepSynced} from './watchActions';
 
 const {edited, synced, becameOrganiser, loginEmailLoaded} =
@@ -63,7 +63,10 @@ const adoptServerProfile =
     const {data: fields} = syncedProfileSchema.safeParse(answer);
     if (fields) {
       await dispatch(
-        save(profileSlice, synced({askedWith, fields, role: answer.role})),
+        saveIfChanged(
+          profileSlice,
+          synced({askedWith, fields, role: answer.role}),
+        ),
       );
     }
   };
@@ -76,6 +79,13 @@ const agesOf = (editTimes, now) =>
     ]),
   );
 
+// A server that was restored from a backup gets the later profile back from us.
+const fetchLatestProfile = async (api, ours) => {
+  const theirs = await api.getProfile();
+  const isServerBehind = ours && (!theirs || theirs.updatedAt < ours.updatedAt);
+  return isServerBehind ? api.putProfile(ours) : theirs;
+};
+
 // The server answers with the last edit of each field, from whichever phone.
 const syncProfile =
   () =>
@@ -84,7 +94,7 @@ const syncProfile =
     const editTimes = selectProfileEditTimes(getState());
     const answer = await (editTimes
       ? api.putProfile({...profile, editAges: agesOf(editTimes, clock.now())})
-      : api.getProfile());
+      : fetchLatestProfile(api, profile));
     await dispatch(adoptServerProfile(answer, profile));
   };
 

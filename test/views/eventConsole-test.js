@@ -19,6 +19,11 @@ const moveTo = async days => {
   await pickTime(room, olga.field('Ends'), (days + 1) * DAY);
 };
 
+const reportMatch = () =>
+  room.server.query(
+    'INSERT INTO match_receipts SELECT id, gen_random_uuid() FROM events',
+  );
+
 const sharedText = () => olga.system.log.at(-1).sharedText;
 
 describe('a new event', () => {
@@ -153,10 +158,22 @@ describe('an event with a beacon', () => {
     expect(sharedText()).toContain(`${room.server.url}/join#${code}`);
   });
 
+  it('copies the code', async () => {
+    await olga.press('Copy event code');
+
+    expect(olga.system.log).toContainEqual({copied: code});
+  });
+
+  it('shows the number of matches', async () => {
+    await reportMatch();
+
+    await olga.press('Count again');
+
+    expect(olga).toShow('1 match');
+  });
+
   it('shares a result with the name, the date and the count, and no code', async () => {
-    await room.server.query(
-      'INSERT INTO match_receipts SELECT id, gen_random_uuid() FROM events',
-    );
+    await reportMatch();
 
     await olga.press('Share result');
 

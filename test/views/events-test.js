@@ -150,6 +150,21 @@ describe('a public event', () => {
     expect(ana).not.toShow(/fuck|shit/i);
   });
 
+  it('can be reported', async () => {
+    const ana = await walkIn();
+
+    await ana.press(
+      'Events',
+      'Report Makers Summit',
+      'Spam or scam',
+      'Send report',
+    );
+
+    expect(await room.server.query('TABLE reports')).toMatchObject([
+      {kind: 'event'},
+    ]);
+  });
+
   it('has one name on a match after it is renamed', async () => {
     const host = await hostEvent(room);
     const {ana} = await matchedWithBen(room);

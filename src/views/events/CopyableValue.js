@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {LIMITED_FONT_SCALE} from '../../assets/type';
 import {copyText} from '../../redux/actions/deviceActions';
 import {useTask} from '../hooks/useTask';
 import AppText from '../parts/AppText';
@@ -13,7 +14,10 @@ const CopyableValue = ({label, value, kind = 'label', copy = copyText}) => {
         <AppText kind="caption" tone="muted">
           {label}
         </AppText>
-        <AppText kind={kind} selectable>
+        <AppText
+          kind={kind}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          selectable>
           {value}
         </AppText>
       </View>

@@ -65,7 +65,7 @@ const OwnEventList = () => {
 
   return (
     <ScreenFrame>
-      <TitleBar title="Organiser console">
+      <TitleBar title="Your events">
         <IconButton
           icon="add"
           label="New event"

@@ -1,6 +1,6 @@
 import {memo, useImperativeHandle, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Svg, {Path, Rect, Text} from 'react-native-svg';
+import Svg, {Path, Rect, TSpan, Text} from 'react-native-svg';
 import {encode} from 'uqr';
 import {palettes} from '../../assets/palette';
 import {radius} from '../../assets/spacing';
@@ -11,21 +11,16 @@ import {wrapName} from './wrapName';
 const colours = palettes.light;
 
 const WIDTH = 400;
-const NAME = {size: 22, lineHeight: 28, padding: 20, emsPerLine: 16};
+const MARGIN = 36;
+const TEXT_WIDTH = WIDTH - 2 * MARGIN;
+const NAME = {size: 22, lineHeight: 28, padding: 20};
 const FOOTER_HEIGHT = 76;
 // The blank border that the QR standard asks for, in modules.
 const QUIET_ZONE = 4;
 const PIXELS_PER_UNIT = 3;
 
-const CentredText = ({size, children, ...props}) => (
-  <Text
-    x={WIDTH / 2}
-    textAnchor="middle"
-    fontFamily="sans-serif"
-    fontSize={size}
-    {...props}>
-    {children}
-  </Text>
+const TextLine = ({size, ...props}) => (
+  <Text x={MARGIN} fontFamily="sans-serif" fontSize={size} {...props} />
 );
 
 // One path for all the modules, so that no seams show between them.
@@ -47,7 +42,7 @@ const QrCode = ({text, top}) => {
 const Poster = ({ref, name, code, link}) => {
   const {platform} = useServices();
   const svg = useRef(null);
-  const lines = wrapName(name, NAME.emsPerLine);
+  const lines = wrapName(name, TEXT_WIDTH / NAME.size);
   const qrTop = 2 * NAME.padding + lines.length * NAME.lineHeight;
   const footerTop = qrTop + WIDTH;
   const height = footerTop + FOOTER_HEIGHT;
@@ -77,26 +72,28 @@ const Poster = ({ref, name, code, link}) => {
         <Rect width={WIDTH} height={height} fill={colours.surface} />
         <Rect width={WIDTH} height={qrTop} fill={colours.primary} />
         {lines.map((line, index) => (
-          <CentredText
+          <TextLine
             key={index}
             y={NAME.padding + NAME.size + index * NAME.lineHeight}
             size={NAME.size}
             fontWeight="bold"
             fill={colours.onPrimary}>
-            {line}
-          </CentredText>
+            {/* With an inline size the system lays the text out. Without one,
+                Android draws letter by letter, which breaks Arabic and Hindi. */}
+            <TSpan inlineSize={TEXT_WIDTH}>{line}</TSpan>
+          </TextLine>
         ))}
         <QrCode text={link} top={qrTop} />
-        <CentredText
+        <TextLine
           y={footerTop + 16}
           size={20}
           fontWeight="bold"
           fill={colours.text}>
           Scan to meet people on Earshot
-        </CentredText>
-        <CentredText y={footerTop + 48} size={20} fill={colours.text}>
+        </TextLine>
+        <TextLine y={footerTop + 48} size={20} fill={colours.text}>
           {`Or enter the code ${code}`}
-        </CentredText>
+        </TextLine>
       </Svg>
     </View>
   );

@@ -2,9 +2,9 @@ import dayjs from 'dayjs';
 import {hasEnded, isOnNow} from '../../matching/anchors';
 import {clockTime, isSameDay, plural} from '../wording';
 
-// With no-break spaces, so that a line never ends inside a date.
+// With no-break spaces, so that a time never stands alone on a line.
 const THIS_YEAR = 'ddd\u00A0D\u00A0MMM,\u00A0HH:mm';
-const WITH_YEAR = 'ddd\u00A0D\u00A0MMM\u00A0YYYY, HH:mm';
+const WITH_YEAR = 'ddd\u00A0D\u00A0MMM YYYY,\u00A0HH:mm';
 
 const formatTimes = ({startsAt, endsAt}, format) => {
   const inFull = time => dayjs(time).format(format);

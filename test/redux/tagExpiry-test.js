@@ -44,6 +44,17 @@ describe('a one-hour tag', () => {
     expect(await isOnAir()).toBe(false);
   });
 
+  it('ends on return from the clock settings, with no timer having fired', async () => {
+    await room.skip(50 * MINUTE);
+
+    ana.setOnScreen(false);
+    putClockBack(30 * MINUTE);
+    ana.setOnScreen(true);
+    await room.skip(31 * MINUTE);
+
+    expect(await isOnAir()).toBe(false);
+  });
+
   it('ends when the clock was put back while the app was closed', async () => {
     await room.skip(50 * MINUTE);
     ana.kill();

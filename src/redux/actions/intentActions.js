@@ -1,7 +1,7 @@
 import {MINUTE} from '@earshot/contract/time';
 import {isClockPutBack} from '../../matching/tags';
 import {INTENT_ENDED} from '../notificationContent';
-import {toastShown} from '../reducers/deviceReducer';
+import {selectIsOnScreen, toastShown} from '../reducers/deviceReducer';
 import {
   intentSlice,
   selectIntent,
@@ -12,6 +12,7 @@ import {selectShouldNotify} from './matchNotificationActions';
 import {pollWhile} from './pollActions';
 import {turnOnNotifications} from './preferenceActions';
 import {applyThenSave, save} from './storageActions';
+import {watchChanges} from './watchActions';
 
 const STORE_TIME_EVERY = MINUTE;
 const CLOCK_PUT_BACK = {
@@ -75,6 +76,10 @@ const checkClock =
 
 // While tags are on, the time is stored every minute. That is how a clock that
 // was put back is noticed, even if the app was closed meanwhile.
-const watchTagExpiry = () => pollWhile(selectIsIntentRunning, checkClock());
+const watchTagExpiry = () => dispatch => {
+  dispatch(pollWhile(selectIsIntentRunning, checkClock()));
+  // On iOS timers follow the wall clock, so they stall when it is put back.
+  dispatch(watchChanges(selectIsOnScreen, () => dispatch(checkClock())));
+};
 
 export {replaceTags, saveIntent, watchTagExpiry};

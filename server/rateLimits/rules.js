@@ -14,6 +14,7 @@ const rateLimitRules = {
   // By account.
   eventCodeGuess: {max: 20, window: 15 * MINUTE},
   eventChange: {max: 1000, window: HOUR},
+  questionGivenBack: {max: 40, window: DAY},
   matchReceipt: {max: 1000, window: HOUR},
   peerKey: {max: 100, window: DAY},
   report: {max: 20, window: DAY},

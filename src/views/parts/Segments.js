@@ -38,13 +38,14 @@ const Segments = ({options, value, onChange}) => {
 const useStyles = themedStyles(palette => ({
   group: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     overflow: 'hidden',
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: palette.outline,
     backgroundColor: palette.surface,
   },
-  segment: {flex: 1, padding: spacing.tiny},
+  segment: {flexGrow: 1, minWidth: 64, padding: spacing.tiny},
   divided: {borderLeftWidth: 1, borderLeftColor: palette.outline},
   chosen: {backgroundColor: palette.primary},
 }));

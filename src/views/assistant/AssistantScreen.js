@@ -42,15 +42,17 @@ const AssistantScreen = () => {
         data={messages}
         renderItem={renderMessage}
         empty={<Starters canAsk={canAsk} onAsk={ask} />}
+        last={
+          questionsLeft === 0 && (
+            <Notice
+              icon="schedule"
+              text={`You have reached the limit of ${limits.questionsPerDay} questions a day. You can ask again at ${clockTime(resetsAt)}.`}
+            />
+          )
+        }
       />
       <View style={styles.notes}>
         <OfflineNotice text="The assistant needs a connection." />
-        {questionsLeft === 0 && (
-          <Notice
-            icon="schedule"
-            text={`You have reached the limit of ${limits.questionsPerDay} questions a day. You can ask again at ${clockTime(resetsAt)}.`}
-          />
-        )}
         <AppText kind="caption" tone="muted" isCentred>
           Replies are made by AI and can be wrong.
         </AppText>

@@ -1,5 +1,6 @@
 import {quotaResetsAt} from '@earshot/contract/assistant';
 import {limits} from '@earshot/contract/limits';
+import {countTry} from '../rateLimits/rateLimits.js';
 
 const countQuestionsLeft = async ({database, clock}, user) => {
   const quota = await database.queryOne(
@@ -11,7 +12,7 @@ const countQuestionsLeft = async ({database, clock}, user) => {
 
 // Takes one of today's questions, or gives null if none is left. It is one
 // statement, so questions asked together cannot share the last one.
-const reserveQuestion = async ({database, clock}, user) => {
+const reserveQuestion = async ({database, clock, keys}, user) => {
   const endOfDay = new Date(quotaResetsAt(clock.now()));
   const quota = await database.queryOne(
     `INSERT INTO assistant_quotas AS held VALUES ($1, $2, 1)
@@ -22,12 +23,15 @@ const reserveQuestion = async ({database, clock}, user) => {
   if (!quota) {
     return null;
   }
-  const giveBack = () =>
-    database.query(
+  // Only so often, since a question can be worded to make a model fail.
+  const giveBack = async () => {
+    await countTry({database, clock, keys}, 'questionGivenBack', user.id);
+    await database.query(
       `UPDATE assistant_quotas SET used = used - 1
        WHERE user_id = $1 AND expires_at = $2`,
       [user.id, endOfDay],
     );
+  };
   return {remaining: limits.questionsPerDay - quota.used, giveBack};
 };
 

@@ -233,6 +233,16 @@ it.each([
   expect(await questionsUsed()).toBe(0);
 });
 
+it('gives back only 40 failed questions a day', async () => {
+  const server = await serverWithModel(say());
+
+  for (let count = 0; count < 41; count += 1) {
+    await ask(server, user, QUESTION);
+  }
+
+  expect(await questionsUsed()).toBe(1);
+});
+
 describe('in the middle of a reply', () => {
   let server;
   let socket;

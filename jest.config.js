@@ -56,6 +56,7 @@ module.exports = {
     project('app', ['views', 'acceptance'], {
       ...withDatabase,
       setupFilesAfterEnv: [
+        '<rootDir>/test/support/quickRendering.js',
         '<rootDir>/test/support/strictConsole.js',
         '<rootDir>/test/support/screenMatchers.js',
       ],

@@ -51,14 +51,14 @@ const dropDatabase = url =>
     `DROP DATABASE IF EXISTS ${quotedName(url)} WITH (FORCE)`,
   );
 
-const createDatabaseIfMissing = async url => {
+const createDatabaseIfMissing = async (url, template) => {
   try {
     await queryOnce(url, 'SELECT 1');
   } catch (error) {
     if (error.code !== NO_SUCH_DATABASE) {
       throw error;
     }
-    await createDatabase(url);
+    await createDatabase(url, template);
   }
 };
 

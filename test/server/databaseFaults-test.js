@@ -15,7 +15,7 @@ import {
 let server;
 let user;
 beforeEach(async () => {
-  server = await startServer();
+  server = await startServer({needsNewDatabase: true});
   user = await signUp(server);
 });
 

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {storedPublicEvents} from '../../src/storage/eventStorage';
 
 const {initialValue, read, write} = storedPublicEvents;
@@ -56,4 +57,19 @@ it('moves a list that version 1.0 stored into groups', async () => {
 
   expect(await read(records)).toEqual(list);
   expect(records.namesUnder('publicEvents/')).toEqual([]);
+});
+
+it("keeps each record of 50,000 events well under Android's limit on a value", async () => {
+  const records = createRecords();
+  const events = Array.from({length: 50000}, () => ({
+    eventId: randomUUID(),
+    name: 'Meet-up'.padEnd(200),
+  }));
+
+  await write(records, {...list, events}, initialValue);
+
+  const sizes = Object.values(records.values).map(
+    value => JSON.stringify(value).length,
+  );
+  expect(Math.max(...sizes)).toBeLessThan(200000);
 });

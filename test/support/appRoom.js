@@ -16,10 +16,6 @@ import {createTestCrypto} from './testCrypto';
 import {createTestInternet} from './testInternet';
 import {startTestServer} from './testServer';
 
-// In development React takes a stack trace for every element, and Jest asks for
-// a hundred frames of each.
-Error.stackTraceLimit = 10;
-
 const SCREEN = {
   frame: {x: 0, y: 0, width: 390, height: 780},
   insets: {top: 40, left: 0, right: 0, bottom: 20},
@@ -101,6 +97,8 @@ const openAppRoom = async serverOptions => {
       await settle();
     }
     await restart();
+    // So far it has decrypted only its own records.
+    decrypted.length = 0;
 
     const switches = [
       'setOnline',

@@ -11,7 +11,8 @@ const textOf = node =>
 // What a person can do with one phone's screen, and read on it. `act` runs an
 // action and waits for all that follows from it.
 const phoneScreen = (testId, act) => {
-  const view = () => within(screen.getByTestId(testId));
+  const queries = within(screen.getByTestId(testId));
+  const view = () => queries;
   // The last is the topmost, as in a dialog.
   const control = name => view().getAllByRole(CONTROL, {name}).at(-1);
   const field = label => view().getByLabelText(label);

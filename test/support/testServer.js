@@ -1,34 +1,31 @@
-import {randomBytes} from 'node:crypto';
+import {queryOnce} from '../../dev/database.js';
 import {
-  createDatabase,
-  dropDatabase,
-  localDatabaseUrl,
-  queryOnce,
-} from '../../dev/database.js';
-import {buildServer} from '../../server/app.js';
+  borrowDatabase,
+  createTestDatabase,
+  newTestDatabaseUrl,
+  returnDatabase,
+} from './testDatabases.js';
+
+// Node loads the server, as in production, and only once for each Jest worker.
+// Jest's own loader would do it again for every test file.
+const nodeRequire = process
+  .getBuiltinModule('node:module')
+  .createRequire(__filename);
+const {buildServer} = nodeRequire('../../server/app.js');
 
 const TEST_SECRET = 'a secret that only the tests use, 0123456789';
 
-// The run's teardown drops every database that is named like this.
-const newTestDatabaseUrl = () =>
-  localDatabaseUrl(
-    `${process.env.TEST_TEMPLATE_DATABASE}_${randomBytes(6).toString('hex')}`,
-  );
-
-const cloneTemplate = async () => {
-  const url = newTestDatabaseUrl();
-  await createDatabase(url, process.env.TEST_TEMPLATE_DATABASE);
-  return url;
-};
-
-// A real server on a loopback port, over a fresh database unless `settings`
+// A real server on a loopback port, over an empty database unless `settings`
 // names one. `query` gives rows. Pass `sendMail: null` to turn mail off.
 const startTestServer = async ({
   clock = {now: Date.now},
   settings: chosen = {},
+  needsNewDatabase = false,
   ...overrides
 } = {}) => {
-  const databaseUrl = chosen.databaseUrl ?? (await cloneTemplate());
+  const databaseUrl =
+    chosen.databaseUrl ??
+    (await (needsNewDatabase ? createTestDatabase() : borrowDatabase()));
   const settings = {databaseUrl, secret: TEST_SECRET, ...chosen};
   const mails = [];
   const logLines = [];
@@ -50,7 +47,7 @@ const startTestServer = async ({
     app.server.closeAllConnections();
     await closed;
     if (!chosen.databaseUrl) {
-      await dropDatabase(databaseUrl);
+      returnDatabase(databaseUrl);
     }
   };
   const query = (sql, values) => queryOnce(databaseUrl, sql, values);

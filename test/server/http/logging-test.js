@@ -36,6 +36,7 @@ it('logs no secret and no personal detail', async () => {
 });
 
 it("keeps a database error's text out of the answer and the log", async () => {
+  server = await startServer({needsNewDatabase: true});
   await server.query('ALTER TABLE users ALTER email TYPE integer USING 0');
   const form = signupForm();
 

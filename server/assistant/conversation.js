@@ -60,7 +60,7 @@ const startConversation = (context, socket, log) => {
     } catch (error) {
       // Hanging up just before the end must not make a question free.
       if (isOpen()) {
-        await reserved.giveBack();
+        await reserved.giveBack().catch(failure => logFault(log, failure));
         throw error;
       }
     }

@@ -8,7 +8,7 @@ import {createTypoMender} from './typos.js';
 const OFF_TOPIC_FILE = serverPath('assistant', 'offTopicQuestions.txt');
 
 // Measure a change to either with bench/assistant.js.
-const SURE_ODDS = 350;
+const SURE_ODDS = 700;
 const DOUBTFUL_ODDS = 10;
 
 const MAX_PAGES = 3;
@@ -23,17 +23,19 @@ const bestOfEachPage = found =>
 // `{page, passage}` with its best passage. None means that it is off topic.
 // `includeDoubtful` is for a caller that has a better judge of that.
 const createHelpSearch = pages => {
-  const english = loadEnglish();
-  const helpText = pages
-    .flatMap(page => page.passages.flatMap(Object.values))
-    .join('\n');
-  const offTopicExamples = readFileSync(OFF_TOPIC_FILE, 'utf8');
-  const mendTypos = createTypoMender(
-    `${helpText}\n${offTopicExamples}`,
-    english,
+  const entries = pages.flatMap(page =>
+    page.passages.map(passage => ({
+      page,
+      passage,
+      content: [page.title, ...Object.values(passage)].join('\n'),
+    })),
   );
-  const lookUpTopic = createTopicIndex(pages);
-  const rank = createRanking({pages, offTopicExamples, english});
+  const helpText = entries.map(({content}) => content).join('\n');
+  const offTopicExamples = readFileSync(OFF_TOPIC_FILE, 'utf8');
+  const inEnglish = loadEnglish();
+  const mendTypos = createTypoMender(helpText, inEnglish);
+  const lookUpTopic = createTopicIndex(entries);
+  const rank = createRanking({entries, offTopicExamples, inEnglish});
 
   return (typed, {includeDoubtful = false} = {}) => {
     const question = mendTypos(typed);

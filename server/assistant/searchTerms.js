@@ -16,7 +16,11 @@ const wordsOf = text =>
     .replace(HYPHEN, '')
     .match(/[\p{L}\p{N}]+/gu) ?? [];
 
-// A term is a word without its ending, so that "hide" finds "hiding".
-const termsOf = text => wordsOf(text).map(stemmer);
+// A term is a word without its ending, so that "hide" finds "hiding". Single
+// letters and digits say nothing of a subject.
+const termsOf = text =>
+  wordsOf(text)
+    .filter(word => word.length > 1)
+    .map(stemmer);
 
 export {termsOf, wordsOf};

@@ -16,20 +16,14 @@ const topicOf = text => {
   return termsOf(name).join(' ');
 };
 
-// Gives `lookUp(question)`: the `{page, passage}` that introduces the topic, if
-// the question asks for nothing more. Ranking cannot tell that, since every
-// passage of a page names its topic.
-const createTopicIndex = pages => {
-  const index = new Map(
-    pages.flatMap(page =>
-      page.passages.flatMap(passage =>
-        [passage.heading, ...passage.topics].map(name => [
-          topicOf(name),
-          {page, passage},
-        ]),
-      ),
-    ),
-  );
+// Gives `lookUp(question)`: the entry that introduces a topic, if the question
+// asks for nothing more. Ranking cannot tell, since a whole page names its topic.
+const createTopicIndex = entries => {
+  const index = new Map();
+  for (const entry of entries) {
+    const {heading, topics} = entry.passage;
+    [heading, ...topics].forEach(name => index.set(topicOf(name), entry));
+  }
   return question => index.get(topicOf(question));
 };
 

@@ -16,12 +16,12 @@ const nearestWord = (typo, words) =>
 
 // Gives a function that mends a question's typos with the words of `knownText`.
 // Real words stay, or "massage" would become "message".
-const createTypoMender = (knownText, english) => {
+const createTypoMender = (knownText, inEnglish) => {
   const knownWords = [...new Set(wordsOf(knownText))];
   const knownTerms = new Set(knownWords.map(stemmer));
 
   const mend = word =>
-    english.hasWord(word) || knownTerms.has(stemmer(word))
+    inEnglish(stemmer(word)) > 0 || knownTerms.has(stemmer(word))
       ? word
       : (nearestWord(word, knownWords) ?? word);
   return question => wordsOf(question).map(mend).join(' ');

@@ -1,12 +1,14 @@
-import {readFileSync} from 'node:fs';
+import {readFileSync, readdirSync} from 'node:fs';
 import {
   parseHelpPage,
   readHelpPages,
 } from '../../../server/assistant/helpPages.js';
 import {createHelpSearch} from '../../../server/assistant/helpSearch.js';
+import {createTopicIndex} from '../../../server/assistant/topics.js';
 import {serverPath} from '../../../server/serverPath.cjs';
 
 const LONGEST_PASSAGE = 450;
+const SCREEN_TITLE = /(?<=<(TitleBar|Page|FormPage)\s[^>]*?title=")[^"]+/g;
 
 const pages = readHelpPages();
 const passages = pages.flatMap(page => page.passages);
@@ -40,6 +42,9 @@ it.each([
   ['How do tags work?', 'tags'],
   ['whats the radar screen for', 'radar'],
   ['What are connections?', 'connections'],
+  ['I am in danger', 'safety'],
+  ['A guy keeps following me, what do I do?', 'safety'],
+  ['My account was hacked', 'safety'],
   ['Who can see my email?', 'what-others-see'],
   ['Why is chat not working?', 'message-delivery'],
   [
@@ -48,6 +53,18 @@ it.each([
   ],
 ])('answers %j from the page %s', (question, name) => {
   expect(search(question)[0].page.name).toBe(name);
+});
+
+it("has a passage that introduces each of the app's screens", () => {
+  const views = serverPath('..', 'src', 'views');
+  const titles = readdirSync(views, {recursive: true})
+    .filter(file => file.endsWith('.js'))
+    .map(file => readFileSync(`${views}/${file}`, 'utf8'))
+    .flatMap(source => source.match(SCREEN_TITLE) ?? []);
+  const lookUp = createTopicIndex(passages.map(passage => ({passage})));
+
+  expect(titles).toContain('Set intent');
+  expect(titles.filter(title => !lookUp(`What is ${title}?`))).toEqual([]);
 });
 
 it('refuses a sum', () => {

@@ -1,10 +1,11 @@
 import {openDatabase} from './database/database.js';
 import {readDatabaseUrl} from './settings.js';
 
-// A failed connection to "localhost" is one error for each of its addresses.
+// An error and its causes, a line each. A failed connection to "localhost" is one
+// error for each of its addresses.
 const explain = error => {
-  const inner = error.cause ?? error.errors?.[0];
-  return inner ? explain(inner) : error.message;
+  const cause = error.cause ?? error.errors?.[0];
+  return [error.message, cause && explain(cause)].filter(Boolean).join('\n');
 };
 
 // Runs one of the operator's commands. A failure is a line, not a stack trace.

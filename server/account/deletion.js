@@ -3,6 +3,7 @@ import {userOfCredentials, verifyPassword} from '../auth/passwords.js';
 import {refuseIfSuspended} from '../auth/suspension.js';
 import {keyedHash} from '../keys.js';
 import {forgetTries} from '../rateLimits/rateLimits.js';
+import {detachReports} from '../reports/reports.js';
 
 const RECENT_DELETION_LIFETIME = HOUR;
 
@@ -26,6 +27,7 @@ const deleteAccount = async (context, {id, email}) => {
       'INSERT INTO deleted_accounts VALUES ($1) ON CONFLICT DO NOTHING',
       [id],
     );
+    await detachReports({query}, {id, email});
     await query('DELETE FROM users WHERE id = $1', [id]);
   });
 };

@@ -27,3 +27,14 @@ ALTER TABLE reports
   ADD expires_at timestamptz;
 CREATE INDEX ON reports (peer_key);
 CREATE INDEX ON reports (organiser_id);
+
+-- A report outlives both accounts, so that deleting one ends no inquiry.
+ALTER TABLE reports
+  DROP CONSTRAINT reports_pkey,
+  DROP CONSTRAINT reports_reporter_id_fkey;
+ALTER TABLE reports
+  ALTER reporter_id DROP NOT NULL,
+  ADD UNIQUE (reporter_id, id),
+  ADD FOREIGN KEY (reporter_id) REFERENCES users ON DELETE SET NULL,
+  -- The reported account's address, if it was deleted while the report was open.
+  ADD deleted_email text;

@@ -57,7 +57,7 @@ const COMMANDS = {
   restore: async (context, target) => {
     const email = checked(emailSchema, target);
     const user = await restoreAccount(context, email);
-    mustExist(user, `No account has the address ${email}.`);
+    mustExist(user, `No suspended account has the address ${email}.`);
     return `Restored ${email}. It can sign in again.`;
   },
 

@@ -1,4 +1,4 @@
-// Each gives the user, or nothing if no account has that address.
+// Each gives the user, or nothing if there is no such account.
 
 // Suspending again changes only the reason, and only if one is given.
 const suspendAccount = ({database, clock}, email, reason) =>
@@ -20,7 +20,7 @@ const suspendAccount = ({database, clock}, email, reason) =>
 const restoreAccount = ({database}, email) =>
   database.queryOne(
     `UPDATE users SET suspended_at = NULL, suspension_reason = NULL
-     WHERE email = $1 RETURNING id`,
+     WHERE email = $1 AND suspended_at IS NOT NULL RETURNING id`,
     [email],
   );
 

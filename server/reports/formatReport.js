@@ -11,12 +11,16 @@ const quote = text => JSON.stringify(text).replace(STEERS_A_TERMINAL, asEscape);
 
 const line = (label, value) => `  ${`${label}:`.padEnd(9)} ${value}`;
 
-const accountLine = ({accountEmail, accountName, suspendedAt}, whyNone) =>
+const accountLine = (
+  {accountEmail, accountName, suspendedAt, deletedEmail},
+  whyNone,
+) =>
   line(
     'Account',
     [
       accountEmail ? quote(accountEmail) : `none (${whyNone})`,
       accountName && `now named ${quote(accountName)}`,
+      deletedEmail && `${quote(deletedEmail)} was deleted after this report`,
       suspendedAt && `suspended on ${utcDay(suspendedAt)}`,
     ]
       .filter(Boolean)
@@ -57,7 +61,10 @@ const formatReport = report =>
         ? `resolved, kept until ${utcDay(report.expiresAt)}`
         : 'open',
     ),
-    line('From', quote(report.reporter)),
+    line(
+      'From',
+      report.reporter ? quote(report.reporter) : 'a deleted account',
+    ),
     line('Details', quote(report.details)),
     ...LINES_BY_KIND[report.kind](report),
   ].join('\n');

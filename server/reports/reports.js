@@ -45,18 +45,35 @@ const listReports = ({database}, {since, withResolved}) =>
        peer_headline AS "peerHeadline", reported_text AS text,
        event_id AS "eventId", events.name AS "eventName",
        reporter.email AS reporter, account.email AS "accountEmail",
+       deleted_email AS "deletedEmail",
        account.suspended_at AS "suspendedAt", display_name AS "accountName"
      FROM reports
-       JOIN users AS reporter ON reporter.id = reporter_id
+       LEFT JOIN users AS reporter ON reporter.id = reporter_id
        LEFT JOIN events ON events.id = event_id
        LEFT JOIN peer_keys USING (peer_key)
        LEFT JOIN users AS account
-         ON account.id = coalesce(peer_keys.user_id, reports.organiser_id)
+         ON account.id = coalesce(peer_keys.user_id, reports.organiser_id,
+           (SELECT id FROM users WHERE email = deleted_email))
        LEFT JOIN profiles ON profiles.user_id = account.id
      WHERE received_at >= $1 AND ($2 OR reports.expires_at IS NULL)
-     ORDER BY received_at, reports.id`,
+     ORDER BY reason <> 'underage', received_at, reports.id`,
     [since, withResolved],
   );
+
+// For an account that is being deleted. Open reports stay: those that it sent lose
+// their sender, and those about it note its address, in case it signs up again.
+const detachReports = async ({query}, {id, email}) => {
+  await query(
+    'DELETE FROM reports WHERE reporter_id = $1 AND expires_at IS NOT NULL',
+    [id],
+  );
+  await query(
+    `UPDATE reports SET deleted_email = $2
+     WHERE expires_at IS NULL AND (organiser_id = $1
+       OR peer_key = ANY (ARRAY(SELECT peer_key FROM peer_keys WHERE user_id = $1)))`,
+    [id, email],
+  );
+};
 
 // Gives when the report will be deleted, or nothing if there is no such report.
 const resolveReport = async ({database, clock}, id) => {
@@ -68,4 +85,4 @@ const resolveReport = async ({database, clock}, id) => {
   return report?.expires_at;
 };
 
-export {findReport, listReports, resolveReport, saveReport};
+export {detachReports, findReport, listReports, resolveReport, saveReport};

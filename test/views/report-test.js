@@ -147,3 +147,17 @@ it('a report of an event quotes its name unmasked', async () => {
     await room.server.query('SELECT event_id, reported_text FROM reports'),
   ).toEqual([{event_id: event.id, reported_text: 'Shit show'}]);
 });
+
+it('includes a message that came while its form was open', async () => {
+  const {ana, ben} = await chattingWithBen(room);
+  await ben.send(ana, 'Hello');
+  await room.wait(TIME_TO_DELIVER);
+  await ana.press('More', 'Report', 'Harassment or threats');
+  await ben.send(ana, 'I will find you');
+  await room.wait(TIME_TO_DELIVER);
+
+  await ana.press('Include', 'Send report');
+
+  const [{messages}] = await room.server.query('SELECT messages FROM reports');
+  expect(messages.map(({body}) => body)).toEqual(['Hello', 'I will find you']);
+});

@@ -8,8 +8,9 @@ import {blockPeer} from './matchActions';
 import {queueReport} from './uploadActions';
 
 const readReportableMessages =
-  ({peerKey, messageCount: to}) =>
+  ({peerKey}) =>
   async (dispatch, getState, {account}) => {
+    const to = account.matches().get(peerKey)?.messageCount ?? 0;
     const from = Math.max(0, to - limits.reportedMessages);
     const messages = await readMessages(account.records(), peerKey, {from, to});
     return messages.map(({fromSelf, body}) => ({fromSelf, body}));

@@ -30,13 +30,14 @@ describe('what stays of a busy account', () => {
     return {own, user};
   };
 
-  it('is the record of its deletion, and counters', async () => {
+  it('is the record of its deletion, counters, and its open report with no sender', async () => {
     const {own, user} = await deleteBusyAccount();
 
     expect(await readTables(own)).toEqual({
       deleted_accounts: [{user_id: user.userId}],
       recent_deletions: [expect.anything()],
       rate_limits: expect.anything(),
+      reports: [expect.objectContaining({reporter_id: null})],
     });
   });
 

@@ -148,10 +148,18 @@ it.each([
     'one address at a time',
   ],
   ['a name for an address', ['suspend', 'Max'], 'Enter an e-mail address'],
-  ['an unknown address', ['restore', 'no@example.com'], 'No account has'],
+  ['an unknown address', ['suspend', 'no@example.com'], 'No account has'],
   ['a word for an id', ['resolve', 'latest'], 'That is not an id'],
   ['an unknown report', ['resolve', randomUUID()], 'No report has'],
   ['an unknown event', ['remove-event', randomUUID()], 'No event has'],
 ])('says what is wrong with %s', async (_, words, complaint) => {
   await expect(moderate(...words)).rejects.toThrow(complaint);
+});
+
+it('does not claim to restore an account that is not suspended', async () => {
+  const {email} = await signUp(server);
+
+  await expect(moderateOn(server, 'restore', email)).rejects.toThrow(
+    'No suspended account',
+  );
 });

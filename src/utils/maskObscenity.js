@@ -1,18 +1,24 @@
 import {
+  DataSet,
   RegExpMatcher,
   TextCensor,
   asteriskCensorStrategy,
   englishDataset,
   englishRecommendedTransformers,
+  parseRawPattern,
 } from 'obscenity';
 
 // The library also finds these inside ordinary words and names, such as
-// "artisanal", "cockpit" and "Harshit". They count only as a word of their own,
+// "artisanal", "cockpit" and "Penistone". They count only as a word of their own,
 // with at most one of the affixes below.
 const ALSO_IN_ORDINARY_WORDS =
-  /^(anal|anus|ass|chink|cock|cum|dick|fag|piss|pussy|rape|retard|shit|slut|vagina|wank)$/;
-const PREFIX = /^(bull|horse|chicken)?$/i;
-const SUFFIX = /^(e?s|e?d|ers?|t?ing|t?y|(got|head|hole|s?ucker)s?)?$/i;
+  /^(anal|anus|arse|ass|chink|cock|cum|dick|fag|orgy|penis|piss|pussy|rape|retard|semen|vagina|wank)$/;
+const PREFIX = /^(big|gang|\p{L}*my)?$/iu;
+const SUFFIX =
+  /^(e?s|e?d|ers?|ing|y|sex|off|got\p{L}*|(face|head|hole|shot|s?ucker)s?)?$/iu;
+
+// Slurs that the library lacks.
+const MORE_SLURS = ['gook', 'paki', 'raghead', 'spic', 'towelhead', 'wetback'];
 
 // Names and ordinary subjects that would be masked even so.
 const ORDINARY = [
@@ -21,9 +27,15 @@ const ORDINARY = [
   'feckless',
   'fuka',
   'fuku',
+  'harshit',
+  'kanal',
   'rape crisis',
   'same-sex',
   'sex ed',
+  'shiitake',
+  'shiite',
+  'shita',
+  'terengganu',
   'traffick',
   'van dyke',
 ];
@@ -31,7 +43,16 @@ const ORDINARY = [
 // The library reads digits as letters, which would mask "Room 455".
 const NUMBER = /\d\d/;
 
-const {blacklistedTerms, whitelistedTerms} = englishDataset.build();
+const dataset = new DataSet().addAll(englishDataset);
+for (const originalWord of MORE_SLURS) {
+  dataset.addPhrase(phrase =>
+    phrase
+      .setMetadata({originalWord})
+      .addPattern(parseRawPattern(`|${originalWord}[s]|`)),
+  );
+}
+
+const {blacklistedTerms, whitelistedTerms} = dataset.build();
 const matcher = new RegExpMatcher({
   blacklistedTerms,
   whitelistedTerms: [...whitelistedTerms, ...ORDINARY],
@@ -41,7 +62,7 @@ const censor = new TextCensor().setStrategy(asteriskCensorStrategy());
 
 const isObscene = (text, match) => {
   const {startIndex, endIndex, phraseMetadata} =
-    englishDataset.getPayloadWithPhraseMetadata(match);
+    dataset.getPayloadWithPhraseMetadata(match);
   if (NUMBER.test(text.slice(startIndex, endIndex + 1))) {
     return false;
   }

@@ -16,6 +16,14 @@ it.each([
 it.each([
   'Scunthorpe',
   'analyst',
+  'Penistone',
+  'Arsène',
+  'György',
+  'Semenya',
+  'Terengganu',
+  'Yamashita',
+  'Pakistan',
+  'spice',
   'cocktail',
   'cryptanalysis',
   'artisanal shiitake',
@@ -32,4 +40,17 @@ it.each([
   '',
 ])('leaves "%s" alone', text => {
   expect(maskObscenity(text)).toBe(text);
+});
+
+it.each([
+  'suckmydick',
+  'cumslut',
+  'analsex',
+  'shitface',
+  'faggotry',
+  'paki',
+  'wetback',
+  'raghead',
+])('masks "%s"', text => {
+  expect(maskObscenity(text)).toContain('*');
 });

@@ -1,19 +1,18 @@
 import {z} from 'zod';
 import {limits} from './limits.js';
 import {contactLeakIn} from './profile.js';
-import {foldLatin, tidyLine, typedText} from './text.js';
+import {compact, foldLetters, tidyLine, typedText} from './text.js';
 
 // The comma of each script that has its own, and the semicolon. NFKC has
-// already turned the wide and small forms into these.
-const COMMAS = /[,;\n،؛՝߸၊፣᠂᠈、⹁꓾꘍꛵]/;
+// already turned the wide and small forms into these. "1,000" is one number.
+const COMMAS = /(?<!\d),|,(?!\d{3})|[;\n،؛՝߸၊፣᠂᠈、⹁꓾꘍꛵]/;
 // The # of "#ai" starts a tag. The # of "c#" and "c#10" is part of one.
-const HASHTAG_START = /\s#|#(?=\p{L})/u;
+const HASHTAG_START = /\s#(?=\S)|(?<=#\S+)#(?=[\p{L}\p{N}])/u;
 
 const SPACING = /[\s\p{Default_Ignorable_Code_Point}]/gu;
 // All but the # of "c#", and the point of "gpt 4.5", which is not "gpt 45".
 const PUNCTUATION = /(\d[.:/]\d|#)|\p{P}/gu;
-const EMOJI =
-  /[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}]/gu;
+const EMOJI = /[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{So}~]/gu;
 // Keyboards differ on whether they add a variation selector to an emoji.
 const EMOJI_SPACING = /\s|\uFE0E|\uFE0F/g;
 
@@ -25,7 +24,7 @@ const tidyTag = text =>
   tidyLine(
     normalise(text)
       .toLowerCase()
-      .replace(/[‘’ʼ`]/g, "'")
+      .replace(/[‘’ʻʼ`]/g, "'")
       .replace(/\p{Pd}/gu, '-')
       .replace(/^[#\s\p{Cf}]+/u, ''),
   );
@@ -34,7 +33,7 @@ const tidyTag = text =>
 // punctuation, emoji and the accents on Latin letters. A tag that is nothing
 // but emoji or punctuation keeps them.
 const tagKey = label => {
-  const text = foldLatin(tidyTag(label));
+  const text = compact(foldLetters(tidyTag(label))).replace(/♯/g, '#');
   const words = text
     .replace(SPACING, '')
     .replace(PUNCTUATION, '$1')

@@ -24,9 +24,15 @@ const tidyLine = text =>
 const tidyParagraphs = text =>
   text.replace(INVISIBLE, '').replace(/\r\n?/g, '\n').trim();
 
-// "Łukasz's café" as "Lukasz's cafe". Other scripts keep their marks, since
-// there a mark usually makes another word.
-const foldLatin = text => text.replace(ACCENTED_LATIN, deburr);
+// "Łukasz's café" as "Lukasz's cafe". Other scripts keep their marks, since there
+// a mark usually makes another word. Arabic and Persian keyboards give different
+// codes for two letters, and a tatweel only stretches a word.
+const foldLetters = text =>
+  text
+    .replace(ACCENTED_LATIN, deburr)
+    .replace(/\u0640/g, '')
+    .replace(/\u06CC/g, '\u064A')
+    .replace(/\u06A9/g, '\u0643');
 
 // Unicode lays every script's digits out in runs from 0 to 9.
 const digitValue = digit => {
@@ -69,4 +75,11 @@ const lineSchema = (label, length) => typedText(label, length, tidyLine);
 const paragraphsSchema = (label, length) =>
   typedText(label, length, tidyParagraphs);
 
-export {tidyLine, compact, foldLatin, typedText, lineSchema, paragraphsSchema};
+export {
+  tidyLine,
+  compact,
+  foldLetters,
+  typedText,
+  lineSchema,
+  paragraphsSchema,
+};

@@ -22,6 +22,7 @@ const swapStage = ({contact: {selfOffered, peerOffered, revealedAt}}) => {
 // leave the phone before both flags are stored. They are read from the profile
 // as they go on air, so an item that has yet to go already has any correction.
 const queueDetailsIfAgreed = (match, now) => {
+  // The first item may already be on air.
   const yetToGo = match.outbox.slice(1);
   if (haveBothOffered(match) && !yetToGo.some(({kind}) => kind === 'details')) {
     enqueue(match, {kind: 'details'}, now);

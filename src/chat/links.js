@@ -3,9 +3,9 @@ import {tokenize} from 'linkifyjs';
 // Nothing but a host and a port may stand before the path, since
 // "https://bank.example@evil.example" leads to the second of its two names.
 const WEB_ADDRESS = /^(https?):\/\/([^/?#@\\]+)([/?#].*)?$/i;
-const LONE_SURROGATE = /\p{Cs}/u;
-// Chinese and Japanese put no space after these, and linkify reads on past them.
-const FULL_WIDTH_PUNCTUATION = /([。，、！？；：（）「」])/;
+// linkify reads on through curly quotes, emoji and scripts that use no spaces.
+const LINK_BOUNDARY =
+  /([^!-~\p{L}\p{M}\p{N}]+|[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}\p{Script=Thai}]+)/u;
 
 // Escaping gives away a letter that only looks Latin, and a mark that would
 // reorder the address on screen.
@@ -13,7 +13,7 @@ const inAscii = text => text.replace(/[^!-~]+/g, encodeURI);
 
 const webLinkOf = token => {
   const parts = token.isLink && WEB_ADDRESS.exec(token.toHref('https'));
-  if (!parts || LONE_SURROGATE.test(parts[0])) {
+  if (!parts) {
     return null;
   }
   const [, scheme, typedHost, rest = ''] = parts;
@@ -26,7 +26,7 @@ const webLinkOf = token => {
 // for a web address, and otherwise null.
 const splitLinks = message =>
   message
-    .split(FULL_WIDTH_PUNCTUATION)
+    .split(LINK_BOUNDARY)
     .flatMap(text => tokenize(text))
     .map(token => ({text: token.toString(), link: webLinkOf(token)}));
 

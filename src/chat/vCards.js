@@ -6,10 +6,13 @@ import VCard from 'vcard-creator';
 // "Okafor, Ben", and names in Chinese, Japanese and Korean.
 const FAMILY_NAME_FIRST = /,$|^[\p{Script=Han}\p{Script=Hangul}]+$/u;
 
+// A company, pronouns or a degree.
+const AFTER_THE_NAME = /,| [(|@·–—-]| \S+\/| (?:[JS]r|PhD|MD|MBA)\b/;
+
 // Where the family name starts: at a particle such as "van", or else at the
-// last word that is not an emoji, an aside or a title after a comma.
+// name's last word that is not an emoji.
 const familyNameStart = name => {
-  const words = name.split(',')[0].split(' ');
+  const words = name.split(AFTER_THE_NAME)[0].split(' ');
   const particle = words.findIndex(word => /^\p{Ll}/u.test(word));
   const last = words.findLastIndex(word => /^\p{L}/u.test(word));
   return particle > 0 ? particle : last;

@@ -12,7 +12,7 @@ it.each([
   ['HTTP://Example.com/Talk', 'http://example.com/Talk'],
   ['请看https://example.com。谢谢', 'https://example.com'],
   ['https://\u0435xample.com', 'https://%D0%B5xample.com'],
-  ['https://example.com/\u202Egpj.exe', 'https://example.com/%E2%80%AEgpj.exe'],
+  ['https://example.com/\u202Egpj.exe', 'https://example.com/'],
 ])('finds the link in %j', (text, url) => {
   expect(linksIn(text)).toMatchObject([{url}]);
 });
@@ -69,4 +69,22 @@ describe('any message', () => {
       }
     });
   });
+});
+
+it.each([
+  '“https://example.com”',
+  '«https://example.com»',
+  '【https://example.com】',
+  'https://example.com…',
+  'https://example.com—it is good',
+  'https://example.com🙂',
+  '👉example.com',
+  'https://example.com، شكرا',
+  'https://example.com। धन्यवाद',
+  'https://example.com\u200F',
+  'https://example.com에서 봐요',
+  'https://example.comを見て',
+  '请看example.com',
+])('leaves the text around the link in %j out of it', text => {
+  expect(linksIn(text)).toMatchObject([{url: 'https://example.com'}]);
 });

@@ -76,3 +76,17 @@ it('puts several people in one file', () => {
     cards.map(card => new ICAL.Component(card).getFirstPropertyValue('fn')),
   ).toEqual(['Ben', 'Cy']);
 });
+
+it.each([
+  'Helen Brandt | Acme',
+  'Helen Brandt @ Acme',
+  'Helen Brandt - Acme',
+  'Helen Brandt (Acme Labs)',
+  'Helen Brandt she/her',
+  'Helen Brandt PhD',
+  'Helen Brandt Jr.',
+])('files "%s" under Brandt', peerName => {
+  const [familyName] = parse({peerName}).getFirstPropertyValue('n');
+
+  expect(familyName).toMatch(/^Brandt/);
+});

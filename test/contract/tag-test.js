@@ -19,6 +19,14 @@ it.each([
   ['climate tech', 'climate-tech'],
   ['climate tech', 'ClimateTech'],
   ['A.I.', 'ai'],
+  ['coffee ♡', 'coffee'],
+  ['ai ★', 'ai'],
+  ['커피~', '커피'],
+  ['oʻzbek', "o'zbek"],
+  ['c♯', 'c#'],
+  ['۵g', '5g'],
+  ['برمجــة', 'برمجة'],
+  ['کتاب', 'كتاب'],
   ['café', 'cafe'],
   ['cafe\u0301', 'cafe'],
   ['fußball', 'FUSSBALL'],
@@ -95,3 +103,17 @@ describe('a list of tags', () => {
     expect(problemWith(tagListSchema, labels)).toMatch(reason);
   });
 });
+
+it.each([
+  ['C#开发', ['c#开发']],
+  ['c#エンジニア', ['c#エンジニア']],
+  ['c#dev', ['c#dev']],
+  ['c #', ['c #']],
+  ['#ai#5g', ['ai', '5g']],
+  ['1,000 true fans', ['1,000 true fans']],
+])(
+  'tells the # and the comma inside %j from those between tags',
+  (text, labels) => {
+    expect(splitTags(text)).toEqual(labels);
+  },
+);

@@ -14,6 +14,12 @@ const connection = ({peerEmail = null, peerPhone = null, ...fields}) => ({
 
 it.each([
   ['lukasz', {peerName: 'Łukasz'}],
+  ['climatetech', {sharedTags: ['climate tech']}],
+  ['ui/ux', {sharedTags: ['ui ux']}],
+  ['ai,robotics', {sharedTags: ['ai', 'robotics']}],
+  ['ΚΩΣ', {peerName: 'Κώστας'}],
+  ['kaiulani', {peerName: 'Kaʻiulani'}],
+  ['علی', {peerName: 'علي'}],
   ['soren', {peerName: 'Søren'}],
   ['SØREN', {peerName: 'Soren'}],
   ['o’neil', {peerName: "O'Neil"}],

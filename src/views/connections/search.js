@@ -1,14 +1,17 @@
 import {phoneSchema} from '@earshot/contract/profile';
-import {foldLatin} from '@earshot/contract/text';
+import {tagKey} from '@earshot/contract/tag';
+import {foldLetters} from '@earshot/contract/text';
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {canChat} from '../../matching/matchState';
 
 // Marks, hidden characters, and all punctuation but the # of "c#".
-const IGNORED = /[\p{M}\p{Cf}ʼ`]|(?!\b#)\p{P}/gu;
+const IGNORED = /[\p{M}\p{Cf}ʻʼ`]|(?!\b#)\p{P}/gu;
 
 // "lukasz" finds "Łukasz", and "o’neil" finds "O'Neil".
 const simplify = text =>
-  foldLatin(text.normalize('NFKD').toLowerCase()).replace(IGNORED, '');
+  foldLetters(text.normalize('NFKD').toLowerCase())
+    .replace(/ς/g, 'σ')
+    .replace(IGNORED, '');
 
 // Worked out once for each match, and not again at each key press.
 const searchableText = weakMapMemoize(match =>
@@ -19,6 +22,7 @@ const searchableText = weakMapMemoize(match =>
       match.note,
       ...match.metOnTags,
       ...match.sharedTags,
+      ...[...match.metOnTags, ...match.sharedTags].map(tagKey),
       ...match.sharedInterests,
       match.event?.name,
       match.contact.peerEmail,
@@ -36,7 +40,7 @@ const isSamePhone = (typed, stored) =>
 
 const searchConnections = (matches, query) => {
   const words = query
-    .split(/[\s\p{Pd}]/u)
+    .split(/[\s,\p{Pd}]/u)
     .map(simplify)
     .filter(Boolean);
   const typedPhone = phoneSchema.safeParse(query).data;

@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import {Passkey} from 'react-native-passkey';
 import {duringSystemPrompt} from './appState';
 
@@ -18,8 +19,11 @@ const runCeremony = async ceremony => {
 };
 
 const passkeys = {
-  // Android 8 has none.
-  isSupported: () => Passkey.isSupported(),
+  // Android 8 has none. The library also counts iOS 15, where they were only a preview.
+  isSupported: () =>
+    Platform.OS === 'ios'
+      ? parseInt(Platform.Version, 10) >= 16
+      : Passkey.isSupported(),
   create: options => runCeremony(() => Passkey.create(options)),
   get: options => runCeremony(() => Passkey.get(options)),
 };

@@ -12,10 +12,12 @@ const runOn = (system, version) => {
 beforeEach(() => runOn('ios', '18.0'));
 
 it.each([
-  [27, false],
-  [28, true],
-])('on Android API %i, support is %s', (version, isSupported) => {
-  runOn('android', version);
+  ['android', 27, false],
+  ['android', 28, true],
+  ['ios', '15.8', false],
+  ['ios', '16.0', true],
+])('on %s %s, support is %s', (system, version, isSupported) => {
+  runOn(system, version);
 
   expect(passkeys.isSupported()).toBe(isSupported);
 });

@@ -47,6 +47,10 @@ const Poster = ({ref, name, code, link}) => {
   const footerTop = qrTop + WIDTH;
   const height = footerTop + FOOTER_HEIGHT;
 
+  // Without an inline size Android draws letter by letter, which breaks Arabic
+  // and Hindi. With one, react-native-svg frees a font twice on iOS.
+  const inlineSize = platform === 'android' ? TEXT_WIDTH : undefined;
+
   // On iOS, react-native-svg draws at the view's own size whatever it is asked
   // for, and would pad the rest.
   const pngSize =
@@ -78,9 +82,7 @@ const Poster = ({ref, name, code, link}) => {
             size={NAME.size}
             fontWeight="bold"
             fill={colours.onPrimary}>
-            {/* With an inline size the system lays the text out. Without one,
-                Android draws letter by letter, which breaks Arabic and Hindi. */}
-            <TSpan inlineSize={TEXT_WIDTH}>{line}</TSpan>
+            <TSpan inlineSize={inlineSize}>{line}</TSpan>
           </TextLine>
         ))}
         <QrCode text={link} top={qrTop} />

@@ -36,10 +36,12 @@ const eventLink = (serverUrl, code) => `${serverUrl}${JOIN_PATH}#${code}`;
 
 const {min, max} = limits.eventCodeLength;
 
+const CODE_IN_LINK = /^.*#([^?&.,)]*).*$/;
+
 // Takes a whole link too, since people paste those.
 const eventCodeSchema = z
   .string('Enter the event code.')
-  .overwrite(text => compact(text).split('#').pop().toUpperCase())
+  .overwrite(text => compact(text).toUpperCase().replace(CODE_IN_LINK, '$1'))
   .regex(
     new RegExp(`^[A-Z0-9]{${min},${max}}$`),
     `An event code has ${min} to ${max} letters (A to Z) and digits.`,

@@ -15,7 +15,6 @@ const limits = {
   noteLength: 1000,
   eventNameLength: 80,
   eventCodeLength: {min: 6, max: 10},
-  eventTags: 5,
   eventsPerRefresh: 100,
   eventsPerOrganiser: 100,
   anchorLabelLength: 40,

@@ -7,6 +7,7 @@ import {openDatabase} from './database/database.js';
 import {deleteExpiredRows} from './database/deleteExpiredRows.js';
 import {healthRoutes} from './database/healthRoutes.js';
 import {attendeeRoutes} from './events/attendeeRoutes.js';
+import {restampReceipts} from './events/matchCounts.js';
 import {organiserRoutes} from './events/organiserRoutes.js';
 import {createHttpServer} from './http/createHttpServer.js';
 import {logFault} from './http/logging.js';
@@ -57,7 +58,10 @@ const buildServer = async ({
   }
 
   const cleanUp = setInterval(
-    () => deleteExpiredRows(context).catch(error => logFault(app.log, error)),
+    () =>
+      Promise.all([deleteExpiredRows(context), restampReceipts(context)]).catch(
+        error => logFault(app.log, error),
+      ),
     CLEAN_UP_INTERVAL,
   ).unref();
   app.addHook('onClose', async () => {

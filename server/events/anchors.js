@@ -7,14 +7,14 @@ const beaconTaken = () =>
     field: 'id',
   });
 
-const checkRoomForAnchor = async (transaction, event) => {
+const checkRoomForAnchor = async (transaction, event, anchor) => {
   await transaction.query(
     'SELECT FROM events WHERE id = $1 FOR NO KEY UPDATE',
     [event.id],
   );
   const {count} = await transaction.queryOne(
-    'SELECT count(*)::int FROM anchors WHERE event_id = $1',
-    [event.id],
+    'SELECT count(*)::int FROM anchors WHERE event_id = $1 AND beacon_id <> $2',
+    [event.id, anchor.id],
   );
   if (count >= limits.anchorsPerEvent) {
     throw limitReached(
@@ -25,7 +25,7 @@ const checkRoomForAnchor = async (transaction, event) => {
 
 const addAnchor = ({database}, event, anchor) =>
   database.inTransaction(async transaction => {
-    await checkRoomForAnchor(transaction, event);
+    await checkRoomForAnchor(transaction, event, anchor);
     const added = await transaction.queryOne(
       `INSERT INTO anchors (event_id, beacon_id, label) VALUES ($1, $2, $3)
        ON CONFLICT DO NOTHING RETURNING beacon_id`,

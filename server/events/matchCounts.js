@@ -20,4 +20,11 @@ const readStats = ({database}, event) =>
     [event.id],
   );
 
-export {readStats, recordMatch};
+// PostgreSQL stamps a row with its transaction's number (xmin), which can lie next
+// to that of the sender's session. Rewriting a receipt later replaces the stamp.
+const restampReceipts = ({database}) =>
+  database.query(
+    'UPDATE match_receipts SET is_restamped = true WHERE NOT is_restamped',
+  );
+
+export {readStats, recordMatch, restampReceipts};

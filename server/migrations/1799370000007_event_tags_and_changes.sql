@@ -1,5 +1,13 @@
 ALTER TABLE events ADD COLUMN tags text[] NOT NULL DEFAULT '{}';
 
+-- See restampReceipts.
+ALTER TABLE match_receipts ADD is_restamped boolean NOT NULL DEFAULT false;
+UPDATE match_receipts SET is_restamped = true;
+CREATE INDEX ON match_receipts (event_id) WHERE NOT is_restamped;
+
+DROP FUNCTION raise_events_revision CASCADE;
+DROP TABLE events_revision;
+
 -- Which public events have changed lately, so that a phone fetches only those.
 -- A phone names the last change that it has by `token`. A restored backup uses
 -- a number again, but never a token.
@@ -16,7 +24,7 @@ DECLARE
   next_number bigint;
 BEGIN
   -- Held until commit, so that changes become visible in the order of their numbers.
-  PERFORM FROM events_revision FOR UPDATE;
+  PERFORM pg_advisory_xact_lock('event_changes'::regclass::bigint);
   SELECT max(number) + 1 INTO next_number FROM event_changes;
   INSERT INTO event_changes (number, event_id) VALUES (next_number, changed_id);
   -- A phone that is further behind than this gets the whole list.

@@ -4,7 +4,11 @@
 const showCode = () => {
   const output = document.getElementById('code');
   const {min, max} = output.dataset;
-  const code = location.hash.slice(1).replace(/-|%20/g, '').toUpperCase();
+  const code = location.hash
+    .slice(1)
+    .split(/[?&.,)]/)[0]
+    .replace(/-|%20/g, '')
+    .toUpperCase();
   const isCode = new RegExp(`^[A-Z0-9]{${min},${max}}$`).test(code);
 
   output.textContent = code;

@@ -14,17 +14,20 @@ const KEYSTORE_ITEM = 'eventLink';
 
 const {opened, lookedUp, closed} = eventLinkSlice.actions;
 
+// A link that was written with no scheme often becomes an http one.
+const withoutScheme = url => url.toLowerCase().replace(/^https?:/, '');
+
 const openLink =
   url =>
   async (dispatch, getState, {keystore, server}) => {
     // React Native's URL class is only a partial one.
     const [address, fragment = ''] = url.split('#');
     const page = address.split('?')[0].replace(/\/$/, '');
-    if (page.toLowerCase() !== (server.url + JOIN_PATH).toLowerCase()) {
+    if (withoutScheme(page) !== withoutScheme(server.url + JOIN_PATH)) {
       return;
     }
     const {data: code = null} = eventCodeSchema.safeParse(
-      fragment.replace(/%20/g, ''),
+      `#${fragment.replace(/%20/g, '')}`,
     );
     dispatch(opened(code));
     if (code) {

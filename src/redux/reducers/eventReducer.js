@@ -138,11 +138,17 @@ const selectSuggestedTags = (state, now) =>
 const selectIsUnlocked = (state, eventId) =>
   idsOf(selectUnlockedEvents(state)).includes(eventId);
 
+const selectHasEventKey = (state, eventKey) =>
+  selectKnownEvents(state).unlockedEvents.some(
+    event => event.eventKey === eventKey,
+  );
+
 export {
   unlockedEventSlice,
   publicEventSlice,
   selectEventNames,
   selectEventsOnNow,
+  selectHasEventKey,
   selectIsUnlocked,
   selectKnownEvents,
   selectListedEvents,

@@ -8,10 +8,10 @@ import {useNow} from '../hooks/useNow';
 import {useTask} from '../hooks/useTask';
 import ConfirmDialog from '../parts/ConfirmDialog';
 import IconButton from '../parts/IconButton';
-import IconLabel from '../parts/IconLabel';
 import InfoRow from '../parts/InfoRow';
 import Panel from '../parts/Panel';
 import {timeOrDate} from '../wording';
+import BeaconSignal from './BeaconSignal';
 import CopyableValue from './CopyableValue';
 
 const signalOf = ({heardAt, wasEverHeard, now}) => {
@@ -48,7 +48,7 @@ const AnchorPanel = ({eventId, anchor: {id, label, namespace}}) => {
       </InfoRow>
       <CopyableValue label="Namespace" value={namespace.toUpperCase()} />
       <CopyableValue label="Beacon ID" value={id.toUpperCase()} />
-      <IconLabel {...signalOf({heardAt, wasEverHeard, now})} />
+      <BeaconSignal signal={signalOf({heardAt, wasEverHeard, now})} />
       <ConfirmDialog
         {...dialog.props}
         title="Remove this beacon?"

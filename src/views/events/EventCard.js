@@ -8,9 +8,9 @@ import {useNow} from '../hooks/useNow';
 import {useTask} from '../hooks/useTask';
 import ActionButton from '../parts/ActionButton';
 import ConfirmDialog from '../parts/ConfirmDialog';
-import IconLabel from '../parts/IconLabel';
 import Panel from '../parts/Panel';
 import Row from '../parts/Row';
+import BeaconSignal from './BeaconSignal';
 import EventSummary from './EventSummary';
 import {maskEvent} from './maskEvent';
 import SuggestedTags from './SuggestedTags';
@@ -74,7 +74,7 @@ const EventCard = ({event}) => {
   return (
     <Panel>
       <EventSummary event={shown} />
-      {isOn && <IconLabel {...(event.isHeard ? HEARD : NOT_HEARD)} />}
+      {isOn && <BeaconSignal signal={event.isHeard ? HEARD : NOT_HEARD} />}
       {!isOver && <SuggestedTags tags={shown.tags} />}
       {isOn && (
         <ActionButton

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import {renewEventCode} from '../../redux/actions/organiserActions';
 import {selectEventCode} from '../../redux/reducers/organiserReducer';
@@ -5,24 +6,31 @@ import {useDialog} from '../hooks/useDialog';
 import {useTask} from '../hooks/useTask';
 import ActionButton from '../parts/ActionButton';
 import ConfirmDialog from '../parts/ConfirmDialog';
+import Notice from '../parts/Notice';
 import Panel from '../parts/Panel';
 import TitleAndDetail from '../parts/TitleAndDetail';
 import Invite from './Invite';
 
-const EventCodePanel = ({event, onRenewFailed}) => {
+const EventCodePanel = ({event, isStale, onRenewFailed}) => {
   const code = useSelector(state => selectEventCode(state, event.id));
   const dialog = useDialog();
   const {run, isBusy} = useTask();
+  const [hasRenewFailed, setHasRenewFailed] = useState(false);
 
   const renew = async () => {
+    const hasWorked = await run(renewEventCode(event.id));
+    setHasRenewFailed(!hasWorked);
     // The server may have replaced the code even so.
-    if (!(await run(renewEventCode(event.id)))) {
+    if (!hasWorked) {
       onRenewFailed();
     }
   };
 
   return (
     <Panel>
+      {hasRenewFailed && isStale && (
+        <Notice text="This code may have been replaced. Go online before you show it." />
+      )}
       {code ? (
         <Invite event={event} code={code} />
       ) : (

@@ -4,7 +4,7 @@ import {
   dismissEventLink,
 } from '../../redux/actions/eventLinkActions';
 import {selectIsOnline} from '../../redux/reducers/deviceReducer';
-import {selectIsUnlocked} from '../../redux/reducers/eventReducer';
+import {selectHasEventKey} from '../../redux/reducers/eventReducer';
 import {useAnnounced} from '../hooks/useAnnounced';
 import {useTask} from '../hooks/useTask';
 import ActionButton from '../parts/ActionButton';
@@ -48,7 +48,7 @@ const wordingOf = ({status, code, error}, isOnline) => {
 const EventLinkPanel = ({link}) => {
   // Many people open the link in the invitation, and then scan the slide too.
   const status = useSelector(state =>
-    selectIsUnlocked(state, link.event?.eventId) ? 'unlocked' : link.status,
+    selectHasEventKey(state, link.event?.eventKey) ? 'unlocked' : link.status,
   );
   const wording = wordingOf({...link, status}, useSelector(selectIsOnline));
   const {run, isBusy} = useTask();

@@ -52,7 +52,11 @@ const OwnEvent = ({navigation, event}) => {
         label="Add a beacon"
         onPress={() => open('newAnchor')}
       />
-      <EventCodePanel event={event} onRenewFailed={retry} />
+      <EventCodePanel
+        event={event}
+        isStale={Boolean(error)}
+        onRenewFailed={retry}
+      />
       <RowGroup>
         <DeleteEventRow eventId={eventId} />
       </RowGroup>

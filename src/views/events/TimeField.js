@@ -4,7 +4,11 @@ import Labelled from '../parts/Labelled';
 
 const TimeField = ({form, name, label}) => {
   const {DateTimePicker} = useServices().components;
-  const {field, fieldState} = useController({control: form.control, name});
+  const {field, fieldState} = useController({
+    control: form.control,
+    name,
+    rules: {deps: 'endsAt'},
+  });
   return (
     <Labelled label={label} error={fieldState.error?.message}>
       <DateTimePicker

@@ -1,6 +1,7 @@
 import {eventFields, withTimesInOrder} from '@earshot/contract/event';
 import {splitTags, tagListSchema} from '@earshot/contract/tag';
 import dayjs from 'dayjs';
+import {pick} from 'es-toolkit/object';
 import {useEffect, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {z} from 'zod';
@@ -49,33 +50,33 @@ const useEventForm = (event, onSaved) => {
     defaultValues: valuesOf(event ?? blankEvent(clock.now())),
   }));
 
+  // A field that was not touched here must not undo another phone's change. It
+  // follows that change, and is not sent.
+  const [touched] = useState(() => new Set());
+
   const form = useCheckedForm({
     schema: formSchema,
     defaultValues,
     toThunk: fields =>
-      isNew ? createEvent({...fields, id}) : updateEvent(id, edited(fields)),
+      isNew
+        ? createEvent({...fields, id})
+        : updateEvent(id, pick(fields, [...touched])),
     onDone: () => onSaved(id),
   });
-  const {
-    reset,
-    formState: {dirtyFields},
-  } = form;
+  const {watch, resetField} = form;
 
-  // A field that was not touched here must not undo another phone's change. It
-  // follows that change, and is not sent.
-  const edited = fields =>
-    Object.fromEntries(
-      Object.entries(fields).filter(([name]) => dirtyFields[name]),
-    );
+  useEffect(
+    () =>
+      watch((values, {name, type}) => type === 'change' && touched.add(name))
+        .unsubscribe,
+    [watch, touched],
+  );
+
   useEffect(() => {
-    if (event) {
-      reset(valuesOf(event), {
-        keepDirtyValues: true,
-        keepErrors: true,
-        keepIsSubmitted: true,
-      });
-    }
-  }, [event, reset]);
+    Object.entries(event ? valuesOf(event) : {})
+      .filter(([name]) => !touched.has(name))
+      .forEach(([name, defaultValue]) => resetField(name, {defaultValue}));
+  }, [event, resetField, touched]);
 
   return form;
 };

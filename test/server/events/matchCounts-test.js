@@ -53,7 +53,7 @@ it('stores the event and the receipt, with no user and no time', async () => {
     await server.query('SELECT * FROM match_receipts WHERE event_id = $1', [
       event.id,
     ]),
-  ).toEqual([{event_id: event.id, receipt}]);
+  ).toEqual([{event_id: event.id, receipt, is_restamped: false}]);
 });
 
 it("writes no other row, whose xmin would lie next to the receipt's", async () => {

@@ -1,4 +1,4 @@
-const BOOKKEEPING = ['migrations', 'events_revision', 'event_changes'];
+const BOOKKEEPING = ['migrations', 'event_changes'];
 
 // Every table that holds a row, by name.
 const readTables = async server => {

@@ -23,9 +23,9 @@ const tourPasskeys = async ({page, phone, shoot}) => {
   await phone.see('No passkeys yet');
   await shoot('passkeys-empty');
   await phone.press('Add a passkey');
-  await phone.see('Passkey 1');
+  await phone.see(/^Passkey \S{4}$/);
   await shoot('passkeys');
-  await phone.press('Remove Passkey 1');
+  await phone.press(/^Remove Passkey/);
   await shoot('remove-passkey');
   await phone.press('Cancel');
   await phone.set('Internet', false);

@@ -60,21 +60,15 @@ const logInWithPassword = async (context, credentials) => {
 const changePassword = async (context, user, {currentPassword, password}) => {
   const {database} = context;
   const {id, email, sessionId} = user;
-  // When a change is repeated after a lost answer, the new password is already
-  // the current one.
-  const isAllowed = await limitGuesses(
-    context,
-    'passwordGuess',
-    email,
-    async () =>
-      (await findUserByPassword(database, {
-        email,
-        password: currentPassword,
-      })) ?? findUserByPassword(database, {email, password}),
-  );
-  if (!isAllowed) {
+  const isPassword = text =>
+    limitGuesses(context, 'passwordGuess', email, () =>
+      findUserByPassword(database, {email, password: text}),
+    );
+  if (!(await isPassword(currentPassword))) {
     // Not 401, which the app takes to mean that its session has ended.
-    throw invalidInput('That is not your current password.', 'currentPassword');
+    throw (await isPassword(password))
+      ? invalidInput('That is already your password.', 'password')
+      : invalidInput('That is not your current password.', 'currentPassword');
   }
   const passwordHash = await hashPassword(password);
   await database.inTransaction(async ({query}) => {

@@ -3,7 +3,7 @@ import {
   generateAuthenticationOptions,
   generateRegistrationOptions,
 } from '@simplewebauthn/server';
-import {Refusal, invalidCredentials, limitReached} from '../http/refusals.js';
+import {Refusal, limitReached} from '../http/refusals.js';
 import {CHALLENGE_LIFETIME, rememberChallenge} from './challenges.js';
 import {relyingParty} from './relyingParty.js';
 import {
@@ -13,17 +13,27 @@ import {
 } from './verification.js';
 
 // Not 401, which would send someone who is signed in back to Sign in.
-const notAdded = () =>
+const notAdded = cause =>
   new Refusal(
     400,
     'invalid_passkey',
     'The passkey could not be added. Try again.',
+    {cause},
   );
 
-const notAccepted = () =>
-  invalidCredentials(
+const notAccepted = cause =>
+  new Refusal(
+    401,
+    'invalid_credentials',
     'That passkey was not accepted. Use your password instead.',
+    {cause},
   );
+
+// The library throws a plain Error for whatever it finds wrong with an answer.
+// A Refusal is ours, and means that the database is away.
+const refusingWith = refusal => error => {
+  throw error instanceof Refusal ? error : refusal(error);
+};
 
 const listPasskeys = ({database}, user) =>
   database.query(
@@ -69,7 +79,9 @@ const registrationOptions = async (context, user) => {
 const addPasskey = async (context, user, answer) => {
   const {database, clock} = context;
   refuseIfFull(await listPasskeys(context, user));
-  const credential = await verifyRegistration(context, user.id, answer);
+  const credential = await verifyRegistration(context, user.id, answer).catch(
+    refusingWith(notAdded),
+  );
   if (!credential) {
     throw notAdded();
   }
@@ -102,7 +114,10 @@ const userIdOfPasskey = async (context, answer) => {
     [answer.id],
   );
   const assertion =
-    passkey && (await verifyAssertion(context, passkey, answer));
+    passkey &&
+    (await verifyAssertion(context, passkey, answer).catch(
+      refusingWith(notAccepted),
+    ));
   if (!assertion) {
     throw notAccepted();
   }

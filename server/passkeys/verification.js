@@ -7,7 +7,6 @@ import {
   decodeClientDataJSON,
   isoBase64URL,
 } from '@simplewebauthn/server/helpers';
-import {Refusal} from '../http/refusals.js';
 import {expectedOfAnswer} from './challenges.js';
 
 // WebAuthn's checks of a phone's answer: the library's, and those that it
@@ -32,16 +31,8 @@ const hasAllowedAttestation = ({attestationObject}) => {
   return format === 'none' || isSelfAttestation;
 };
 
-// The library throws a plain Error for whatever it finds wrong with an answer.
-// A Refusal is ours, and means that the database is away.
-const nullIfInvalid = error => {
-  if (error instanceof Refusal) {
-    throw error;
-  }
-  return null;
-};
-
-const checkRegistration = async (context, userId, answer) => {
+// Resolves to the new passkey's `{id, publicKey, counter}`, or to null.
+const verifyRegistration = async (context, userId, answer) => {
   if (
     isCrossOrigin(answer.response) ||
     !hasAllowedAttestation(answer.response)
@@ -57,7 +48,8 @@ const checkRegistration = async (context, userId, answer) => {
     : null;
 };
 
-const checkAssertion = async (
+// Resolves to `{newCounter}` if the stored passkey made this answer, or to null.
+const verifyAssertion = async (
   context,
   {userId, publicKey, counter},
   answer,
@@ -78,13 +70,5 @@ const checkAssertion = async (
   });
   return verified ? authenticationInfo : null;
 };
-
-// Resolves to the new passkey's `{id, publicKey, counter}`, or to null.
-const verifyRegistration = (context, userId, answer) =>
-  checkRegistration(context, userId, answer).catch(nullIfInvalid);
-
-// Resolves to `{newCounter}` if the stored passkey made this answer, or to null.
-const verifyAssertion = (context, passkey, answer) =>
-  checkAssertion(context, passkey, answer).catch(nullIfInvalid);
 
 export {userHandleOf, verifyAssertion, verifyRegistration};

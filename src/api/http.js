@@ -14,10 +14,10 @@ const errorSchema = z.object({
   field: z.string().optional(),
 });
 
-// Whatever is not in our server's format comes from something in between. A 5xx
-// is the proxy in front of the server, and the rest is the phone's network.
+// Whatever is not in our server's format comes from something in between. An
+// error is from the proxy in front of the server, and the rest from the phone's network.
 const noAnswer = (status, cause) => {
-  const isServerDown = status >= 500 && status !== CAPTIVE_PORTAL;
+  const isServerDown = status >= 400 && status !== CAPTIVE_PORTAL;
   return new Unreachable(isServerDown ? SERVER_DOWN : NEEDS_CONNECTION, {
     status,
     cause,

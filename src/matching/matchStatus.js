@@ -1,10 +1,12 @@
 import {HOUR} from '@earshot/contract/time';
 import {swapStage} from '../chat/contacts';
+import {isWaiting} from '../chat/outbox';
 import {canChat, isPending, requestState} from './matchState';
 import {INTENT_HOURS, activeTags} from './tags';
 
 // After this long apart, every tag that we knew of has run out.
 const LONGEST_INTENT = Math.max(...INTENT_HOURS) * HOUR;
+const NEW_FOR = HOUR;
 
 // Whether the last two cards matched, and theirs may still hold.
 const cardsStillMatch = ({matchedAt, lastInRange}, now) =>
@@ -33,6 +35,7 @@ const STATUSES = {
   theyOffered: match => swapStage(match) === 'theyOffered',
   failed: match => Object.values(match.undelivered).includes('failed'),
   asked: (match, now) => isPending(match, 'out', now),
+  offerQueued: match => isWaiting(match, 'offer'),
   swapped: match => match.contact.revealedAt !== null,
   weOffered: match => match.contact.selfOffered,
   chatting: canChat,
@@ -40,7 +43,8 @@ const STATUSES = {
   new: (match, now) =>
     match.request === null &&
     match.messageCount === 0 &&
-    cardsStillMatch(match, now),
+    cardsStillMatch(match, now) &&
+    now - match.matchedAt < NEW_FOR,
 };
 
 // Where things stand with a match: one of STATUSES, or null.

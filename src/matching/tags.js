@@ -50,6 +50,7 @@ const activeTags = (tags, now) => tags.filter(tag => isTagOn(tag, now));
 const lastExpiry = tags => Math.max(0, ...tags.map(tag => tag.expiresAt));
 
 export {
+  asOffered,
   INTENT_HOURS,
   PRESET_TAGS,
   activeTags,

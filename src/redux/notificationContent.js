@@ -21,7 +21,8 @@ const hasCorrectedContact = (before, {contact}) =>
 
 // What a change to a known match is worth telling, or null.
 const peerNotification = ({before, match, message}) => {
-  if (!before) {
+  const isFromPeer = before && match.receivedCount > before.receivedCount;
+  if (!isFromPeer) {
     return null;
   }
   if (message && !message.fromSelf) {

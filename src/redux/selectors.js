@@ -50,4 +50,13 @@ const selectIsBeingRead = state =>
 const selectNotifies = state =>
   selectMayNotify(state) && selectPreferences(state).wantsNotifications;
 
-export {selectIsBeingRead, selectNotifies, selectObstacle, selectStage};
+const selectShouldNotify = state =>
+  selectNotifies(state) && !selectIsOnScreen(state);
+
+export {
+  selectIsBeingRead,
+  selectNotifies,
+  selectObstacle,
+  selectShouldNotify,
+  selectStage,
+};

@@ -7,7 +7,13 @@ import {rootReducer} from './reducers/rootReducer';
 // Thunks get the services, our server's `api`, and the signed-in `account`.
 const createStore = services => {
   const {keystore, openKeyValue, crypto, clock, server, log} = services;
-  const account = createAccountStorage({keystore, openKeyValue, crypto, clock});
+  const account = createAccountStorage({
+    keystore,
+    openKeyValue,
+    crypto,
+    clock,
+    log,
+  });
   const api = createApi({server, keystore, crypto, clock}, error =>
     store.dispatch(leaveRefusedSession(error)),
   );

@@ -1,12 +1,19 @@
 import pLimit from 'p-limit';
 import {createPrivateKey, loadIdentity} from './identityStorage';
 import {openMatchStorage} from './matchStorage';
-import {UnreadableStoreError} from './recordFormat';
 import {openRecords, wipeRecords} from './records';
+
+// For `.catch()`. A newer store is not lost, and nor is one behind a failing keystore.
+const ifLost = replace => error => {
+  if (!['keyMissing', 'damaged'].includes(error.reason)) {
+    throw error;
+  }
+  return replace();
+};
 
 // The `account` that thunks are handed: what is stored for whoever is signed
 // in, and what must stop when they sign out.
-const createAccountStorage = ({keystore, openKeyValue, crypto, clock}) => {
+const createAccountStorage = ({keystore, openKeyValue, crypto, clock, log}) => {
   const cleanUps = [];
   let userId = null;
   let records = null;
@@ -25,35 +32,35 @@ const createAccountStorage = ({keystore, openKeyValue, crypto, clock}) => {
     cleanUps.push(matches.close);
   };
 
-  // Stops everything that was started for the account, the latest first.
+  // Stops everything that was started for the account, the latest first. One
+  // that fails must not leave the radio on.
   const close = async () => {
     while (cleanUps.length > 0) {
-      await cleanUps.pop()();
+      try {
+        await cleanUps.pop()();
+      } catch (error) {
+        log.error('A clean-up failed', error);
+      }
     }
   };
 
   const wipe = () => wipeRecords({keystore, openKeyValue}, userId);
 
-  // For a store that would not open. If the profile can be read, only the
-  // private key is lost and the rest is kept.
-  const replaceUnreadable = async () => {
-    try {
-      const stored = await openOwnRecords();
-      await stored.readOrFail('profile');
-      await createPrivateKey(stored, crypto);
-    } catch (error) {
-      if (!(error instanceof UnreadableStoreError)) {
-        throw error;
-      }
-      await wipe();
-    }
+  const replaceLostPrivateKey = async () => {
+    const stored = await openOwnRecords();
+    // If this fails too, the fault is the store's key and nothing can be kept.
+    await stored.readOrFail('profile');
+    await loadIdentity(stored, crypto).catch(
+      ifLost(() => createPrivateKey(stored, crypto)),
+    );
   };
 
   return {
     open,
     close,
     wipe,
-    replaceUnreadable,
+    // For a store that would not open. It keeps whatever can still be read.
+    replaceUnreadable: () => replaceLostPrivateKey().catch(ifLost(wipe)),
     onClose: (...functions) => cleanUps.push(...functions),
     // Runs the changes to stored slices one at a time.
     serially: pLimit(1),

@@ -66,7 +66,7 @@ const openRecords = async (
     if (Object.values(texts).some(isNewerFormat)) {
       throw new UnreadableStoreError('newer');
     }
-    return names.map(name => texts[name]);
+    return names.map(name => texts[name] ?? null);
   };
 
   // The copy outlives the next write to that record, and shows that this
@@ -88,7 +88,7 @@ const openRecords = async (
       const values = [];
       for (const [index, text] of texts.entries()) {
         try {
-          values.push(text ? format.decode(names[index], text) : null);
+          values.push(text === null ? null : format.decode(names[index], text));
         } catch (error) {
           await reportOnce(names[index], text, error);
           values.push(ifDamaged);
@@ -119,7 +119,7 @@ const openRecords = async (
     readOrFail: async name => {
       const [text] = await readTexts([name]);
       try {
-        return text ? format.decode(name, text) : null;
+        return text === null ? null : format.decode(name, text);
       } catch (cause) {
         throw new UnreadableStoreError('damaged', cause);
       }

@@ -4,7 +4,12 @@ import {
   receiveDetails,
   receiveOffer,
 } from '../../src/chat/contacts';
-import {giveUpAll, markReceived, noteMessage} from '../../src/chat/outbox';
+import {
+  acknowledge,
+  giveUpAll,
+  markReceived,
+  noteMessage,
+} from '../../src/chat/outbox';
 import {
   receiveAccept,
   receiveDecline,
@@ -101,6 +106,7 @@ const STEPS = {
   beWrittenTo: () => noteMessage(match, {position: 0, fromSelf: false}, 0),
   giveUp: () => giveUpAll(match),
   offer: () => offerContact(match, 0),
+  deliver: () => acknowledge(match, match.queuedCount, 0),
   beOffered: () => receiveOffer(match, {}, 0),
   getDetails: () =>
     receiveDetails(match, {email: 'ben@example.com', phone: null}, 1),
@@ -116,9 +122,10 @@ it.each([
   ['chatting', CHAT],
   ['unread', [...CHAT, 'beOffered', 'beWrittenTo']],
   ['failed', [...CHAT, 'write', 'giveUp']],
-  ['weOffered', [...CHAT, 'offer']],
+  ['offerQueued', [...CHAT, 'offer']],
+  ['weOffered', [...CHAT, 'offer', 'deliver']],
   ['theyOffered', [...CHAT, 'beOffered']],
-  ['swapped', [...CHAT, 'offer', 'beOffered', 'getDetails']],
+  ['swapped', [...CHAT, 'offer', 'deliver', 'beOffered', 'getDetails']],
 ])('has the status %s after %j', (status, steps) => {
   play(steps);
 

@@ -1,14 +1,14 @@
 import {limits} from '@earshot/contract/limits';
 import {createHash, sign} from 'node:crypto';
 import {readFileSync} from 'node:fs';
-import {createDatabase, dropDatabase, queryOnce} from '../../dev/database.js';
+import {createDatabase, queryOnce} from '../../dev/database.js';
 import released from '../fixtures/releasedDatabase.json';
 import {newTestDatabaseUrl} from '../support/testServer.js';
 import {refusal} from './support/answers.js';
 import {ask} from './support/assistantSocket.js';
 import {call, logIn, refresh, withSession} from './support/client.js';
 import {QUESTION, helpPages} from './support/helpPages.js';
-import {afterThisTest, runScript, startServer} from './support/servers.js';
+import {runScript, startServer} from './support/servers.js';
 import {
   loopbackVariables,
   startScript,
@@ -34,7 +34,6 @@ let organiser;
 beforeEach(async () => {
   const databaseUrl = newTestDatabaseUrl();
   await createDatabase(databaseUrl, new URL(upgradedUrl).pathname.slice(1));
-  afterThisTest(() => dropDatabase(databaseUrl));
   server = await startServer({
     clock: {now: () => Date.parse(released.filledAt)},
     settings: {...released.settings, databaseUrl},

@@ -124,6 +124,17 @@ const openAppRoom = async serverOptions => {
     act,
     wait,
     addPhone,
+    // The store and the radio outlive the screens, as they do on Android.
+    reopenWindows: async () => {
+      await act(() =>
+        rerender(
+          <Phones
+            roots={new Map([...roots.keys()].map(name => [name, View]))}
+          />,
+        ),
+      );
+      await act(() => rerender(<Phones roots={roots} />));
+    },
     loggedBugs: () =>
       logs
         .flatMap(log => log.read().lines)

@@ -1,4 +1,4 @@
-import {MINUTE} from '@earshot/contract/time';
+import {DAY, MINUTE} from '@earshot/contract/time';
 import {appRoomForEachTest} from '../support/appRoom';
 import {TIME_TO_DELIVER, chattingWithBen, say} from '../support/appSteps';
 
@@ -161,4 +161,54 @@ describe('someone with no contact details', () => {
 
     expect(ben.matchWith(ana).contact.peerEmail).toBe('ana.login@example.com');
   });
+});
+
+it('drops "Enter an e-mail address or a phone number" once a number is typed', async () => {
+  ({ana} = await chattingWithBen(room, {
+    ana: {fields: {'Contact e-mail': ''}},
+  }));
+  await ana.press('Share contact', 'Save and share');
+
+  await ana.fill({Phone: '+44 20 7946 0000'});
+
+  expect(ana).not.toShow('Enter an e-mail address or a phone number.');
+});
+
+it('does not say "Waiting for their contact" of an offer that has not gone', async () => {
+  ({ana, ben} = await chattingWithBen(room));
+  ben.phone.setInRoom(false);
+
+  await ana.press('Share contact', 'Back', 'Connections');
+
+  expect(ana).not.toShow('Waiting for their contact');
+});
+
+it('keeps a swapped contact in Chat during a new swap after an unblock', async () => {
+  ({ana, ben} = await chattingWithBen(room));
+  await ana.press('Share contact');
+  await ben.radio.offerContact(ana.key);
+  await room.wait(TIME_TO_DELIVER);
+  await ben.radio.block(ana.key);
+  await ben.radio.unblock(ana.key);
+  await room.wait(MINUTE);
+  await ben.radio.sendRequest(ana.key);
+  await room.wait(TIME_TO_DELIVER);
+  await ana.press('Accept');
+
+  await ana.press('Swap again', 'Save and share');
+  await room.wait(TIME_TO_DELIVER);
+
+  expect(ana).toShow('ben@example.com');
+});
+
+it('stops suggesting a swap once the two have parted', async () => {
+  ({ana, ben} = await chattingWithBen(room));
+  await say(ana, 'Hello');
+  await ben.send(ana, 'Hi');
+  await room.wait(TIME_TO_DELIVER);
+  ben.phone.setInRoom(false);
+
+  await room.skip(DAY);
+
+  expect(ana).not.toShow('Swap before you part');
 });

@@ -1,6 +1,14 @@
+import {INTERESTS} from '@earshot/contract/profile';
 import {ignoringDoubleTaps} from '../../src/views/parts/doubleTap';
 import {appRoomForEachTest} from '../support/appRoom';
-import {TIME_TO_DELIVER, matchedWithBen, signedIn} from '../support/appSteps';
+import {
+  TIME_TO_DELIVER,
+  chattingWithBen,
+  createAccount,
+  matchedWithBen,
+  say,
+  signedIn,
+} from '../support/appSteps';
 
 describe('two taps', () => {
   const countPresses = (...taps) => {
@@ -41,6 +49,34 @@ describe('on a screen', () => {
     await ana.doubleTap('Save', 'Settings');
 
     expect(ana).not.toHaveControl('Sign out');
+  });
+
+  it('a double tap on a web link does not open it', async () => {
+    const {ana} = await chattingWithBen(room);
+    await say(ana, 'See https://example.com');
+
+    await ana.doubleTap('https://example.com', 'Open');
+
+    expect(ana).toShow('Open example.com?');
+  });
+
+  it('a double tap on More leaves the menu open', async () => {
+    const {ana} = await matchedWithBen(room);
+    await ana.press(/^Ben/);
+
+    await ana.doubleTap('More', 'Close');
+
+    expect(ana).toHaveControl('Block');
+  });
+
+  it("Profile setup's toast does not show on Permissions", async () => {
+    const ana = await room.addPhone('Ana');
+    await createAccount(ana);
+    await ana.fill({'Display name': 'Ana'});
+
+    await ana.press(...INTERESTS.slice(0, 11), 'Save');
+
+    expect(ana).not.toShow(/^Choose at most/);
   });
 
   describe('the toast for a failed save', () => {

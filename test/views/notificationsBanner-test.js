@@ -73,3 +73,23 @@ it('goes after five seconds', async () => {
 
   expect(banner(ana)).toBeNull();
 });
+
+it('does not tell someone who accepts that their request was accepted', async () => {
+  const {ana, ben} = await matchedWithBen(room);
+  await ben.radio.sendRequest(ana.key);
+  await room.wait(TIME_TO_DELIVER);
+  const vibrations = ana.system.vibrations;
+
+  await ana.press(/^Requests/, 'Accept');
+
+  expect(ana.system.vibrations).toBe(vibrations);
+});
+
+it('shows a banner for the chat that was open in a window that has closed', async () => {
+  const {ana, ben} = await chattingWithBen(room);
+  await room.reopenWindows();
+
+  await ben.radio.sendMessage(ana.key, 'By the door');
+
+  expect(await waitForBanner(ana)).not.toBeNull();
+});

@@ -1,6 +1,11 @@
-import {MINUTE, SECOND} from '@earshot/contract/time';
+import {HOUR, MINUTE, SECOND} from '@earshot/contract/time';
 import {appRoomForEachTest} from '../support/appRoom';
-import {TIME_TO_DELIVER, matchedWithBen, setIntent} from '../support/appSteps';
+import {
+  TIME_TO_DELIVER,
+  matchedWithBen,
+  setIntent,
+  signedIn,
+} from '../support/appSteps';
 import {hostEvent} from '../support/eventSteps';
 import {TIME_TO_MEET} from '../support/radioRoom';
 
@@ -77,4 +82,29 @@ it('disables "Send request" once the match is out of range', async () => {
 
   expect(ana).toShow('Out of range');
   expect(ana.control('Send request')).toBeDisabled();
+});
+
+it('keeps a match current when others spell its tag differently', async () => {
+  const ana = await signedIn(room, 'Ana');
+  await ana.press('Set intent');
+  await ana.fill({'Add your own tag': 'climate-tech'});
+  await ana.press('Save');
+  for (const name of ['Ben', 'Cy', 'Di']) {
+    await room.addRadio(name, {tags: ['climate tech']});
+  }
+  await room.wait(MINUTE);
+
+  await ana.press('Set intent', '4 h', 'Save');
+
+  expect(ana).toShow('3 matches nearby');
+});
+
+it('does not call a match new hours later', async () => {
+  const {ana, ben} = await matchedWithBen(room);
+  ben.phone.setInRoom(false);
+  await room.skip(5 * HOUR);
+
+  await ana.press('Connections');
+
+  expect(ana).not.toShow('New');
 });

@@ -115,3 +115,13 @@ describe('deleting the account', () => {
     expect(ana).toShow(/^Nothing was deleted/);
   });
 });
+
+it("does not give a removed passkey's name to the next", async () => {
+  const phone = await onPasskeys(room);
+  await phone.press('Add a passkey', 'Add a passkey');
+  const removeFirst = phone.controlNames().find(name => /^Remove/.test(name));
+
+  await phone.press(removeFirst, 'Remove');
+
+  expect(phone).not.toHaveControl(removeFirst);
+});

@@ -12,6 +12,7 @@ import {watchTagExpiry} from './intentActions';
 import {startAppLock} from './lockActions';
 import {followMatches} from './matchActions';
 import {startNotifications} from './notificationActions';
+import {startPeerKeyRegistration} from './peerKeyActions';
 import {adoptServerProfile, startProfileSync} from './profileActions';
 import {startRadio} from './radioActions';
 import {loadStoredSlices, reportDamage} from './storageActions';
@@ -58,6 +59,7 @@ const openAccount =
       dispatch(startNotifications());
       dispatch(startProfileSync());
       dispatch(startEventSync());
+      dispatch(startPeerKeyRegistration());
       dispatch(startUploads());
       log.info('The account opened');
     } catch (error) {
@@ -66,7 +68,7 @@ const openAccount =
   };
 
 // The session goes last. If the wipe is cut short, the server's next refusal
-// starts it again.
+// starts it again. A session that could not be ended is not shown as ended.
 const closeAccount =
   ending =>
   async (dispatch, getState, {account, api, log}) => {
@@ -77,8 +79,9 @@ const closeAccount =
         await account.wipe();
       }
       await api.session.end(ending);
-    } finally {
       dispatch(accountClosed(ending));
+    } catch (error) {
+      await dispatch(failToOpen(error));
     }
   };
 

@@ -21,10 +21,11 @@ const checkPhoneSettings =
 
 const watchDevice =
   () =>
-  (dispatch, getState, {platform, passkeys, network, appState}) => {
+  (dispatch, getState, {platform, passkeys, network, appState, log}) => {
     dispatch(deviceChanged({platform, hasPasskeys: passkeys.isSupported()}));
     network.watch(isOnline => dispatch(deviceChanged({isOnline})));
     appState.watch(isOnScreen => {
+      log.info(isOnScreen ? 'On screen' : 'In the background');
       dispatch(deviceChanged({isOnScreen}));
       // Off screen too, since iOS can launch the app there for the radio.
       dispatch(attempt(checkPhoneSettings()));

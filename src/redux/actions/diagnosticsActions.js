@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import {version} from '../../../package.json';
 import {
   selectIsOnline,
   selectMayNotify,
@@ -23,6 +24,7 @@ const readDiagnostics =
     const {lines, counts} = log.read();
     return {
       facts: Object.entries({
+        Version: version,
         System: platform,
         Bluetooth: bluetooth,
         'Bluetooth allowed': yesOrNo(selectMayUseBluetooth(state)),

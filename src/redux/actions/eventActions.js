@@ -67,9 +67,11 @@ const syncUnlockedEvents =
 
 const startEventSync = () => dispatch => {
   // Either list may hold a copy of an event that this user has just changed.
-  dispatch(keepSynced(syncPublicEvents(), selectOwnEvents));
-  dispatch(keepSynced(syncUnlockedEvents(), selectOwnEvents));
-  dispatch(keepSynced(lookUpEventLink(), selectWaitingCode));
+  dispatch(keepSynced('public events', syncPublicEvents(), selectOwnEvents));
+  dispatch(
+    keepSynced('unlocked events', syncUnlockedEvents(), selectOwnEvents),
+  );
+  dispatch(keepSynced('event link', lookUpEventLink(), selectWaitingCode));
   dispatch(startOrganiserSync());
 };
 

@@ -8,7 +8,7 @@ import {
   selectIsIntentRunning,
 } from '../reducers/intentReducer';
 import {selectPreferences} from '../reducers/preferenceReducer';
-import {selectShouldNotify} from './matchNotificationActions';
+import {selectShouldNotify} from '../selectors';
 import {pollWhile} from './pollActions';
 import {turnOnNotifications} from './preferenceActions';
 import {applyThenSave, save} from './storageActions';
@@ -75,7 +75,8 @@ const checkClock =
   };
 
 // While tags are on, the time is stored every minute. That is how a clock that
-// was put back is noticed, even if the app was closed meanwhile.
+// was put back is noticed. A change made while the app is closed is noticed only
+// if it goes back past the stored time.
 const watchTagExpiry = () => dispatch => {
   dispatch(pollWhile(selectIsIntentRunning, checkClock()));
   // On iOS timers follow the wall clock, so they stall when it is put back.

@@ -2,7 +2,6 @@ import {MINUTE} from '@earshot/contract/time';
 import {isNewlyMatched} from '../../matching/matchStatus';
 import {lastExpiry} from '../../matching/tags';
 import {newMatchNotification, peerNotification} from '../notificationContent';
-import {selectIsOnScreen} from '../reducers/deviceReducer';
 import {selectTags} from '../reducers/intentReducer';
 import {
   notificationSlice,
@@ -12,7 +11,7 @@ import {
   selectNewMatchCount,
 } from '../reducers/notificationReducer';
 import {selectPreferences} from '../reducers/preferenceReducer';
-import {selectIsBeingRead, selectNotifies} from '../selectors';
+import {selectIsBeingRead, selectShouldNotify} from '../selectors';
 
 // News of other people: a banner on screen, and a notification off screen.
 
@@ -20,9 +19,6 @@ import {selectIsBeingRead, selectNotifies} from '../selectors';
 const MATCH_ALERT_GAP = 5 * MINUTE;
 
 const {bannerShown, dismissed, matchCounted, shown} = notificationSlice.actions;
-
-const selectShouldNotify = state =>
-  selectNotifies(state) && !selectIsOnScreen(state);
 
 const notify =
   ({discreetBody, expiresAt, ...notification}) =>

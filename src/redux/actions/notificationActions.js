@@ -3,11 +3,7 @@ import {notificationSlice} from '../reducers/notificationReducer';
 import {selectNeedsBackground} from '../reducers/radioReducer';
 import {targetChanged} from '../reducers/sessionReducer';
 import {attempt} from './errorActions';
-import {
-  announceChange,
-  dismissExpired,
-  selectShouldNotify,
-} from './matchNotificationActions';
+import {announceChange, dismissExpired} from './matchNotificationActions';
 import {pollWhile} from './pollActions';
 import {
   announceIntentEnd,
@@ -52,4 +48,4 @@ const openBanner = target => dispatch => {
   dispatch(targetChanged(target));
 };
 
-export {openBanner, selectShouldNotify, startNotifications};
+export {openBanner, startNotifications};

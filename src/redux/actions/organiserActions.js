@@ -134,7 +134,7 @@ const syncOwnEvents = () => (dispatch, getState) =>
   selectIsOrganiser(getState()) && dispatch(fetchOwnEvents());
 
 const startOrganiserSync = () => dispatch => {
-  dispatch(keepSynced(syncOwnEvents(), selectIsOrganiser));
+  dispatch(keepSynced('own events', syncOwnEvents(), selectIsOrganiser));
   dispatch(
     watchChanges(
       selectNewlyHeardAnchor,

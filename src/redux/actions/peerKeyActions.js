@@ -30,7 +30,7 @@ const startPeerKeyRegistration =
     const owner = {userId: account.userId(), identity: account.identity()};
     let isDone = false;
     dispatch(
-      keepSynced(async () => {
+      keepSynced('peer key', async () => {
         if (!isDone) {
           await dispatch(registerPeerKey(owner));
           isDone = true;

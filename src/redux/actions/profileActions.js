@@ -34,7 +34,6 @@ const checkAgainstOffers = (fields, matches) => {
   if (promised && !hasContactDetails(fields)) {
     throw new UserFacingError(
       `You have offered your contact to ${promised.peerName}. Keep an e-mail or a phone number, or remove them first.`,
-      {field: 'contactEmail'},
     );
   }
 };
@@ -49,9 +48,7 @@ const saveProfile =
 
 const saveProfileAndOfferContact = (fields, peerKey) => async dispatch => {
   if (!hasContactDetails(fields)) {
-    throw new UserFacingError('Enter an e-mail address or a phone number.', {
-      field: 'contactEmail',
-    });
+    throw new UserFacingError('Enter an e-mail address or a phone number.');
   }
   await dispatch(saveProfile(fields));
   await dispatch(offerContact(peerKey));
@@ -92,9 +89,13 @@ const syncProfile =
   async (dispatch, getState, {api, clock}) => {
     const profile = selectProfile(getState());
     const editTimes = selectProfileEditTimes(getState());
-    const answer = await (editTimes
-      ? api.putProfile({...profile, editAges: agesOf(editTimes, clock.now())})
-      : fetchLatestProfile(api, profile));
+    const latest = await fetchLatestProfile(api, profile);
+    const answer = editTimes
+      ? await api.putProfile({
+          ...profile,
+          editAges: agesOf(editTimes, clock.now()),
+        })
+      : latest;
     await dispatch(adoptServerProfile(answer, profile));
   };
 
@@ -116,8 +117,8 @@ const loadLoginEmail =
   };
 
 const startProfileSync = () => dispatch => {
-  dispatch(keepSynced(syncProfile(), selectUnsyncedProfile));
-  dispatch(keepSynced(loadLoginEmail()));
+  dispatch(keepSynced('profile', syncProfile(), selectUnsyncedProfile));
+  dispatch(keepSynced('account', loadLoginEmail()));
 };
 
 const becomeOrganiser =

@@ -1,5 +1,6 @@
 import {addListener} from '@reduxjs/toolkit';
 import dayjs from 'dayjs';
+import {Unreachable} from '../../api/apiErrors';
 import {createSyncJob} from '../../api/syncJob';
 import {hasIdentity} from '../../storage/identityStorage';
 import {SIGNED_OUT, SUSPENDED} from '../notificationContent';
@@ -13,16 +14,16 @@ import {
   selectIsDeleting,
   suspensionExplained,
 } from '../reducers/sessionReducer';
+import {selectShouldNotify} from '../selectors';
 import {closeAccount, failToOpen, openAccount} from './accountActions';
 import {checkPhoneSettings, watchDevice} from './deviceActions';
 import {showError} from './errorActions';
 import {watchEventLinks} from './eventLinkActions';
-import {selectShouldNotify} from './notificationActions';
 
 // Asks nothing of the server, so the app opens offline with no wait.
 const restoreSession =
   () =>
-  async (dispatch, getState, {api, openKeyValue}) => {
+  async (dispatch, getState, {account, api, openKeyValue}) => {
     try {
       const [{userId, ending}] = await Promise.all([
         api.session.restore(),
@@ -30,7 +31,10 @@ const restoreSession =
       ]);
       if (!userId) {
         dispatch(accountClosed(ending));
-      } else if (await hasIdentity({openKeyValue}, userId)) {
+      } else if (
+        account.userId() === userId ||
+        (await hasIdentity({openKeyValue}, userId))
+      ) {
         await dispatch(openAccount({userId, hasJustSignedIn: false}));
       } else {
         // An iPhone's keystore outlives an uninstall. Reinstalling must not be a
@@ -136,6 +140,12 @@ const deleteAccount =
     dispatch(deletingChanged(true));
     try {
       await api.deleteAccount();
+    } catch (error) {
+      // The server may have acted. If so, it refuses this call, which wipes the phone.
+      if (error instanceof Unreachable) {
+        await api.getAccount();
+      }
+      throw error;
     } finally {
       dispatch(deletingChanged(false));
     }

@@ -3,8 +3,7 @@ import {lastExpiry} from '../../matching/tags';
 import {APP_STOPPED, INTENT_ENDED, RADIO_STOPPED} from '../notificationContent';
 import {selectIntent} from '../reducers/intentReducer';
 import {selectNeedsBackground} from '../reducers/radioReducer';
-import {selectNotifies, selectObstacle} from '../selectors';
-import {selectShouldNotify} from './matchNotificationActions';
+import {selectNotifies, selectObstacle, selectShouldNotify} from '../selectors';
 import {pollWhile} from './pollActions';
 import {watch, watchChanges} from './watchActions';
 

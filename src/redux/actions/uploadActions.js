@@ -2,7 +2,6 @@ import {hasStatus} from '../../api/apiErrors';
 import {newUuid} from '../../crypto/keys';
 import {UserFacingError} from '../../utils/userFacingError';
 import {selectUploads, uploadSlice} from '../reducers/uploadReducer';
-import {startPeerKeyRegistration} from './peerKeyActions';
 import {save} from './storageActions';
 import {keepSynced} from './watchActions';
 
@@ -41,13 +40,12 @@ const keepUploading = (queue, send) => {
       await dispatch(save(uploadSlice, sent(queue)));
     }
   };
-  return keepSynced(upload, selectNext);
+  return keepSynced(queue, upload, selectNext);
 };
 
 const startUploads =
   () =>
   (dispatch, getState, {api}) => {
-    dispatch(startPeerKeyRegistration());
     dispatch(keepUploading('receipts', api.countMatch));
     dispatch(keepUploading('reports', api.sendReport));
   };

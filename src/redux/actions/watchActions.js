@@ -27,14 +27,14 @@ const watch = (select, onValue) => (dispatch, getState) => {
 // Runs a thunk that talks to the server: now, on reconnecting, on coming back
 // on screen, and when `selectUnsent` gives something new to send.
 const keepSynced =
-  (thunk, selectUnsent = () => null) =>
+  (subject, thunk, selectUnsent = () => null) =>
   (dispatch, getState, {account, clock, crypto, log}) => {
     const job = createSyncJob(
       {clock, crypto},
       () => selectIsOnline(getState()) && dispatch(thunk),
       error =>
         error instanceof Unreachable
-          ? log.error('A sync failed', error)
+          ? log.error(`Syncing the ${subject} failed`, error)
           : dispatch(showError(error)),
     );
     account.onClose(job.stop);

@@ -28,6 +28,7 @@ const notificationSlice = createSlice({
       state.newMatchKeys = [...new Set([...state.newMatchKeys, peerKey])];
     },
     bannerShown: (state, {payload: banner}) => ({...state, banner}),
+    stackOpened: state => ({...state, openScreen: null}),
     bannerHidden: state => ({...state, banner: null}),
   },
   extraReducers: builder =>
@@ -48,7 +49,7 @@ const notificationSlice = createSlice({
   },
 });
 
-const {bannerHidden} = notificationSlice.actions;
+const {bannerHidden, stackOpened} = notificationSlice.actions;
 const {
   selectBanner,
   selectExpiredIds,
@@ -60,6 +61,7 @@ const {
 export {
   notificationSlice,
   bannerHidden,
+  stackOpened,
   selectBanner,
   selectExpiredIds,
   selectIsScreenOpen,

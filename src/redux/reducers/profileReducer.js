@@ -1,5 +1,6 @@
 import {PROFILE_FIELDS} from '@earshot/contract/profile';
 import {original} from '@reduxjs/toolkit';
+import {isEqual} from 'es-toolkit/predicate';
 import {storedProfile} from '../../storage/profileStorage';
 import {createStoredSlice} from './storedSlice';
 
@@ -12,9 +13,6 @@ const EMPTY_PROFILE = {
   updatedAt: new Date(0).toISOString(),
 };
 
-const isSameValue = (one, other) =>
-  JSON.stringify(one) === JSON.stringify(other);
-
 const profileSlice = createStoredSlice({
   name: 'profile',
   stored: storedProfile,
@@ -24,7 +22,7 @@ const profileSlice = createStoredSlice({
     edited: (state, {payload: {fields, time}}) => {
       state.fields ??= {...EMPTY_PROFILE};
       for (const name of PROFILE_FIELDS) {
-        if (!isSameValue(state.fields[name], fields[name])) {
+        if (!isEqual(state.fields[name], fields[name])) {
           state.fields[name] = fields[name];
           state.editTimes = {...state.editTimes, [name]: time};
         }

@@ -49,7 +49,7 @@ const ChatScreen = ({navigation, match, isInRange, obstacle}) => {
           )}
         </Row>
       )}
-      <Timeline match={match} notice={notice} />
+      <Timeline isInRange={isInRange} match={match} notice={notice} />
       {isOpen && <ChatInput peerKey={peerKey} />}
     </ScreenFrame>
   );

@@ -26,7 +26,7 @@ const SwappedContact = ({match}) => {
       {canChat(match) && (
         <ActionButton
           kind="link"
-          label="Send my details again"
+          label={contact.selfOffered ? 'Send my details again' : 'Swap again'}
           onPress={() => navigation.navigate('ownContact', {peerKey})}
         />
       )}

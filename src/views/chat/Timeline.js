@@ -16,7 +16,7 @@ import {useConversation} from './useConversation';
 import {useScrollToNewest} from './useScrollToNewest';
 
 // The notice scrolls with the messages, so that it leaves room for the keyboard.
-const Timeline = ({match, notice}) => {
+const Timeline = ({match, isInRange, notice}) => {
   const now = useNow();
   const {messages, loadOlder} = useConversation(match);
   const {listProps, unseenCount, scrollToNewest} = useScrollToNewest(
@@ -26,7 +26,7 @@ const Timeline = ({match, notice}) => {
   const placed = placeInTime(messages, now);
   const stage = swapStage(match);
   const isOfferOpen = stage !== null && stage !== 'revealed';
-  const maySuggest = stage === null && canChat(match);
+  const maySuggest = stage === null && canChat(match) && isInRange;
   const swapPosition =
     placed.filter(({placedAt}) => placedAt > contact.revealedAt).at(-1)
       ?.position ?? messageCount;
@@ -44,7 +44,7 @@ const Timeline = ({match, notice}) => {
       {maySuggest && position === contact.suggestionPosition && (
         <ContactOffer match={match} stage="suggested" />
       )}
-      {stage === 'revealed' && position === swapPosition && (
+      {contact.revealedAt !== null && position === swapPosition && (
         <SwappedContact match={match} />
       )}
     </>

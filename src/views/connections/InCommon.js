@@ -1,10 +1,10 @@
 import {Fragment} from 'react';
-import {maskObscenity} from '../../utils/maskObscenity';
 import AppText from '../parts/AppText';
 import Panel from '../parts/Panel';
 import Pills from '../parts/Pills';
 
-// What two people share. `openTags` is empty for an earlier match.
+// What two people share. `openTags` is empty for an earlier match, and for
+// someone out of range, whose tags may have ended.
 const InCommon = ({
   match: {sharedTags, metOnTags, sharedInterests},
   openTags,
@@ -31,7 +31,7 @@ const InCommon = ({
           <AppText kind="label" tone="muted">
             {title}
           </AppText>
-          <Pills labels={labels.map(maskObscenity)} isMuted={isMuted} />
+          <Pills labels={labels} isMuted={isMuted} />
         </Fragment>
       ))}
     </Panel>

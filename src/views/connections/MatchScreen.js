@@ -48,7 +48,7 @@ const MatchScreen = ({navigation, match, isInRange, obstacle}) => {
           />
         </RowGroup>
       )}
-      <InCommon match={match} openTags={stillOpen} />
+      <InCommon match={match} openTags={isInRange ? stillOpen : []} />
       <WhereAndWhen match={match} isInRange={isInRange} now={now} />
       <Tappable onPress={() => navigation.navigate('note', {peerKey})}>
         <Panel>

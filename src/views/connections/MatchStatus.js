@@ -8,6 +8,11 @@ const LOOKS = {
   theyOffered: {text: 'Contact offered', icon: 'contact-mail', tone: 'accent'},
   failed: {text: 'A message failed', icon: 'error-outline', tone: 'danger'},
   asked: {text: 'You asked to chat', icon: 'schedule', tone: 'muted'},
+  offerQueued: {
+    text: 'Your offer has not arrived',
+    icon: 'schedule',
+    tone: 'muted',
+  },
   swapped: {text: 'Contacts swapped', icon: 'contact-mail', tone: 'success'},
   weOffered: {
     text: 'Waiting for their contact',

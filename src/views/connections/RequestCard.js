@@ -32,7 +32,7 @@ const RequestCard = ({match, now}) => {
         </Tappable>
         <PeerMenu match={match} tone="muted" />
       </Row>
-      {needsAnswer && <Pills labels={sharedTags.map(maskObscenity)} />}
+      {needsAnswer && <Pills labels={sharedTags} />}
       {needsAnswer && <RequestAnswer peerKey={peerKey} />}
       {canChat(match) && <OpenChatButton peerKey={peerKey} kind="outline" />}
     </Panel>

@@ -22,6 +22,7 @@ const BAR_HEIGHT = 56;
 
 const Tabs = createBottomTabNavigator();
 
+// Our own control, so that a tab ignores a double tap as every other does.
 const TabButton = ({role, onPress, children, ...props}) => {
   const styles = useStyles();
   return (
@@ -29,6 +30,8 @@ const TabButton = ({role, onPress, children, ...props}) => {
       role={role}
       aria-label={props['aria-label']}
       aria-selected={props['aria-selected']}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={props.accessibilityLargeContentTitle}
       onPress={onPress}
       style={styles.button}>
       {children}

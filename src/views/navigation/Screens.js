@@ -5,10 +5,12 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {themedStyles, useTheme} from '../../assets/theme';
-import {screenChanged} from '../../redux/reducers/deviceReducer';
+import {screenChanged, toastHidden} from '../../redux/reducers/deviceReducer';
+import {stackOpened} from '../../redux/reducers/notificationReducer';
+import {selectSessionStatus} from '../../redux/reducers/sessionReducer';
 import {selectStage} from '../../redux/selectors';
 import {SCREENS_BY_STAGE} from './stages';
 
@@ -22,6 +24,7 @@ const Screens = () => {
   const dispatch = useDispatch();
   const styles = useStyles();
   const stage = useSelector(selectStage);
+  const isSignedIn = useSelector(selectSessionStatus) === 'signedIn';
   const navigation = useNavigationContainerRef();
   const shownRoute = useRef(null);
 
@@ -37,12 +40,25 @@ const Screens = () => {
     }
   };
 
+  // Android can open a new window on the same store.
+  const reportNewStack = () => {
+    rememberRoute();
+    dispatch(stackOpened());
+  };
+
+  // A toast goes with its stage, unless it came while the account was opening.
+  useEffect(() => {
+    if (isSignedIn) {
+      return () => dispatch(toastHidden());
+    }
+  }, [dispatch, isSignedIn, stage]);
+
   return (
     <NavigationContainer
       key={stage}
       ref={navigation}
       theme={useTheme() === 'dark' ? DarkTheme : DefaultTheme}
-      onReady={rememberRoute}
+      onReady={reportNewStack}
       onStateChange={reportNewRoute}>
       <Stack.Navigator
         screenOptions={{headerShown: false, cardStyle: styles.card}}>

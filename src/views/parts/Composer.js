@@ -14,7 +14,7 @@ const Composer = ({label, schema, text, error, canSend, onSend, ...props}) => {
   return (
     <View style={styles.composer}>
       <ErrorText text={refusal || error} />
-      <Row gap="small" style={styles.line}>
+      <Row gap="small" style={styles.row}>
         <TextBox
           multiline
           aria-label={label}
@@ -44,7 +44,7 @@ const useStyles = themedStyles(palette => ({
     paddingHorizontal: spacing.medium,
     paddingVertical: spacing.small,
   },
-  line: {alignItems: 'flex-end'},
+  row: {alignItems: 'flex-end'},
   frame: {flex: 1, paddingLeft: spacing.large, borderRadius: TOUCH_SIZE / 2},
   input: {maxHeight: 120, paddingVertical: 14},
   send: {borderRadius: radius.round, backgroundColor: palette.primary},

@@ -6,6 +6,7 @@ import {useSelector} from 'react-redux';
 import {spacing} from '../../assets/spacing';
 import {themedStyles} from '../../assets/theme';
 import {selectIsLocked} from '../../redux/reducers/sessionReducer';
+import {ignoringDoubleTaps} from './doubleTap';
 
 // Dims the screen behind a dialog or a menu. Back, or a press outside, closes it.
 const Overlay = ({onClose, children}) => {
@@ -35,7 +36,7 @@ const Overlay = ({onClose, children}) => {
         <Pressable
           role="button"
           aria-label="Close"
-          onPress={onClose}
+          onPress={ignoringDoubleTaps(onClose)}
           style={StyleSheet.absoluteFill}
         />
         {children}

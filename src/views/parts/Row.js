@@ -4,13 +4,13 @@ import {spacing} from '../../assets/spacing';
 // Children side by side. `gap` names a step in spacing.js.
 const Row = ({gap = 'medium', wraps, style, ...props}) => (
   <View
-    style={[styles.line, {gap: spacing[gap]}, wraps && styles.wraps, style]}
+    style={[styles.row, {gap: spacing[gap]}, wraps && styles.wraps, style]}
     {...props}
   />
 );
 
 const styles = StyleSheet.create({
-  line: {flexDirection: 'row', alignItems: 'center'},
+  row: {flexDirection: 'row', alignItems: 'center'},
   wraps: {flexWrap: 'wrap'},
 });
 

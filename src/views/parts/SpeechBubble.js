@@ -6,6 +6,7 @@ import {copyText, openUrl} from '../../redux/actions/deviceActions';
 import {useTask} from '../hooks/useTask';
 import AppText from './AppText';
 import ConfirmDialog from './ConfirmDialog';
+import {ignoringDoubleTaps} from './doubleTap';
 import Tappable from './Tappable';
 
 const SpeechBubble = ({text, footnote, isOwn}) => {
@@ -32,7 +33,7 @@ const SpeechBubble = ({text, footnote, isOwn}) => {
         key={index}
         role="link"
         tone={isOwn ? 'onPrimary' : 'accent'}
-        onPress={() => setTappedLink(piece.link)}
+        onPress={ignoringDoubleTaps(() => setTappedLink(piece.link))}
         onLongPress={copy}
         style={styles.link}>
         {piece.text}

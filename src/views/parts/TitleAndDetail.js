@@ -3,7 +3,7 @@ import AppText from './AppText';
 
 // A bold line over a muted one, filling the space beside an icon or an avatar.
 const TitleAndDetail = ({title, detail, maxLines}) => (
-  <View style={styles.caption}>
+  <View style={styles.column}>
     <AppText kind="heading" numberOfLines={maxLines}>
       {title}
     </AppText>
@@ -16,7 +16,7 @@ const TitleAndDetail = ({title, detail, maxLines}) => (
 );
 
 const styles = StyleSheet.create({
-  caption: {flexGrow: 1, flexShrink: 1, gap: 2},
+  column: {flexGrow: 1, flexShrink: 1, gap: 2},
 });
 
 export default TitleAndDetail;

@@ -54,11 +54,11 @@ const PasskeysScreen = () => {
           {EXPLANATION}
         </AppText>
       )}
-      {passkeys?.map((passkey, index) => (
+      {passkeys?.map(passkey => (
         <PasskeyRow
           key={passkey.id}
           passkey={passkey}
-          name={`Passkey ${index + 1}`}
+          name={`Passkey ${passkey.id.slice(0, 4)}`}
           disabled={isBusy}
           onRemove={() => change(removePasskey(passkey.id))}
         />

@@ -74,7 +74,7 @@ const openBareRadio = async ({
   chooseDial = ourPolicy,
   userId = 'simulated',
 }) => {
-  const {clock, crypto} = services;
+  const {clock, crypto, foregroundService} = services;
   const listener = {...QUIET_LISTENER, ...handlers};
   const account = createAccountStorage(services);
   await account.open(userId, ignore);
@@ -91,7 +91,17 @@ const openBareRadio = async ({
     identity,
     matches,
     chooseDial,
-    listener,
+    listener: {
+      ...listener,
+      statusChanged: status => {
+        if (status.needsBackground) {
+          foregroundService.start();
+        } else {
+          foregroundService.stop();
+        }
+        listener.statusChanged(status);
+      },
+    },
   });
   return {
     records,

@@ -4,42 +4,67 @@ const DWELL_RSSI = -85;
 const DWELL_TIME = 10 * SECOND;
 // A phone can be heard 30 times a second. Two readings a second say as much.
 const READING_GAP = SECOND / 2;
+// In a crowd most adverts collide, so a shorter silence is no sign of leaving.
+const LONGEST_SILENCE = 20 * SECOND;
 
-const createTrace = () => ({heardSince: null, times: [], levels: []});
+// `times`, `levels` and `median` cover the last 10 s, and `count` every reading.
+const createTrace = () => ({
+  heardSince: null,
+  count: 0,
+  times: [],
+  levels: [],
+  median: null,
+});
 
 const silenceOf = ({times}, now) =>
   times.length === 0 ? Infinity : now - times.at(-1);
 
 const hasReadings = (trace, now) => silenceOf(trace, now) <= DWELL_TIME;
 
+const medianOf = levels => {
+  const sorted = [...levels].sort((a, b) => a - b);
+  const middle = (sorted.length - 1) / 2;
+  return (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2;
+};
+
 // Changes the trace in place, since this runs for every advert in the room.
 const addReading = (trace, rssi, now) => {
+  const silence = silenceOf(trace, now);
   // iOS reports 127 when it has no reading.
-  if (rssi >= 0 || silenceOf(trace, now) < READING_GAP) {
+  if (rssi >= 0 || silence < READING_GAP) {
     return;
   }
-  if (!hasReadings(trace, now)) {
+  if (silence > LONGEST_SILENCE) {
     trace.heardSince = now;
   }
+  trace.count += 1;
   trace.times.push(now);
   trace.levels.push(rssi);
   while (now - trace.times[0] > DWELL_TIME) {
     trace.times.shift();
     trace.levels.shift();
   }
-};
-
-const medianRssi = ({levels}) => {
-  const sorted = [...levels].sort((a, b) => a - b);
-  const middle = (sorted.length - 1) / 2;
-  return (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2;
+  trace.median = medianOf(trace.levels);
 };
 
 // The median counts, and not every reading, because a body or a pocket fades
 // single readings far below the threshold even at arm's length.
-const hasDwelt = (trace, now) =>
-  hasReadings(trace, now) &&
-  trace.times.at(-1) - trace.heardSince >= DWELL_TIME &&
-  medianRssi(trace) >= DWELL_RSSI;
+const isFaint = ({median}) => median !== null && median < DWELL_RSSI;
 
-export {DWELL_TIME, addReading, createTrace, hasDwelt, hasReadings};
+// Whether the rule was met at the last reading, however long ago that was.
+const hadDwelt = trace =>
+  trace.count > 0 &&
+  trace.times.at(-1) - trace.heardSince >= DWELL_TIME &&
+  !isFaint(trace);
+
+const hasDwelt = (trace, now) => hasReadings(trace, now) && hadDwelt(trace);
+
+export {
+  DWELL_TIME,
+  addReading,
+  createTrace,
+  hadDwelt,
+  hasDwelt,
+  hasReadings,
+  isFaint,
+};

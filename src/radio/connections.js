@@ -1,5 +1,6 @@
 import {createCandidateFinder} from './dialling/candidates';
 import {createDialler} from './dialling/dialler';
+import {createReachability} from './dialling/reachability';
 import {createAdvertiser} from './discovery/advertiser';
 import {createConnectionPool} from './link/connectionPool';
 import {createPeripheralListeners} from './link/peripheralListeners';
@@ -7,6 +8,7 @@ import {createCardExchange} from './protocol/cardExchange';
 import {createDelivery} from './protocol/delivery';
 import {createDwellGate} from './protocol/dwellGate';
 import {createHello} from './protocol/hello';
+import {createReferralSwap} from './protocol/referrals';
 import {createSessionRunner} from './protocol/session';
 
 // Wires up the half of the radio that talks: the dialler and the peripheral
@@ -27,14 +29,14 @@ const createConnections = ({
   chooseDial,
   ownCard,
   ownContact,
-  isOnAir,
+  isIos,
   isIosBackground,
+  isOnAir,
+  onBluetoothEvent,
   onPairCounted,
   onError,
 }) => {
-  // No one can dial such a phone, so it has to do all the dialling.
-  const isUndiscoverable = () => isIosBackground() || advertiser.hasFailed();
-
+  const reachability = createReachability({clock});
   const pool = createConnectionPool({
     clock,
     onSessionEnded: () => dialler.dialNext(),
@@ -46,8 +48,8 @@ const createConnections = ({
     matches,
     ownIds,
     presence,
+    reachability,
     ownContact,
-    isUndiscoverable,
   });
   const runSession = createSessionRunner({
     clock,
@@ -56,17 +58,24 @@ const createConnections = ({
     identity,
     matches,
     sightings,
-    hello: createHello({matches, ownIds, pool, presence, sightings, ownCard}),
+    hello: createHello({
+      matches,
+      ownIds,
+      pool,
+      sightings,
+      heardNow,
+      ownCard,
+      isIos,
+    }),
     dwellGate: createDwellGate({clock, isIosBackground}),
     exchangeCards: createCardExchange({
-      clock,
       crypto,
       identity,
       matches,
       presence,
       sightings,
-      heardNow,
       ownCard,
+      swapReferrals: createReferralSwap({clock, sightings, heardNow, isIos}),
       onPairCounted,
     }),
     delivery,
@@ -82,6 +91,7 @@ const createConnections = ({
       peripheral,
       canAccept: () => isOnAir() && !pool.isFull(),
       startSession,
+      onBluetoothEvent,
     }),
   });
   const dialler = createDialler({
@@ -91,21 +101,26 @@ const createConnections = ({
     ownIds,
     pool,
     sightings,
+    heardNow,
     findCandidates: createCandidateFinder({
       clock,
+      wallClock,
       matches,
       ownIds,
       pool,
       presence,
-      heardNow,
+      reachability,
+      sightings,
       ownCard,
+      isIos,
       isIosBackground,
-      isUndiscoverable,
     }),
     chooseDial,
     startSession,
+    isIos,
     isOnAir,
-    isUndiscoverable,
+    isOwnIdOnAir: () => !isIosBackground() && !advertiser.hasFailed(),
+    onBluetoothEvent,
   });
 
   return {advertiser, delivery, dialler, pool};

@@ -3,17 +3,28 @@ import {MINUTE, SECOND} from '@earshot/contract/time';
 // Every time-out and expiry is checked against timestamps at this pace.
 const TICK = SECOND;
 
+const WAKE_LOCK = {
+  // It runs out by itself if our JavaScript stops.
+  duration: 30 * SECOND,
+  // Sooner than iOS suspends an app that Bluetooth has woken.
+  renewEvery: 5 * SECOND,
+};
+
 const IDS = {
-  // An iPhone's advert may be cut to 8 bytes of local name.
-  length: 8,
   lifetime: 15 * MINUTE,
-  // Told to matches, so that a card stays on Radar through a change of id.
-  toldAhead: 3,
+  // How many of our next ids a peer is told, and how few may be left before it
+  // is told more. With these a card stays on Radar through a change of id.
+  forMatches: {ahead: 3, fewestLeft: 1},
+  // A whole day on air, so that two who have chatted know each other tomorrow.
+  forChats: {ahead: 96, fewestLeft: 80},
 };
 
 const SCAN = {
-  // Android ignores the sixth start in 30 s.
-  startGap: 7 * SECOND,
+  // Android ignores the sixth start in 30 s, and each of ours counts as two.
+  starts: {max: 2, within: 31 * SECOND},
+  retryAfter: 7 * SECOND,
+  // How long a new card gets the fastest scan in a crowd, to meet the dwell rule.
+  fastInCrowdFor: MINUTE,
   // Android weakens a scan after 10 minutes.
   restartAfter: 5 * MINUTE,
   // Only a new scan learns that Android's Location was switched off, or makes
@@ -27,10 +38,13 @@ const ADVERT_RETRY = 15 * SECOND;
 
 const RANGE = {
   lostAfter: 2 * MINUTE,
-  // An address heard longer ago has probably rotated or left, and a dial to it
-  // would hang until its time-out.
-  diallableFor: 5 * SECOND,
-  // Ten times a room of 500. Further ids are ignored until some lapse.
+  // An address heard longer ago has probably changed or left. In a room of 500,
+  // a phone in a pocket hears each of the others only every 7 s or so.
+  heardFor: 15 * SECOND,
+  addressLifetime: 15 * MINUTE,
+  // With more phones than this, the radio saves power on scans and dials.
+  crowdSize: 60,
+  // Ten times a room of 500. Further addresses are ignored until some lapse.
   maxSightings: 5000,
 };
 
@@ -48,14 +62,41 @@ const DIAL = {
   maxLinks: 4,
   // All but 2 in 1,000 real connections are made sooner.
   timeout: 7 * SECOND,
+  // For addresses that may well be dead. 96 in 100 connections are made sooner.
+  shortTimeout: 4 * SECOND,
+  // A dial fails at once while the chip is full. Without a gap, one such moment
+  // would fail every candidate in the room.
+  shortestGap: SECOND,
   // Constant dialling can wedge Android's Bluetooth until a reboot.
   retry: {first: SECOND, longest: MINUTE},
   // How long a phone leaves a dial to the peer whose turn it is.
   stepInAfter: 5 * SECOND,
-  // How often a phone that no one can dial polls its matches.
-  pollEvery: 45 * SECOND,
-  // It keeps this many of those links open. Their ending wakes a backgrounded iPhone.
-  pollsKeptOpen: 2,
+  // Phones first heard within this time of each other are dialled in random order.
+  orderJitter: 30 * SECOND,
+  // How often we dial a match that cannot hear us, so that it can reach us.
+  pollEvery: MINUTE,
+  // Time enough to try a hundred phones. After it a search goes at PACE.
+  quickSearchFor: 5 * MINUTE,
+  // One reading below this, in dBm, leaves little hope of meeting the dwell rule.
+  faintestGuess: -90,
+};
+
+// Dials to strangers whom no one has referred, in a crowd. Each change of ids
+// makes the whole room look new, so without a limit they would never end.
+const PACE = {
+  // After going on air, or a change of card. An iPhone has to try every other
+  // iPhone, of which a room of 500 has 250.
+  bursts: {stranger: 30, unnamedIphone: 300},
+  every: 30 * SECOND,
+};
+
+// Following a locked iPhone from one address to the next.
+const FOLLOW = {
+  longestGap: 30 * SECOND,
+  giveUpAfter: 2 * MINUTE,
+  // A live address stays unheard for this many readings of another less than
+  // one time in a hundred, however crowded the air.
+  readings: 7,
 };
 
 const LINK = {
@@ -79,23 +120,27 @@ const TIMEOUTS = {
 };
 
 const CARD = {
-  // Fits the longest name, headline and tags in four-byte characters.
-  paddedBytes: 1280,
+  // A card is padded to whole blocks. Nearly every card fits one.
+  blockBytes: 512,
   eventSlots: 3,
 };
 
-const MAX_REFERRALS = 16;
+// Most people have fewer matches than this in a room of 500.
+const MAX_REFERRALS = 64;
 
 export {
   ADVERT_RETRY,
   ANCHORS,
   CARD,
   DIAL,
+  FOLLOW,
   IDS,
   LINK,
   MAX_REFERRALS,
+  PACE,
   RANGE,
   SCAN,
   TICK,
   TIMEOUTS,
+  WAKE_LOCK,
 };

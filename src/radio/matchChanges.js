@@ -1,13 +1,16 @@
+const countItems = match => match.queuedCount + match.receivedCount;
+
 // Keeps the radio in step with the matches: the ids that they have told us, what
 // is queued for them, and whom the user blocks, unblocks or removes.
 const followMatchChanges = ({
+  log,
   matches,
   delivery,
-  dialler,
   ownIds,
   pool,
   presence,
   sightings,
+  onNewItem,
 }) => {
   // They were told our next ids, so those must never go on air.
   const cutOff = peerKey => {
@@ -19,22 +22,23 @@ const followMatchChanges = ({
   const onChange = ({before, match}) => {
     presence.learnIds(match.peerKey, match.peerIds);
     if (!before) {
-      return;
-    }
-    if (match.isBlocked && !before.isBlocked) {
+      log.info('New match');
+    } else if (match.isBlocked && !before.isBlocked) {
       cutOff(match.peerKey);
     } else if (before.isBlocked && !match.isBlocked) {
       // A phone never dials an id again once it was turned away there. So we
       // take a new id, and forget which ids turned us away.
       ownIds.retireCurrent();
       sightings.forgetMeetings();
-    } else if (match.queuedCount > before.queuedCount) {
+    } else if (countItems(match) > countItems(before)) {
       delivery.sendQueued(match.peerKey);
-      dialler.dialNext();
+      onNewItem();
     }
   };
 
-  matches.all().forEach(match => onChange({match}));
+  matches
+    .all()
+    .forEach(({peerKey, peerIds}) => presence.learnIds(peerKey, peerIds));
   matches.subscribe({onChange, onRemove: cutOff});
 };
 

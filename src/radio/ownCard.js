@@ -1,9 +1,13 @@
+import {displayNameSchema} from '@earshot/contract/profile';
 import {activeTags} from '../matching/tags';
 import {CARD} from './constants';
 
+// The first release stored names that show as nothing, which a peer would refuse.
+const nameSchema = displayNameSchema.catch('No name');
+
 // Everything that a stranger may be told. Contact details have no way in.
 const buildCard = ({profile, tags}, seenEvents, now) => ({
-  name: profile.displayName,
+  name: nameSchema.parse(profile.displayName),
   headline: profile.headline,
   tags: activeTags(tags, now)
     .map(tag => tag.label)

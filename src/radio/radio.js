@@ -1,18 +1,27 @@
 import {giveUpOverdue, overdueItems} from '../chat/outbox';
 import {needsRadioUntil} from '../matching/matchState';
 import {createConnections} from './connections';
-import {TICK} from './constants';
 import {createDiscovery} from './discovery/discovery';
 import {openOwnIds} from './discovery/ownIds';
-import {createRoomReporter} from './discovery/room';
+import {chooseScanMode} from './discovery/scanner';
 import {followMatchChanges} from './matchChanges';
 import {createMonotonicClock} from './monotonicClock';
 import {buildCard, isSameCard} from './ownCard';
+import {likelyMatches} from './protocol/referrals';
+import {createTicker} from './ticker';
 
 // One account's radio. It stays silent until `configure` has given it the
 // settings, and tells `listener` what happens. See docs/architecture.md.
 const openRadio = async ({
-  services: {central, peripheral, crypto, clock: wallClock, log, platform},
+  services: {
+    central,
+    peripheral,
+    crypto,
+    clock: wallClock,
+    log,
+    platform,
+    wakeLock,
+  },
   records,
   identity,
   matches,
@@ -21,15 +30,17 @@ const openRadio = async ({
 }) => {
   let settings = null;
   let card = null;
+  let cardChangedAt = null;
   let bluetooth = 'unknown';
   let isOnAir = false;
   let stopWatchingBluetooth = null;
   let reportedStatus = null;
-  let timer = null;
 
   // Time-outs run on `clock`. Times that are stored come from `wallClock`.
   const clock = createMonotonicClock(wallClock);
-  const isIosBackground = () => platform === 'ios' && !settings.isOnScreen;
+  const ticker = createTicker({clock, wakeLock, onTick: () => tick()});
+  const isIos = platform === 'ios';
+  const isIosBackground = () => isIos && !settings.isOnScreen;
 
   const ownIds = await openOwnIds({
     records,
@@ -37,19 +48,22 @@ const openRadio = async ({
     wallClock,
     onError: listener.failed,
   });
-  const {anchors, presence, scanner, sightings, heardNow} = createDiscovery({
-    central,
-    clock,
-    wallClock,
-    crypto,
-    log,
-    matches,
-    isOnAir: () => isOnAir,
-    isIosBackground,
-    onRangeChanged: listener.rangeChanged,
-    onBeaconHeard: listener.beaconHeard,
-    onError: listener.failed,
-  });
+  const {anchors, presence, room, scanner, sightings, heardNow} =
+    createDiscovery({
+      central,
+      clock,
+      wallClock,
+      crypto,
+      log,
+      matches,
+      isOnAir: () => isOnAir,
+      isIosBackground,
+      onBluetoothEvent: ticker.runIfOverdue,
+      onRangeChanged: listener.rangeChanged,
+      onRoomChanged: listener.roomChanged,
+      onBeaconHeard: listener.beaconHeard,
+      onError: listener.failed,
+    });
   const {advertiser, delivery, dialler, pool} = createConnections({
     central,
     peripheral,
@@ -71,21 +85,21 @@ const openRadio = async ({
     }),
     isOnAir: () => isOnAir,
     isIosBackground,
+    isIos,
+    onBluetoothEvent: ticker.runIfOverdue,
     onPairCounted: listener.pairCounted,
     onError: listener.failed,
   });
-  const reportRoom = createRoomReporter({
-    isBlocked: matches.isBlocked,
-    onChange: listener.roomChanged,
-  });
   followMatchChanges({
+    log,
     matches,
     delivery,
-    dialler,
     ownIds,
     pool,
     presence,
     sightings,
+    // At once, since Android starts our service only while the app is on screen.
+    onNewItem: () => settings && tick(),
   });
 
   const expire = now => {
@@ -108,7 +122,11 @@ const openRadio = async ({
       return;
     }
     card = next;
+    cardChangedAt = clock.now();
     sightings.forgetMeetings();
+    // We already know who will match the new card, as well as any referral could.
+    likelyMatches(card, heardNow()).forEach(sightings.markReferred);
+    dialler.renewBurst();
     // A new id makes everyone meet us afresh. One that no one has met yet can
     // stay, so hearing the anchor on the way in does not restart our dwell.
     if (ownIds.wasUsedOnLink()) {
@@ -116,20 +134,30 @@ const openRadio = async ({
     }
   };
 
+  const setIsOnAir = next => {
+    if (next !== isOnAir) {
+      isOnAir = next;
+      log.info(next ? 'On air' : 'Off air');
+    }
+  };
+
   const stayOnAir = () => {
-    isOnAir = true;
+    setIsOnAir(true);
     advertiser.update(ownIds.current());
     dialler.dialNext();
   };
 
   const goOffAir = () => {
-    isOnAir = false;
+    setIsOnAir(false);
     advertiser.update(null);
     dialler.stop();
+    dialler.renewBurst();
     pool.dropAll();
     presence.dropAll();
     sightings.clear();
-    ownIds.retireCurrent();
+    if (settings?.isStealth) {
+      ownIds.retireCurrent();
+    }
   };
 
   const reportStatus = status => {
@@ -154,24 +182,32 @@ const openRadio = async ({
     const isAwake = isOnScreen || needsBackground;
     const canListen = isAwake && isPermitted && bluetooth === 'on';
 
-    const scanMode = isOnScreen ? 'screen' : 'background';
+    // The room is reported, and sets the scan mode, only while on screen.
+    const heard = isOnScreen ? heardNow() : [];
+    const scanMode = chooseScanMode({
+      isOnScreen,
+      heardCount: heard.length,
+      cardAge: clock.now() - cardChangedAt,
+    });
     scanner.update(canListen ? scanMode : null);
+    room.update(heard);
     if (canListen && !isStealth) {
       stayOnAir();
     } else {
       goOffAir();
     }
 
-    clock.clearTimeout(timer);
-    timer = isAwake ? clock.setTimeout(tick, TICK) : null;
-    reportRoom(heardNow());
+    if (isAwake) {
+      ticker.scheduleNext({isOnScreen});
+    } else {
+      ticker.stop();
+    }
     reportStatus({
       bluetooth,
       needsBackground,
       scanError: scanner.error(),
       cannotAdvertise: advertiser.hasFailed(),
       eventIds: seenEvents.map(event => event.eventId),
-      eventNames: seenEvents.map(event => event.name),
     });
   };
 
@@ -190,7 +226,7 @@ const openRadio = async ({
   };
 
   const close = () => {
-    clock.clearTimeout(timer);
+    ticker.stop();
     stopWatchingBluetooth?.();
     scanner.update(null);
     goOffAir();

@@ -1,5 +1,13 @@
 import {singleRecord} from './records';
 
-const storedEphemeralIds = singleRecord('ephemeralIds', []);
+const stored = singleRecord('ephemeralIds', []);
 
-export {storedEphemeralIds};
+// The first release stored the list alone.
+const readOwnIds = async records => {
+  const value = await stored.read(records);
+  return Array.isArray(value) ? {ids: value, period: null} : value;
+};
+
+const writeOwnIds = stored.write;
+
+export {readOwnIds, writeOwnIds};

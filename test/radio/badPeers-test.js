@@ -34,9 +34,9 @@ const replayHello = async rogue => {
 
 describe.each([
   ['rubbish', sending('rubbish')],
-  ['an unknown version', sending([2, 0, 0, 0])],
-  ['an unknown kind of frame', sending([1, 9, 0, 0])],
-  ['an oversized frame', sending([1, 0, 0xff, 0xff])],
+  ['an earlier version', sending([1, 0, 0, 0])],
+  ['an unknown kind of frame', sending([2, 9, 0, 0])],
+  ['an oversized frame', sending([2, 0, 0xff, 0xff])],
   ['a short handshake message', sending(encodeFrame('data', Buffer.alloc(5)))],
   ['a key of zeros', sending(encodeFrame('data', Buffer.alloc(96)))],
   [
@@ -99,7 +99,7 @@ it('hangs up within seconds on a peer that goes silent after the handshake', asy
 });
 
 it('hangs up within seconds on a frame that never ends', async () => {
-  const rogue = await sending([1, 0, 0x10, 0])();
+  const rogue = await sending([2, 0, 0x10, 0])();
 
   for (let second = 0; second < 7; second += 1) {
     rogue.writeRaw(Buffer.alloc(1));

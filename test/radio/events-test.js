@@ -153,7 +153,7 @@ describe('a phone sees an event', () => {
 
     unlock(ana);
 
-    expect(ana.status.eventNames).toEqual([EVENT.name]);
+    expect(ana.status.eventIds).toEqual([EVENT.eventId]);
   });
 
   it('in stealth too', async () => {
@@ -162,7 +162,7 @@ describe('a phone sees an event', () => {
 
     await room.wait(20 * MINUTE);
 
-    expect(ana.status.eventNames).toEqual([EVENT.name]);
+    expect(ana.status.eventIds).toEqual([EVENT.eventId]);
   });
 
   it('no longer when its anchor has been silent for 15 minutes', async () => {
@@ -171,7 +171,7 @@ describe('a phone sees an event', () => {
 
     await room.wait(16 * MINUTE);
 
-    expect(ana.status.eventNames).toEqual([]);
+    expect(ana.status.eventIds).toEqual([]);
   });
 
   it('no longer when it has ended', async () => {
@@ -180,7 +180,7 @@ describe('a phone sees an event', () => {
     await room.skip(3 * HOUR);
     await room.settle();
 
-    expect(ana.status.eventNames).toEqual([]);
+    expect(ana.status.eventIds).toEqual([]);
   });
 
   it('with no change of card when it hears a second anchor', async () => {

@@ -25,6 +25,31 @@ it('logs once why the scan keeps failing', async () => {
   ]);
 });
 
+it('logs the steps of a meeting', async () => {
+  const {ana} = await twoPhonesMatched();
+
+  expect(linesOf(ana)).toEqual([
+    'Bluetooth is on',
+    'Scan mode: lowLatency',
+    'On air',
+    'Advertising started',
+    'New match',
+  ]);
+});
+
+it('gives only the first three failures of one cause a line', async () => {
+  const {room, ana} = await twoPhonesMatched({
+    ana: {hardware: {fixedRssi: -60}},
+    ben: {hardware: {fixedRssi: -92}},
+  });
+
+  await room.wait(10 * MINUTE);
+
+  expect(linesOf(ana).filter(line => line.includes('Not near'))).toHaveLength(
+    3,
+  );
+});
+
 it('counts the phones that it hears', async () => {
   const {ana} = await twoPhonesMatched();
 
@@ -44,12 +69,12 @@ describe('after a dial to someone who has just left', () => {
 
   it('the log has the cause', () => {
     expect(linesOf(ana)).toContainEqual(
-      expect.stringMatching(/^A dial failed: .*timedOut/),
+      expect.stringMatching(/^Dial failed.*timedOut The dial was abandoned/),
     );
   });
 
   it('the failure is counted by its cause', () => {
-    expect(countsOf(ana)['Dials that failed: timedOut']).toBe(1);
+    expect(countsOf(ana)['Dial failed (timedOut)']).toBe(1);
   });
 
   it('every dial is counted', () => {

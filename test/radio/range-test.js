@@ -4,7 +4,7 @@ import {encodePacket} from '../../src/radio/protocol/packets';
 import {rangeOver, twoPhones, twoPhonesMatched} from '../support/radioRoom';
 
 // The last packet of a card exchange between two phones alone.
-const NO_REFERRALS = encodePacket('referrals', []);
+const NO_REFERRALS = encodePacket('referrals', {ids: [], addresses: []});
 
 describe('a match', () => {
   it('stays in range for almost two minutes of silence', async () => {

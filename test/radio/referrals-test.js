@@ -15,7 +15,7 @@ describe('a phone that has met someone', () => {
 
     const eve = await meetAsRogue(room, ana, asOboist);
 
-    expect(eve.referralsReceived).toEqual([ben.advertisedId()]);
+    expect(eve.referralsReceived.ids).toEqual([ben.advertisedId()]);
   });
 
   it('does not name them to a peer who would not', async () => {
@@ -23,17 +23,17 @@ describe('a phone that has met someone', () => {
 
     const eve = await meetAsRogue(room, ana, asOboist);
 
-    expect(eve.referralsReceived).toEqual([]);
+    expect(eve.referralsReceived.ids).toEqual([]);
   });
 
   it('does not name them once they are in stealth', async () => {
     const {room, ana, ben} = await twoPhonesMatched({ben: OBOIST});
     ben.configure({isStealth: true});
-    await room.wait(6 * SECOND);
+    await room.wait(16 * SECOND);
 
     const eve = await meetAsRogue(room, ana, asOboist);
 
-    expect(eve.referralsReceived).toEqual([]);
+    expect(eve.referralsReceived.ids).toEqual([]);
   });
 
   it('gives one key only one list in a quarter hour', async () => {
@@ -42,7 +42,7 @@ describe('a phone that has met someone', () => {
 
     const again = await meetAsRogue(room, ana, asOboist);
 
-    expect(again.referralsReceived).toEqual([]);
+    expect(again.referralsReceived.ids).toEqual([]);
   });
 });
 

@@ -13,6 +13,7 @@ const MORNING = Date.parse('2030-05-14T09:00:00Z');
 const TIME_TO_MEET = 45 * SECOND;
 
 const LIKE_MINDED = {tags: ['ai', 'speaker'], interests: ['Health', 'Running']};
+const IPHONE = {hardware: {platform: 'ios'}};
 
 // One person's real radio and storage on a simulated phone, with no screens.
 const addPerson = async (
@@ -126,6 +127,12 @@ const createRadioRoom = (seed = 1) => {
       person.phone.setInRoom(true);
       return settle();
     },
+    // Has Earshot on screen for a while, and then locks the phone.
+    glance: async (person, duration) => {
+      person.setOnScreen(true);
+      await clock.advance(duration);
+      person.setOnScreen(false);
+    },
     // Skips a long time at once, and lets the phones notice.
     skip: duration => {
       clock.jump(duration);
@@ -174,6 +181,7 @@ const rangeOver = async (duration, room, person, other) => {
 
 export {
   rangeOver,
+  IPHONE,
   LIKE_MINDED,
   MORNING,
   TIME_TO_MEET,

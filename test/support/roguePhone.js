@@ -67,7 +67,10 @@ const meetAsRogue = async (room, person, {cardFor, referrals = []}) => {
     await channel.swap('status', {dwell: 'passed', hasMet: false});
     rogue.cardReceived = await channel.receive('card');
     channel.send('card', cardFor(rogue.cardReceived));
-    rogue.referralsReceived = await channel.swap('referrals', referrals);
+    rogue.referralsReceived = await channel.swap('referrals', {
+      ids: referrals,
+      addresses: [],
+    });
   };
   await whileTimePasses(room, meet());
   return rogue;

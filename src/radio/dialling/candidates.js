@@ -1,95 +1,89 @@
-import {hasDwelt} from '../../matching/dwell';
-import {DIAL} from '../constants';
+import {isPaired} from '../../matching/matchState';
+import {
+  reasonToDialMatch,
+  reasonToDialOther,
+  searchStartedAt,
+} from './dialReasons';
 
-const reasonToDialMatch = (
-  sighting,
-  match,
-  {isUndiscoverable, knowsOurNextId, now},
-) => {
-  if (match.outbox.length > 0) {
-    return 'deliver';
-  }
-  // The rest between dials keeps a peer that tells us no new ids from being
-  // dialled without end.
-  const hasRested =
-    sighting.failures > 0 || now - sighting.dialledAt >= DIAL.pollEvery;
-  const isLastId = sighting.id === match.peerIds.at(-1);
-  if (!knowsOurNextId(match.peerKey) || (isLastId && hasRested)) {
-    return 'swapIds';
-  }
-  if (isUndiscoverable && hasRested) {
-    return 'poll';
-  }
-  return sighting.hasMet ? null : 'meet';
-};
-
-const reasonToDialUnknown = (
-  sighting,
-  {hasTags, isIosBackground, isSearching, now},
-) => {
-  if (
-    hasTags &&
-    !sighting.hasMet &&
-    (isIosBackground || hasDwelt(sighting.trace, now))
-  ) {
-    return 'meet';
-  }
-  return isSearching && !sighting.isStranger ? 'search' : null;
-};
-
-// Gives a function that lists everyone worth dialling now, as `{sighting, reason}`.
+// Gives a function that takes the sightings heard now, and lists those worth
+// dialling as `{sighting, reason}`.
 const createCandidateFinder = ({
   clock,
+  wallClock,
   matches,
   ownIds,
   pool,
   presence,
-  heardNow,
+  reachability,
+  sightings,
   ownCard,
+  isIos,
   isIosBackground,
-  isUndiscoverable,
 }) => {
-  // Something is queued for a peer that we hear under none of its told ids.
-  const isSearching = heard =>
-    matches
-      .all()
-      .filter(({outbox}) => outbox.some(item => !item.isGivenUp))
-      .some(
-        ({peerKey}) =>
-          !pool.sessionWith(peerKey) &&
-          !heard.some(({id}) => presence.ownerOf(id) === peerKey),
-      );
+  const isMatch = ({peerKey}) => isPaired(matches.get(peerKey));
 
-  return () => {
-    const heard = heardNow();
+  const isLatestAddress = sighting =>
+    sightings.ofPeer(sighting.peerKey) === sighting;
+
+  // How long ago something was last queued for a match that we cannot place, or null.
+  const findSearchAge = heard => {
+    const now = wallClock.now();
+    const isPlaced = ({peerKey}) =>
+      pool.sessionWith(peerKey) || heard.includes(sightings.ofPeer(peerKey));
+    const starts = matches
+      .all()
+      .filter(match => match.outbox.length > 0 && !isPlaced(match))
+      .map(match => searchStartedAt(match, now))
+      .filter(time => time !== null);
+    return starts.length > 0 ? Math.abs(now - Math.max(...starts)) : null;
+  };
+
+  // Only an iPhone learns our address from being dialled, and only another
+  // iPhone cannot hear it.
+  const needsUpdate = (match, {isIphone}) =>
+    ownIds.needsTelling(match) ||
+    reachability.isPollDue(match.peerKey) ||
+    (isIos && isIphone && reachability.hasOurOldAddress(match.peerKey));
+
+  const reasonToDial = (sighting, situation) => {
+    if (!isMatch(sighting)) {
+      return reasonToDialOther(sighting, situation);
+    }
+    const match = matches.get(sighting.peerKey);
+    return isLatestAddress(sighting)
+      ? reasonToDialMatch(sighting, {
+          hasQueued: match.outbox.length > 0,
+          needsUpdate: needsUpdate(match, sighting),
+        })
+      : null;
+  };
+
+  return heard => {
     const sessions = pool.sessions();
     const situation = {
       now: clock.now(),
       hasTags: ownCard().tags.length > 0,
+      isIos,
       isIosBackground: isIosBackground(),
-      isUndiscoverable: isUndiscoverable(),
-      isSearching: isSearching(heard),
-      knowsOurNextId: ownIds.knowsNext,
+      searchAge: findSearchAge(heard),
+      iphoneMatches: presence
+        .inRange()
+        .map(sightings.ofPeer)
+        .filter(sighting => sighting?.isIphone),
     };
 
-    const isConnected = (sighting, match) =>
+    const isConnected = ({deviceId, peerKey}) =>
       sessions.some(
         session =>
-          session.sighting === sighting ||
-          session.deviceId === sighting.deviceId ||
-          session.peerKey === match?.peerKey,
+          session.deviceId === deviceId ||
+          (peerKey !== null && session.peerKey === peerKey),
       );
 
     const candidates = [];
     for (const sighting of heard) {
-      if (sighting.isGivenUp || situation.now < sighting.retryAt) {
-        continue;
-      }
-      const match = matches.get(presence.ownerOf(sighting.id));
-      const reason = match
-        ? reasonToDialMatch(sighting, match, situation)
-        : reasonToDialUnknown(sighting, situation);
-      if (reason && !isConnected(sighting, match)) {
+      const isFree = !sighting.isGivenUp && situation.now >= sighting.retryAt;
+      const reason = isFree && reasonToDial(sighting, situation);
+      if (reason && !isConnected(sighting)) {
         candidates.push({sighting, reason});
       }
     }

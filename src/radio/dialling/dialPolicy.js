@@ -1,14 +1,33 @@
+import {HOUR} from '@earshot/contract/time';
 import {DWELL_TIME} from '../../matching/dwell';
 import {DIAL} from '../constants';
+import {isWithinPace} from './pace';
 
-// The most pressing first, each with the number of open links that stops it.
+// Ways to rank sightings, lowest first. None goes by signal: phones that dial
+// their nearest first all meet the same few neighbours, who then have no one
+// new to refer them to.
+const inTurn = ({dialledAt}) => dialledAt;
+const byArrival = ({firstSeen}) => firstSeen;
+// The jitter keeps a whole room from dialling the same phone at once.
+const oldestFirst = ({firstSeen, jitter}) => firstSeen + jitter;
+const newestFirst = sighting => -oldestFirst(sighting);
+// An address heard only in the overflow area may belong to another app.
+const overflowLast = rank => sighting =>
+  rank(sighting) + (sighting.isOnlyOverflow ? HOUR : 0);
+// A lost match on Android is nearly always known by an id that it told us.
+const androidLast = rank => sighting =>
+  rank(sighting) + (sighting.isIphone ? 0 : HOUR);
+
+// The most pressing reason first. `extraLinks` is how far it may go past DIAL.maxLinks.
 const ORDER = [
-  {priority: 'deliver', maxLinks: DIAL.maxLinks + 2},
-  {priority: 'keepInTouch', maxLinks: DIAL.maxLinks + 1},
-  {priority: 'referred', maxLinks: DIAL.maxLinks + 1},
-  {priority: 'ourTurn', maxLinks: DIAL.maxLinks},
-  {priority: 'steppingIn', maxLinks: DIAL.maxLinks},
-  {priority: 'pollAgain', maxLinks: DIAL.maxLinks + 1},
+  {reason: 'deliver', extraLinks: 2, rank: inTurn},
+  {reason: 'referred', extraLinks: 1, rank: newestFirst},
+  {reason: 'follow', extraLinks: 1, rank: byArrival},
+  {reason: 'keepInTouch', extraLinks: 1, rank: inTurn},
+  {reason: 'search', extraLinks: 0, rank: androidLast(newestFirst)},
+  {reason: 'refreshCard', extraLinks: 0, rank: inTurn},
+  {reason: 'unnamedIphone', extraLinks: 0, rank: overflowLast(oldestFirst)},
+  {reason: 'stranger', extraLinks: 0, rank: overflowLast(newestFirst)},
 ];
 
 // Picks one dialler for a pair. Both phones get the same answer, and each has
@@ -19,54 +38,29 @@ const isOurTurn = (ownId, peerId) => {
   return isEven ? ownId < peerId : ownId > peerId;
 };
 
-// A priority in ORDER, or null to leave the dial to the peer for now.
-const priorityOf = (
-  {sighting, reason},
-  {ownId, isUndiscoverable, lastReason, now},
-) => {
-  if (reason === 'deliver') {
-    return 'deliver';
-  }
-  // Polls take every other dial at most, or many matches would leave none for strangers.
-  if (reason === 'poll' && lastReason === 'poll') {
-    return 'pollAgain';
-  }
-  if (reason === 'poll' || reason === 'swapIds') {
-    return 'keepInTouch';
-  }
-  if (sighting.isReferred) {
-    return 'referred';
-  }
-  if (
-    reason === 'search' ||
-    isUndiscoverable ||
-    isOurTurn(ownId, sighting.id)
-  ) {
-    return 'ourTurn';
-  }
-  const waited = now - sighting.firstSeen - DWELL_TIME;
-  return waited >= DIAL.stepInAfter ? 'steppingIn' : null;
-};
-
-// Whoever was dialled longest ago, and then by chance. Not by signal: phones that
-// dial their nearest first all meet the same few neighbours, who then have no
-// one new to refer them to.
-const sooner = (one, other) => {
-  const lead =
-    one.sighting.dialledAt - other.sighting.dialledAt ||
-    one.sighting.tieBreaker - other.sighting.tieBreaker;
-  return lead <= 0 ? one : other;
-};
+// Two phones that have just heard each other would otherwise both dial.
+const isLeftToPeer = ({sighting, reason}, {ownId, isOwnIdOnAir, now}) =>
+  ['stranger', 'refreshCard'].includes(reason) &&
+  now - sighting.firstSeen < DWELL_TIME + DIAL.stepInAfter &&
+  isOwnIdOnAir &&
+  sighting.id !== null &&
+  !isOurTurn(ownId, sighting.id);
 
 // Who to dial next: one of the candidates, or null for no one.
-const chooseDial = ({candidates, sessions, ...situation}) => {
-  const withRoom = ORDER.filter(({maxLinks}) => sessions.length < maxLinks);
-  for (const {priority} of withRoom) {
-    const equals = candidates.filter(
-      each => priorityOf(each, situation) === priority,
+const chooseDial = ({candidates, sessions, isCrowded, pace, ...situation}) => {
+  const allowed = ORDER.filter(
+    ({reason, extraLinks}) =>
+      sessions.length < DIAL.maxLinks + extraLinks &&
+      (!isCrowded || isWithinPace(pace, reason, situation.now)),
+  );
+  for (const {reason, rank} of allowed) {
+    const due = candidates.filter(
+      each => each.reason === reason && !isLeftToPeer(each, situation),
     );
-    if (equals.length > 0) {
-      return equals.reduce(sooner);
+    if (due.length > 0) {
+      return due.reduce((best, next) =>
+        rank(next.sighting) < rank(best.sighting) ? next : best,
+      );
     }
   }
   return null;

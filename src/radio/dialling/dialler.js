@@ -1,4 +1,6 @@
-import {DIAL} from '../constants';
+import {DIAL, RANGE} from '../constants';
+import {createFailureLog} from '../failureLog';
+import {FRESH_PACE, paceAfterDial} from './pace';
 
 const dialError = code =>
   Object.assign(new Error('The dial was abandoned'), {code});
@@ -12,23 +14,25 @@ const createDialler = ({
   ownIds,
   pool,
   sightings,
+  heardNow,
   findCandidates,
   chooseDial,
   startSession,
+  isIos,
   isOnAir,
-  isUndiscoverable,
+  isOwnIdOnAir,
+  onBluetoothEvent,
 }) => {
+  const logFailure = createFailureLog(log);
   let abandonAttempt = null;
-  let lastReason = null;
+  let nextDialAt = 0;
+  let pace = FRESH_PACE;
 
-  const connect = async (deviceId, listeners) => {
+  const connect = async (deviceId, timeout, listeners) => {
     const abandoned = new Promise((resolve, reject) => {
       abandonAttempt = code => reject(dialError(code));
     });
-    const timer = clock.setTimeout(
-      () => abandonAttempt('timedOut'),
-      DIAL.timeout,
-    );
+    const timer = clock.setTimeout(() => abandonAttempt('timedOut'), timeout);
     const connection = await Promise.race([
       central.connect(deviceId, listeners),
       abandoned,
@@ -39,12 +43,20 @@ const createDialler = ({
     return connection;
   };
 
-  const openSession = async (sighting, deviceId) => {
+  const openSession = async (sighting, timeout) => {
+    const {deviceId} = sighting;
     // The peer speaks first, and may do so before `connect` has resolved.
     const earlyChunks = [];
     let link = null;
-    const {maxPayload, write, readRssi} = await connect(deviceId, {
-      onBytes: chunk => (link ? link.receive(chunk) : earlyChunks.push(chunk)),
+    const {maxPayload, write, readRssi} = await connect(deviceId, timeout, {
+      onBytes: chunk => {
+        if (link) {
+          link.receive(chunk);
+        } else {
+          earlyChunks.push(chunk);
+        }
+        onBluetoothEvent();
+      },
       onClose: () => link?.drop(),
     });
     const hangUp = () => central.disconnect(deviceId);
@@ -55,41 +67,62 @@ const createDialler = ({
     earlyChunks.forEach(link.receive);
   };
 
-  const dial = async sighting => {
-    const {deviceId} = sighting;
+  const noteFailure = (sighting, error) => {
+    logFailure(`Dial failed (${error.code ?? 'failed'})`, error);
+    sightings.backOff(sighting);
+    if (error.code === 'timedOut') {
+      sightings.markGone(sighting);
+    }
+    // Other apps on a locked iPhone can look like ours. A phone that has shown
+    // an id does run Earshot, and may only be restarting.
+    if (error.code === 'serviceMissing' && sighting.id === null) {
+      sightings.markOtherApp(sighting);
+    }
+  };
+
+  const dial = async ({sighting, reason}) => {
+    const timeout =
+      reason === 'unnamedIphone' ? DIAL.shortTimeout : DIAL.timeout;
     sightings.markDialled(sighting);
+    nextDialAt = clock.now() + DIAL.shortestGap;
+    pace = paceAfterDial(pace, reason, clock.now());
     log.count('Dials');
+    log.count(`Dials (${reason})`);
     try {
-      await openSession(sighting, deviceId);
+      await openSession(sighting, timeout);
     } catch (error) {
-      log.count(`Dials that failed: ${error.code ?? 'failed'}`);
-      log.error('A dial failed', error);
-      central.disconnect(deviceId);
-      sightings.backOff(sighting);
+      central.disconnect(sighting.deviceId);
+      noteFailure(sighting, error);
     }
     abandonAttempt = null;
     dialNext();
   };
 
   const dialNext = () => {
-    if (abandonAttempt || !isOnAir()) {
+    if (abandonAttempt || !isOnAir() || clock.now() < nextDialAt) {
       return;
     }
+    const heard = heardNow();
     const chosen = chooseDial({
-      lastReason,
-      candidates: findCandidates(),
+      candidates: findCandidates(heard),
+      pace,
+      isCrowded: heard.length > RANGE.crowdSize,
+      isIos,
       sessions: pool.sessions(),
       ownId: ownIds.current(),
-      isUndiscoverable: isUndiscoverable(),
+      isOwnIdOnAir: isOwnIdOnAir(),
       now: clock.now(),
     });
     if (chosen) {
-      lastReason = chosen.reason;
-      dial(chosen.sighting);
+      dial(chosen);
     }
   };
 
-  return {dialNext, stop: () => abandonAttempt?.('cancelled')};
+  const renewBurst = () => {
+    pace = FRESH_PACE;
+  };
+
+  return {dialNext, renewBurst, stop: () => abandonAttempt?.('cancelled')};
 };
 
 export {createDialler};

@@ -23,6 +23,7 @@ const createAdvertiser = ({peripheral, clock, log, listeners}) => {
     // Stealth may have come on while the service was opening.
     if (wantedId) {
       await peripheral.advertise(wantedId);
+      log.info('Advertising started');
     } else {
       isOpen = false;
       await peripheral.close();

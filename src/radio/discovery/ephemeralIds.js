@@ -1,21 +1,30 @@
-import {IDS} from '../constants';
 import {SERVICE_UUID} from '../uuids';
 
-// An id is base64url text, because an iPhone can advertise only a name.
-const ID_PATTERN = new RegExp(`^[\\w-]{${IDS.length}}$`);
+// An id is base64url text, because an iPhone can advertise only a name, and may
+// cut that to 8 characters.
+const ID_PATTERN = /^[\w-]{8}$/;
+const ID_BYTES = 6;
 
-const newId = crypto =>
-  crypto
-    .randomBytes(IDS.length)
-    .toString('base64')
-    .slice(0, IDS.length)
-    .replace(/\+/g, '-')
-    .replace(/\//g, '_');
+const idFromBytes = bytes =>
+  bytes.toString('base64').replace(/\+/g, '-').replace(/\//g, '_');
 
-// Android sends its id as service data, and iOS as its local name.
-const idInAdvert = ({serviceData, localName}) => {
-  const id = serviceData[SERVICE_UUID]?.toString('latin1') ?? localName;
-  return id && ID_PATTERN.test(id) ? id : null;
+const newId = crypto => idFromBytes(crypto.randomBytes(ID_BYTES));
+
+// Android sends its id as service data, and again as manufacturer data, which
+// is all that a backgrounded iPhone hears. iOS sends it as its local name.
+const readPhoneAdvert = advert => {
+  const {deviceId, rssi, serviceData, manufacturerData, localName} = advert;
+  const androidId =
+    serviceData[SERVICE_UUID]?.toString('latin1') ??
+    (manufacturerData && idFromBytes(manufacturerData));
+  const id = androidId ?? localName ?? '';
+  return {
+    deviceId,
+    rssi,
+    id: ID_PATTERN.test(id) ? id : null,
+    isIphone: !androidId,
+    isOverflow: advert.isOverflow,
+  };
 };
 
-export {ID_PATTERN, idInAdvert, newId};
+export {ID_PATTERN, newId, readPhoneAdvert};

@@ -7,11 +7,13 @@ const createPresence = ({clock, onChange, onLeave}) => {
   const idsOfPeer = new Map();
   const heardAt = new Map();
 
+  const inRange = () => [...heardAt.keys()];
+
   const leave = peerKey => {
     const silence = clock.now() - heardAt.get(peerKey);
     if (heardAt.delete(peerKey)) {
       onLeave(peerKey, silence);
-      onChange([...heardAt.keys()]);
+      onChange(inRange());
     }
   };
 
@@ -19,7 +21,7 @@ const createPresence = ({clock, onChange, onLeave}) => {
     const isBack = !heardAt.has(peerKey);
     heardAt.set(peerKey, clock.now());
     if (isBack) {
-      onChange([...heardAt.keys()]);
+      onChange(inRange());
     }
   };
 
@@ -33,14 +35,9 @@ const createPresence = ({clock, onChange, onLeave}) => {
 
   return {
     hear,
+    inRange,
     learnIds,
     ownerOf: id => ownerOfId.get(id),
-
-    hearId: id => {
-      if (ownerOfId.has(id)) {
-        hear(ownerOfId.get(id));
-      }
-    },
 
     forget: peerKey => {
       learnIds(peerKey, []);
@@ -55,7 +52,7 @@ const createPresence = ({clock, onChange, onLeave}) => {
         }
       }),
 
-    dropAll: () => [...heardAt.keys()].forEach(leave),
+    dropAll: () => inRange().forEach(leave),
   };
 };
 

@@ -1,10 +1,21 @@
-import {SCAN} from '../constants';
+import {RANGE, SCAN} from '../constants';
+
+// Android works for every advert that it hears, which in a crowd is hundreds a
+// second. There is no step below 'balanced': 'lowPower' would hear each phone
+// in a crowd too seldom for the dwell rule.
+const chooseScanMode = ({isOnScreen, heardCount, cardAge}) => {
+  const isSettledInCrowd =
+    heardCount > RANGE.crowdSize && cardAge >= SCAN.fastInCrowdFor;
+  return isOnScreen && !isSettledInCrowd ? 'lowLatency' : 'balanced';
+};
 
 // Keeps the app's one scan running. `update` is called on every tick with
-// 'screen', 'background' or null.
+// the scan mode, or null for no scan.
 const createScanner = ({central, clock, log, onAdvert}) => {
+  let wantedMode = null;
   let runningMode = null;
   let startedAt = -Infinity;
+  let recentStarts = [];
   let heardAt = -Infinity;
   let error = null;
 
@@ -19,9 +30,10 @@ const createScanner = ({central, clock, log, onAdvert}) => {
     stop();
     runningMode = mode;
     startedAt = clock.now();
+    recentStarts.push(startedAt);
     heardAt = startedAt;
     central.startScan({
-      lowLatency: mode === 'screen',
+      mode,
       onAdvert: advert => {
         heardAt = clock.now();
         onAdvert(advert);
@@ -37,7 +49,18 @@ const createScanner = ({central, clock, log, onAdvert}) => {
     });
   };
 
+  const mayStart = () => {
+    const now = clock.now();
+    recentStarts = recentStarts.filter(time => now - time < SCAN.starts.within);
+    const isResting = error !== null && now - startedAt < SCAN.retryAfter;
+    return recentStarts.length < SCAN.starts.max && !isResting;
+  };
+
   const update = mode => {
+    if (mode !== wantedMode) {
+      wantedMode = mode;
+      log.info(`Scan mode: ${mode ?? 'off'}`);
+    }
     if (!mode) {
       stop();
       error = null;
@@ -51,7 +74,7 @@ const createScanner = ({central, clock, log, onAdvert}) => {
       runningMode !== mode ||
       age >= SCAN.restartAfter ||
       clock.now() - heardAt >= SCAN.restartAfterSilence;
-    if (needsStart && age >= SCAN.startGap) {
+    if (needsStart && mayStart()) {
       start(mode);
     }
   };
@@ -59,4 +82,4 @@ const createScanner = ({central, clock, log, onAdvert}) => {
   return {update, error: () => error, startedAt: () => startedAt};
 };
 
-export {createScanner};
+export {chooseScanMode, createScanner};

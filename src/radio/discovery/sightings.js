@@ -1,90 +1,115 @@
 import {addReading, createTrace} from '../../matching/dwell';
 import {backoffDelay} from '../../utils/backoff';
-import {DIAL, IDS, RANGE} from '../constants';
+import {DIAL, RANGE} from '../constants';
 
-// Every id heard lately. All of it is in memory only, and goes when the id
-// lapses. Others read a sighting, but only this module changes one.
+// What we know of a phone for as long as it keeps one id. A new id can mean a
+// new card, so all of this starts again.
+const underId = id => ({
+  id,
+  peerKey: null,
+  traits: null,
+  hasMet: false,
+  isReferred: false,
+  isGivenUp: false,
+  isOtherApp: false,
+  failures: 0,
+  retryAt: 0,
+});
+
+// A sighting is one Bluetooth address that was heard lately. It goes by address
+// because a locked iPhone shows no id. All of it is in memory only. Others read
+// a sighting, but only this module changes one.
 const createSightings = ({clock, crypto, log}) => {
-  const sightings = new Map();
+  const byDeviceId = new Map();
+  // Where each key was last found.
+  const byPeerKey = new Map();
 
-  const newSighting = id => ({
-    id,
-    // Its place in this phone's own random order of the room.
-    tieBreaker: crypto.randomBytes(2).readUInt16BE(0),
-    deviceId: null,
+  const newSighting = deviceId => ({
+    deviceId,
+    advertisedId: null,
+    isIphone: true,
+    // If so, it may be some other app on a locked iPhone.
+    isOnlyOverflow: true,
+    jitter: (crypto.randomBytes(1)[0] / 256) * DIAL.orderJitter,
     firstSeen: clock.now(),
     lastSeen: clock.now(),
+    lastRssi: null,
     trace: createTrace(),
-    // What links to this id have shown.
-    isStranger: false,
-    hasMet: false,
-    peerKey: null,
-    traits: null,
-    isReferred: false,
-    // How dialling it has gone.
-    isGivenUp: false,
     dialledAt: 0,
-    failures: 0,
-    retryAt: 0,
+    // A dial timed out, and it has not been heard since.
+    isGone: false,
+    ...underId(null),
   });
 
-  // Past the limit, a new id gets a sighting that is not kept.
-  const findOrAdd = id => {
-    if (sightings.has(id)) {
-      return sightings.get(id);
+  // Past the limit, a new address gets a sighting that is not kept.
+  const markSeen = deviceId => {
+    let sighting = byDeviceId.get(deviceId);
+    if (!sighting) {
+      log.count('Phones heard');
+      sighting = newSighting(deviceId);
+      if (byDeviceId.size < RANGE.maxSightings) {
+        byDeviceId.set(deviceId, sighting);
+      }
     }
-    log.count('Phones heard');
-    const sighting = newSighting(id);
-    if (sightings.size < RANGE.maxSightings) {
-      sightings.set(id, sighting);
-    }
+    sighting.lastSeen = clock.now();
+    sighting.isGone = false;
     return sighting;
   };
 
-  return {
-    // The id last known at this address. Until a link tells one, the address is the id.
-    idAt: deviceId =>
-      [...sightings.values()]
-        .filter(
-          sighting =>
-            sighting.deviceId === deviceId && sighting.id !== deviceId,
-        )
-        .at(-1)?.id ?? deviceId,
+  const forgetPeerKey = sighting => {
+    if (byPeerKey.get(sighting.peerKey) === sighting) {
+      byPeerKey.delete(sighting.peerKey);
+    }
+    sighting.peerKey = null;
+  };
 
-    hear: (id, {deviceId, rssi}) => {
-      const sighting = findOrAdd(id);
-      sighting.deviceId = deviceId;
-      sighting.lastSeen = clock.now();
-      addReading(sighting.trace, rssi, sighting.lastSeen);
-    },
-
-    heardSince: time =>
-      [...sightings.values()].filter(
-        ({deviceId, lastSeen}) => deviceId && lastSeen >= time,
-      ),
-
-    // Gives the sighting of the id in a hello. An id that belongs to another
-    // key gets one that is not kept, so that nothing counts against its owner.
-    identify: ({id, isDisputed, dialled}) => {
-      const claimed = isDisputed ? newSighting(id) : findOrAdd(id);
-      // We dialled an address whose id we had not heard.
-      if (dialled && dialled.id === dialled.deviceId) {
-        claimed.deviceId = dialled.deviceId;
-        claimed.lastSeen = dialled.lastSeen;
-      }
-      // The id that we dialled has gone out of use, or led to the wrong phone.
-      if (dialled && dialled !== claimed) {
-        dialled.isGivenUp = true;
-      }
-      return claimed;
-    },
-
-    setIsStranger: (sighting, isStranger) => {
-      sighting.isStranger = isStranger;
-    },
-
-    setTraits: (sighting, peerKey, traits) => {
+  const setPeerKey = (sighting, peerKey) => {
+    if (sighting.peerKey !== peerKey) {
+      forgetPeerKey(sighting);
       sighting.peerKey = peerKey;
+    }
+    if (byDeviceId.has(sighting.deviceId)) {
+      byPeerKey.set(peerKey, sighting);
+    }
+  };
+
+  const setId = (sighting, id) => {
+    if (sighting.id !== id) {
+      forgetPeerKey(sighting);
+      Object.assign(sighting, underId(id));
+    }
+  };
+
+  return {
+    setPeerKey,
+    all: () => [...byDeviceId.values()],
+    ofPeer: peerKey => byPeerKey.get(peerKey),
+
+    hear: ({deviceId, id, isIphone, isOverflow, rssi}) => {
+      const sighting = markSeen(deviceId);
+      sighting.isIphone = isIphone;
+      sighting.isOnlyOverflow &&= isOverflow;
+      sighting.lastRssi = rssi;
+      if (id && id !== sighting.advertisedId) {
+        sighting.advertisedId = id;
+        setId(sighting, id);
+      }
+      return sighting;
+    },
+
+    addReading: (sighting, rssi) =>
+      addReading(sighting.trace, rssi, sighting.lastSeen),
+
+    // Notes who a link has shown to be at an address, and gives its sighting.
+    // With no address, the sighting is not kept.
+    identify: ({deviceId, id, peerKey}) => {
+      const sighting = deviceId ? markSeen(deviceId) : newSighting(null);
+      setId(sighting, id);
+      setPeerKey(sighting, peerKey);
+      return sighting;
+    },
+
+    setTraits: (sighting, traits) => {
       sighting.traits = traits;
     },
 
@@ -92,14 +117,20 @@ const createSightings = ({clock, crypto, log}) => {
       sighting.hasMet = hasMet;
     },
 
-    markReferred: id => {
-      if (sightings.has(id)) {
-        sightings.get(id).isReferred = true;
-      }
+    markReferred: sighting => {
+      sighting.isReferred = true;
     },
 
     markDialled: sighting => {
       sighting.dialledAt = clock.now();
+    },
+
+    markGone: sighting => {
+      sighting.isGone = true;
+    },
+
+    markOtherApp: sighting => {
+      sighting.isOtherApp = true;
     },
 
     backOff: sighting => {
@@ -117,22 +148,26 @@ const createSightings = ({clock, crypto, log}) => {
     },
 
     forgetMeetings: () =>
-      sightings.forEach(sighting => {
+      byDeviceId.forEach(sighting => {
         sighting.hasMet = false;
         sighting.isGivenUp = false;
         sighting.isReferred = false;
       }),
 
     dropLapsed: () => {
-      const lapsedBefore = clock.now() - IDS.lifetime;
-      sightings.forEach(({id, lastSeen}) => {
-        if (lastSeen < lapsedBefore) {
-          sightings.delete(id);
+      const lapsedBefore = clock.now() - RANGE.addressLifetime;
+      byDeviceId.forEach(sighting => {
+        if (sighting.lastSeen < lapsedBefore) {
+          byDeviceId.delete(sighting.deviceId);
+          forgetPeerKey(sighting);
         }
       });
     },
 
-    clear: () => sightings.clear(),
+    clear: () => {
+      byDeviceId.clear();
+      byPeerKey.clear();
+    },
   };
 };
 

@@ -9,8 +9,7 @@ const createConnectionPool = ({clock, onSessionEnded}) => {
   const sessions = () => [...endings.keys()];
 
   // `run` speaks the protocol on the session, and never rejects.
-  const start = (pipe, origin, run) => {
-    const {isDialler, deviceId = null, sighting = null} = origin;
+  const start = (pipe, {isDialler, deviceId, sighting = null}, run) => {
     const link = createLink(pipe, clock);
     const session = {link, isDialler, deviceId, sighting, peerKey: null};
     const runToEnd = async () => {

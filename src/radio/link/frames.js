@@ -3,7 +3,7 @@ import {LINK} from '../constants';
 import {LinkError} from './linkErrors';
 
 // A frame is a version byte, a kind byte, a 16-bit length and the body.
-const VERSION = 1;
+const VERSION = 2;
 const HEADER_BYTES = 4;
 // A peripheral cannot hang up, so it asks the dialler to.
 const KINDS = ['data', 'goodbye', 'hangUp'];

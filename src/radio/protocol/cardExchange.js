@@ -6,23 +6,19 @@ import {applyExchange} from '../../matching/pairing';
 import {scoreCards} from '../../matching/score';
 import {Goodbye} from '../link/linkErrors';
 import {eventsInSlots, fillEventSlots} from './eventSlots';
-import {createReferrer} from './referrals';
 
 // Gives a function that swaps cards with a peer, scores them, stores a match
 // and swaps referrals.
 const createCardExchange = ({
-  clock,
   crypto,
   identity,
   matches,
   presence,
   sightings,
-  heardNow,
   ownCard,
+  swapReferrals,
   onPairCounted,
 }) => {
-  const refer = createReferrer(clock);
-
   const swapAndScore = async (channel, own) => {
     const {handshakeHash, peerKey} = channel;
     const card = await channel.swap('card', {
@@ -73,24 +69,12 @@ const createCardExchange = ({
     }
   };
 
-  // Each side sends these after it has stored the match. So once they have
-  // crossed, even as empty lists, the exchange is complete on both phones.
-  const swapReferrals = async (channel, sighting, {own, card}) => {
-    const bothHaveTags = own.tags.length > 0 && card.tags.length > 0;
-    const others = heardNow().filter(other => other !== sighting);
-    const ids = await channel.swap(
-      'referrals',
-      bothHaveTags ? refer(channel.peerKey, card, others) : [],
-    );
-    ids.forEach(sightings.markReferred);
-  };
-
   return async (channel, sighting) => {
     const own = ownCard();
     const exchange = await swapAndScore(channel, own);
     const {card, result, sharedEvents} = exchange;
     await storeExchange(channel, sighting.id, exchange);
-    sightings.setTraits(sighting, channel.peerKey, {
+    sightings.setTraits(sighting, {
       tags: card.tags,
       interests: card.interests,
       sameEvent: sharedEvents.length > 0,
@@ -103,7 +87,9 @@ const createCardExchange = ({
       await countForEvents(channel.peerKey, sharedEvents);
     }
 
-    await swapReferrals(channel, sighting, {own, card});
+    // Each side sends its referrals after it has stored the match. So once they
+    // have crossed, even as empty lists, the exchange is complete on both phones.
+    await swapReferrals(channel, own, card);
     // If our card has changed meanwhile, this exchange does not count.
     sightings.setHasMet(sighting, own === ownCard());
   };

@@ -1,6 +1,8 @@
+import {messageSchema} from '@earshot/contract/chat';
 import pLimit from 'p-limit';
 import {acknowledge, giveUp, startSending} from '../../chat/outbox';
 import {createChatSeal} from '../../crypto/pairKeys';
+import {canChat} from '../../matching/matchState';
 import {receivedMessage} from '../../shapes';
 import {DIAL, LINK, TIMEOUTS} from '../constants';
 import {LinkError} from '../link/linkErrors';
@@ -25,8 +27,8 @@ const createDelivery = ({
   matches,
   ownIds,
   presence,
+  reachability,
   ownContact,
-  isUndiscoverable,
 }) => {
   // By peer key, each link that stays open for a chat: `{link, sendQueued}`.
   const chats = new Map();
@@ -44,25 +46,25 @@ const createDelivery = ({
 
   // Two matches tell each other their next ids and how far their logs have got.
   // Resolves to whether either wants the link to stay open.
-  const resume = async (channel, match) => {
-    const isKeptPoll = isUndiscoverable() && chats.size < DIAL.pollsKeptOpen;
+  const resume = async (channel, match, {deviceId}) => {
+    const {peerKey} = match;
     const staysOpen =
-      match.outbox.length > 0 ||
-      isMidChat(match, wallClock.now()) ||
-      isKeptPoll;
-    const ids = ownIds.list();
+      match.outbox.length > 0 || isMidChat(match, wallClock.now());
+    const ids = ownIds.listFor(match);
     const theirs = await channel.swap('resume', {
       ids,
       received: match.receivedCount,
       staysOpen,
+      yourAddress: reachability.describeAddress(peerKey, deviceId),
     });
     await change(match, (draft, now) => {
       draft.peerIds = theirs.ids;
       draft.lastInRange = now;
       acknowledge(draft, theirs.received, now);
     });
-    ownIds.markTold(match.peerKey, ids);
-    presence.hear(match.peerKey);
+    ownIds.markTold(peerKey, ids);
+    reachability.noteOurAddress(peerKey, theirs.yourAddress);
+    presence.hear(peerKey);
     return staysOpen || theirs.staysOpen;
   };
 
@@ -73,8 +75,9 @@ const createDelivery = ({
       ? await matches.readMessage(match.peerKey, position)
       : null;
     const {outbox} = await change(match, (draft, now) => {
-      // A damaged record must not hold up what is queued behind it.
-      if (isMessage && !message) {
+      // A message that is damaged, or that the peer would refuse, must not hold
+      // up what is queued behind it.
+      if (isMessage && !messageSchema.safeParse(message?.body).success) {
         giveUp(draft, draft.outbox[0]);
       }
       startSending(draft, now);
@@ -100,10 +103,21 @@ const createDelivery = ({
     const chatSeal = createChatSeal({crypto, identity}, match);
     const serially = pLimit(1);
     let numberOnAir = null;
+    let hasSentChatIds = canChat(match);
+
+    // A chat is told more ids than a match, and the two may part before their next link.
+    const sendChatIdsOnce = current => {
+      if (!hasSentChatIds && canChat(current)) {
+        hasSentChatIds = true;
+        channel.send('ids', ownIds.listFor(current));
+      }
+    };
 
     const sendNext = async () => {
-      const next = matches.get(peerKey)?.outbox[0];
+      const current = requireSameMatch(matches.get(peerKey), match);
+      const [next] = current.outbox;
       if (!next) {
+        sendChatIdsOnce(current);
         link.setTimeouts(TIMEOUTS.chat);
       } else if (next.number !== numberOnAir) {
         numberOnAir = next.number;
@@ -116,6 +130,10 @@ const createDelivery = ({
     const handle = async ({type, value}) => {
       if (type === 'acknowledgement') {
         await change(match, (draft, now) => acknowledge(draft, value, now));
+      } else if (type === 'ids') {
+        await change(match, draft => {
+          draft.peerIds = value;
+        });
       } else {
         await storeIncomingItem(match, value);
         channel.send('acknowledgement', value.number);
@@ -130,7 +148,7 @@ const createDelivery = ({
       for (;;) {
         await serially(sendNext);
         const packet = await channel.receiveAny(
-          ['item', 'chatItem', 'acknowledgement'],
+          ['item', 'chatItem', 'acknowledgement', 'ids'],
           chatSeal,
         );
         await serially(() => handle(packet));

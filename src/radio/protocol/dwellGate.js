@@ -2,6 +2,7 @@ import {
   DWELL_TIME,
   addReading,
   createTrace,
+  hadDwelt,
   hasDwelt,
   hasReadings,
 } from '../../matching/dwell';
@@ -20,11 +21,15 @@ const awaitMeasurement = async channel => {
 
 // Keeps two strangers from swapping cards before they have met the dwell rule.
 const createDwellGate = ({clock, isIosBackground}) => {
-  // A backgrounded iPhone hears each peer only once, which says nothing.
-  const ownVerdict = trace =>
-    hasReadings(trace, clock.now()) && !isIosBackground()
-      ? judge(trace, clock.now())
-      : 'unheard';
+  // A backgrounded iPhone has only the readings that it took on screen. If those
+  // fell short, the two may well have come closer since.
+  const ownVerdict = trace => {
+    if (isIosBackground()) {
+      return hadDwelt(trace) ? 'passed' : 'unheard';
+    }
+    const now = clock.now();
+    return hasReadings(trace, now) ? judge(trace, now) : 'unheard';
+  };
 
   const measureLink = async (link, channel) => {
     const trace = createTrace();

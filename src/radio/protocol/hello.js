@@ -3,7 +3,15 @@ import {unpair} from '../../matching/pairing';
 import {Goodbye} from '../link/linkErrors';
 
 // The first step of a session: who is on the link, and whether we talk to them.
-const createHello = ({matches, ownIds, pool, presence, sightings, ownCard}) => {
+const createHello = ({
+  matches,
+  ownIds,
+  pool,
+  sightings,
+  heardNow,
+  ownCard,
+  isIos,
+}) => {
   // Every refusal is the same goodbye, so no one learns that they are blocked.
   const vetPeer = peerKey => {
     ownIds.markUsedOnLink();
@@ -12,6 +20,19 @@ const createHello = ({matches, ownIds, pool, presence, sightings, ownCard}) => {
     if (matches.isBlocked(peerKey) || !isWanted) {
       throw new Goodbye();
     }
+  };
+
+  // Where a phone that has dialled us advertises, or null if we cannot tell. Only
+  // between two iPhones is that the address of the link. An id that we know to
+  // be another key's counts for nothing.
+  const addressOfCentral = ({deviceId, peerKey}, id) => {
+    const isTheirs = sighting =>
+      sighting.peerKey === null
+        ? sighting.id === id
+        : sighting.peerKey === peerKey;
+    const heard = heardNow().filter(isTheirs).at(-1);
+    const isAndroidPeer = heard && !heard.isIphone;
+    return isIos && !isAndroidPeer ? deviceId : (heard?.deviceId ?? null);
   };
 
   // The phone with the lower key speaks first. If the two have dialled each
@@ -27,15 +48,16 @@ const createHello = ({matches, ownIds, pool, presence, sightings, ownCard}) => {
     const hello = first ?? (await channel.receive('hello'));
 
     const sighting = sightings.identify({
+      deviceId: session.isDialler
+        ? session.deviceId
+        : addressOfCentral(session, hello.id),
       id: hello.id,
-      isDisputed: (presence.ownerOf(hello.id) ?? peerKey) !== peerKey,
-      dialled: session.sighting,
+      peerKey,
     });
     pool.setSighting(session, sighting);
     if (matchId && matchId !== hello.matchId) {
       await matches.change(peerKey, unpair);
     }
-    sightings.setIsStranger(sighting, !isPaired(matches.get(peerKey)));
   };
 
   return {vetPeer, swapHellos};

@@ -14,6 +14,10 @@ import {CARD, IDS, MAX_REFERRALS} from '../constants';
 import {ID_PATTERN} from '../discovery/ephemeralIds';
 
 const id = z.string().regex(ID_PATTERN);
+const ids = z
+  .array(id)
+  .min(1)
+  .max(1 + IDS.forChats.ahead);
 const count = z.int().nonnegative();
 // Durations go on air, never dates, since two phones' clocks need not agree.
 const age = count.max(LIFETIME);
@@ -42,11 +46,15 @@ const SCHEMAS = {
     interests: setOf(z.string(), limits.interests),
     events: z.array(z.base64()).length(CARD.eventSlots),
   }),
-  referrals: z.array(id).max(MAX_REFERRALS),
+  referrals: z.object({
+    ids: z.array(id).max(MAX_REFERRALS),
+    addresses: z.array(z.string()).max(MAX_REFERRALS),
+  }),
   resume: z.object({
-    ids: z.array(id).length(1 + IDS.toldAhead),
+    ids,
     received: count,
     staysOpen: z.boolean(),
+    yourAddress: z.enum(['same', 'new', 'unknown']),
   }),
   item: z.discriminatedUnion('kind', [
     item('request', {age}),
@@ -64,6 +72,7 @@ const SCHEMAS = {
     }),
   ]),
   acknowledgement: count,
+  ids,
 };
 const TYPES = Object.keys(SCHEMAS);
 
@@ -74,12 +83,10 @@ const encodeBody = (type, value, chatSeal) => {
     return chatSeal.seal(value);
   }
   if (type === 'card') {
-    // Padded with spaces, so that its length tells a listener nothing.
+    // Padded with spaces, so that its length does not tell a listener whose it is.
     const json = toJson(value);
-    return Buffer.concat([
-      json,
-      Buffer.alloc(CARD.paddedBytes - json.length, ' '),
-    ]);
+    const length = Math.ceil(json.length / CARD.blockBytes) * CARD.blockBytes;
+    return Buffer.concat([json, Buffer.alloc(length - json.length, ' ')]);
   }
   return toJson(value);
 };

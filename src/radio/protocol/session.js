@@ -1,5 +1,6 @@
 import {isPaired} from '../../matching/matchState';
 import {TIMEOUTS} from '../constants';
+import {createFailureLog} from '../failureLog';
 import {Goodbye, LinkError} from '../link/linkErrors';
 import {openChannel} from './channel';
 
@@ -18,6 +19,8 @@ const createSessionRunner = ({
   delivery,
   onError,
 }) => {
+  const logFailure = createFailureLog(log);
+
   const endLink = (link, error) => {
     if (error instanceof Goodbye) {
       link.sayGoodbye();
@@ -25,19 +28,17 @@ const createSessionRunner = ({
       link.hangUp();
     }
     // Links fail all day. Anything else, such as a full disk, the user must hear of.
-    if (!(error instanceof LinkError)) {
+    if (error instanceof LinkError) {
+      logFailure(`Link ended (${error.message})`, error);
+    } else {
       onError(error);
-      return;
-    }
-    log.count(`Links ended: ${error.message}`);
-    if (error.cause) {
-      log.error('A link failed', error);
     }
   };
 
   const meet = async (session, channel) => {
     await hello.swapHellos(session, channel);
-    const {isStranger, hasMet, trace} = session.sighting;
+    const isStranger = !isPaired(matches.get(channel.peerKey));
+    const {hasMet, trace} = session.sighting;
     const ours = {dwell: dwellGate.ownVerdict(trace), hasMet};
     const theirs = await channel.swap('status', ours);
     if (isStranger) {
@@ -60,7 +61,10 @@ const createSessionRunner = ({
     await meet(session, channel);
 
     const match = matches.get(channel.peerKey);
-    if (isPaired(match) && (await delivery.resume(channel, match))) {
+    if (
+      isPaired(match) &&
+      (await delivery.resume(channel, match, session.sighting))
+    ) {
       await delivery.run({
         link,
         channel,

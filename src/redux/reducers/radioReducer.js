@@ -9,7 +9,6 @@ const radioSlice = createSlice({
       scanError: null,
       cannotAdvertise: false,
       eventIds: [],
-      eventNames: [],
     },
     // How many phones are heard now, and `{tags, interests, sameEvent}` for each
     // of them whose card we have seen. Never stored.

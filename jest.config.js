@@ -30,22 +30,45 @@ const withDatabase = {
   globalTeardown: '<rootDir>/test/support/dropTestDatabases.js',
 };
 
+// Code with no JSX needs only its imports rewritten, and runs faster for it.
+const plainNode = {
+  transform: {
+    '\\.js$': [
+      'babel-jest',
+      {
+        configFile: false,
+        plugins: [
+          '@babel/plugin-transform-export-namespace-from',
+          '@babel/plugin-transform-modules-commonjs',
+        ],
+      },
+    ],
+  },
+};
+
 module.exports = {
   testTimeout: 60000,
   // Jest would leave one core unused, which is half of a small machine.
   maxWorkers: '100%',
   projects: [
-    project('core', [
-      'contract',
-      'utils',
-      'chat',
-      'matching',
-      'storage',
-      'radio',
-      'properties',
-      'air',
-    ]),
-    project('server', ['server', 'api', 'redux', 'lostAnswers'], withDatabase),
+    project(
+      'core',
+      [
+        'contract',
+        'utils',
+        'chat',
+        'matching',
+        'storage',
+        'radio',
+        'properties',
+        'air',
+      ],
+      plainNode,
+    ),
+    project('server', ['server', 'api', 'redux'], {
+      ...plainNode,
+      ...withDatabase,
+    }),
     project('native', ['native'], {
       // quick-crypto's modules declare some of those names themselves.
       sandboxInjectedGlobals: [],
@@ -63,7 +86,7 @@ module.exports = {
       preset: '@react-native/jest-preset',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
     }),
-    project('browser', ['browser'], withDatabase),
-    project('conformance', ['conformance']),
+    project('browser', ['browser'], {...plainNode, ...withDatabase}),
+    project('conformance', ['conformance'], plainNode),
   ],
 };

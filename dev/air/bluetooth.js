@@ -22,8 +22,6 @@ const createCentral = (air, device) => {
     stopScan,
 
     watchState: listener => {
-      // Until the radio names a scan mode, and holds a wake lock.
-      device.neverSleeps = device.platform === 'android';
       const report = () => listener(device.isOn ? 'on' : 'off');
       device.stateListeners.add(report);
       const first = device.timers.setTimeout(report, 0);
@@ -33,16 +31,15 @@ const createCentral = (air, device) => {
       };
     },
 
-    startScan: ({mode, lowLatency, onAdvert, onError}) => {
+    startScan: ({mode, onAdvert, onError}) => {
       stopScan();
       const error = scanError();
       if (error) {
         device.timers.setTimeout(() => onError(error), 0);
       } else {
         device.scanMode = mode;
-        device.neverSleeps &&= !mode;
         device.onAdvert = onAdvert;
-        device.stopScan = startScan(air, device, mode, lowLatency);
+        device.stopScan = startScan(air, device, mode);
       }
     },
 

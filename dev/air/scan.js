@@ -19,19 +19,14 @@ const countStart = (device, now) => {
 
 // Tells the device's `onAdvert` of each sender that it hears, at most once a
 // second, until the returned function is called.
-const startScan = (air, device, mode, lowLatency) => {
+const startScan = (air, device, mode) => {
   const {chance, clock} = air;
   const isAndroid = device.platform === 'android';
-  const androidMode = mode ?? (lowLatency ? 'lowLatency' : 'balanced');
   // iOS has no scan modes.
-  const duty = conditions.scanDuty[isAndroid ? androidMode : 'lowLatency'];
+  const duty = conditions.scanDuty[isAndroid ? mode : 'lowLatency'];
   const deafAt = countStart(device, clock.now());
   // Android hears the overflow area through a second scan.
-  const deafToOverflowAt = isAndroid
-    ? mode
-      ? countStart(device, clock.now())
-      : 0
-    : deafAt;
+  const deafToOverflowAt = isAndroid ? countStart(device, clock.now()) : deafAt;
   const heardInBackground = new Set();
   let isRunning = true;
 

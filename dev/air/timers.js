@@ -16,7 +16,6 @@ const createTimers = (clock, device) => {
   // task, which the foreground service provides.
   const mayRun = () =>
     device.isOnScreen ||
-    device.neverSleeps ||
     ((device.platform === 'ios' || device.isServiceRunning) && isAwake());
 
   const clearTimeout = timer => {

@@ -27,26 +27,6 @@ const medianOf = levels => {
   return (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2;
 };
 
-// Changes the trace in place, since this runs for every advert in the room.
-const addReading = (trace, rssi, now) => {
-  const silence = silenceOf(trace, now);
-  // iOS reports 127 when it has no reading.
-  if (rssi >= 0 || silence < READING_GAP) {
-    return;
-  }
-  if (silence > LONGEST_SILENCE) {
-    trace.heardSince = now;
-  }
-  trace.count += 1;
-  trace.times.push(now);
-  trace.levels.push(rssi);
-  while (now - trace.times[0] > DWELL_TIME) {
-    trace.times.shift();
-    trace.levels.shift();
-  }
-  trace.median = medianOf(trace.levels);
-};
-
 // The median counts, and not every reading, because a body or a pocket fades
 // single readings far below the threshold even at arm's length.
 const isFaint = ({median}) => median !== null && median < DWELL_RSSI;
@@ -58,6 +38,27 @@ const hadDwelt = trace =>
   !isFaint(trace);
 
 const hasDwelt = (trace, now) => hasReadings(trace, now) && hadDwelt(trace);
+
+// Changes the trace in place, since this runs for every advert in the room.
+const addReading = (trace, rssi, now) => {
+  const silence = silenceOf(trace, now);
+  // iOS reports 127 when it has no reading.
+  if (rssi >= 0 || silence < READING_GAP) {
+    return;
+  }
+  // Ten seconds together are not undone by a silence, as when an iPhone was locked.
+  if (silence > LONGEST_SILENCE && !hadDwelt(trace)) {
+    trace.heardSince = now;
+  }
+  trace.count += 1;
+  trace.times.push(now);
+  trace.levels.push(rssi);
+  while (now - trace.times[0] > DWELL_TIME) {
+    trace.times.shift();
+    trace.levels.shift();
+  }
+  trace.median = medianOf(trace.levels);
+};
 
 export {
   DWELL_TIME,

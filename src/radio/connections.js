@@ -117,7 +117,6 @@ const createConnections = ({
     }),
     chooseDial,
     startSession,
-    isIos,
     isOnAir,
     isOwnIdOnAir: () => !isIosBackground() && !advertiser.hasFailed(),
     onBluetoothEvent,

@@ -33,6 +33,8 @@ const openRadio = async ({
   let cardChangedAt = null;
   let bluetooth = 'unknown';
   let isOnAir = false;
+  // From the first `configure` until `close`.
+  let isRunning = false;
   let stopWatchingBluetooth = null;
   let reportedStatus = null;
 
@@ -99,7 +101,7 @@ const openRadio = async ({
     presence,
     sightings,
     // At once, since Android starts our service only while the app is on screen.
-    onNewItem: () => settings && tick(),
+    onNewItem: () => isRunning && tick(),
   });
 
   const expire = now => {
@@ -155,6 +157,8 @@ const openRadio = async ({
     pool.dropAll();
     presence.dropAll();
     sightings.clear();
+    room.clear();
+    // Time off air uses up no id, but stealth promises a clean break.
     if (settings?.isStealth) {
       ownIds.retireCurrent();
     }
@@ -213,6 +217,7 @@ const openRadio = async ({
 
   const configure = next => {
     settings = next;
+    isRunning = true;
     anchors.learnEvents(settings.knownEvents);
     // On iOS the first use of Bluetooth raises the permission prompt.
     if (settings.isPermitted && !stopWatchingBluetooth) {
@@ -226,6 +231,7 @@ const openRadio = async ({
   };
 
   const close = () => {
+    isRunning = false;
     ticker.stop();
     stopWatchingBluetooth?.();
     scanner.update(null);

@@ -19,6 +19,11 @@ it.each([
     'someone who was far and has come near',
     [...times(60, -95), ...times(6, -70)],
   ],
+  ['readings 15 s apart, as in a crowd', [-70, ...times(14, null), -70]],
+  [
+    'someone who has dwelt, as soon as they are heard again',
+    [...times(11, -70), ...times(60, null), -70],
+  ],
 ])('passes %s', (_, readings) => {
   expect(passes(readings)).toBe(true);
 });

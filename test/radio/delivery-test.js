@@ -77,6 +77,16 @@ describe('a message', () => {
     expect(await ben.textsWith(ana)).toEqual(['Hello']);
   });
 
+  it('that shows as nothing does not hold up the next', async () => {
+    const {room, ana, ben} = await twoPhonesChatting();
+
+    await ana.send(ben, '\u200d');
+    await ana.send(ben, 'Hello');
+    await room.settle();
+
+    expect(await ana.statesWith(ben)).toEqual(['failed', 'delivered']);
+  });
+
   it('is refused when 200 are already waiting', async () => {
     const {room, ana, ben} = await twoPhonesChatting();
     await room.leave(ben);

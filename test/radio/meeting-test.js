@@ -84,6 +84,15 @@ describe('two strangers', () => {
     expect(ana.hasInRange(ben)).toBe(true);
   });
 
+  it('match though a stored name shows as nothing', async () => {
+    const {room, ana, ben} = await twoPhones();
+
+    ana.editProfile({displayName: '\u3164\u3164'});
+    await room.settle();
+
+    expect(ben.matchWith(ana).peerName).toBe('No name');
+  });
+
   it('match with the longest card that a profile allows', async () => {
     const tags = ['🐙', '🦊', '🐝', '🦉', '🐳'].map(emoji => emoji.repeat(24));
     const interests = [

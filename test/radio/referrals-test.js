@@ -1,5 +1,6 @@
 import {MINUTE, SECOND} from '@earshot/contract/time';
 import {
+  IPHONE,
   createRadioRoom,
   twoPhones,
   twoPhonesMatched,
@@ -43,6 +44,30 @@ describe('a phone that has met someone', () => {
     const again = await meetAsRogue(room, ana, asOboist);
 
     expect(again.referralsReceived.ids).toEqual([]);
+  });
+});
+
+describe("a locked iPhone's address", () => {
+  const referralsFrom = async platform => {
+    const {room, ana, ben} = await twoPhonesMatched({
+      ana: {hardware: {platform}},
+      ben: {...OBOIST, ...IPHONE},
+    });
+    ben.setOnScreen(false);
+    const eve = await meetAsRogue(room, ana, asOboist);
+    return {ben, addresses: eve.referralsReceived.addresses};
+  };
+
+  it('is named by an Android phone', async () => {
+    const {ben, addresses} = await referralsFrom('android');
+
+    expect(addresses).toEqual([ben.phone.device.address]);
+  });
+
+  it('is not named by an iPhone, which has only its own identifier for it', async () => {
+    const {addresses} = await referralsFrom('ios');
+
+    expect(addresses).toEqual([]);
   });
 });
 

@@ -67,3 +67,13 @@ it('starts the service when the user sends and locks at once', async () => {
 
   expect(ana.phone.device.isServiceRunning).toBe(true);
 });
+
+it('stays off air when a write ends after the radio was closed', async () => {
+  const {room, ana, ben} = await twoPhonesMatched();
+
+  ana.radio.sendRequest(ben.key);
+  ana.radio.close();
+  await room.settle();
+
+  expect(ana.advertisedId()).toBeUndefined();
+});

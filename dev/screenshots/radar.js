@@ -1,6 +1,8 @@
 import {SECOND} from '@earshot/contract/time';
 import {signIn, signUp} from './steps.js';
 
+const NEXT_SCAN = 35 * SECOND;
+
 const tourObstacles = async ({phone, advance, shoot}) => {
   await phone.set('Bluetooth', false);
   await shoot('radar-bluetooth-off');
@@ -9,16 +11,16 @@ const tourObstacles = async ({phone, advance, shoot}) => {
     device.canAdvertise = false;
   });
   await phone.set('Bluetooth', true);
-  await advance(10 * SECOND);
+  await advance(NEXT_SCAN);
   await shoot('radar-location-off');
   await phone.change(({device}) => {
     device.isLocationOn = true;
     device.scanError = 'failed';
   });
-  await advance(10 * SECOND);
+  await advance(NEXT_SCAN);
   await shoot('radar-scan-failed');
   await phone.change(({device}) => (device.scanError = null));
-  await advance(10 * SECOND);
+  await advance(NEXT_SCAN);
   await shoot('radar-cannot-advertise');
   await phone.change(({device}) => (device.canAdvertise = true));
   await phone.set('Permission', false);

@@ -61,9 +61,6 @@ const dark = {
 
 const palettes = {light, dark};
 
-// For what is drawn the same in both themes, such as a notification's icon.
-const palette = light;
-
 // For avatars and the sign that two people hold up. White text reads on each.
 const hues = {
   purple: '#7B4A91',
@@ -81,4 +78,4 @@ const hues = {
   black: '#241C19',
 };
 
-export {hues, palette, palettes};
+export {hues, palettes};

@@ -1,5 +1,5 @@
 import notifee, {AndroidImportance} from 'react-native-notify-kit';
-import {palette} from '../assets/palette';
+import {palettes} from '../assets/palette';
 
 // People see these names in Android's settings.
 const CHANNELS = {
@@ -27,7 +27,7 @@ const androidOptionsFor = async channelId => {
   return {
     channelId,
     smallIcon: 'ic_notification',
-    color: palette.primary,
+    color: palettes.light.primary,
     pressAction: {id: 'default'},
   };
 };

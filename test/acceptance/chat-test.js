@@ -36,7 +36,8 @@ it('check 7: contacts show only after both have agreed', async () => {
   await ana.press('Share contact');
   await room.wait(TIME_TO_DELIVER);
   expect(ben).toShow('Contact offered');
-  expect([ana.shows(/@/), ben.shows(/@/)]).toEqual([false, false]);
+  expect(ana).not.toShow(/@/);
+  expect(ben).not.toShow(/@/);
 
   await ben.press('Accept and share mine');
   await room.wait(TIME_TO_DELIVER);

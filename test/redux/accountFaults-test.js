@@ -14,13 +14,10 @@ import {selectProfile} from '../../src/redux/reducers/profileReducer';
 import {selectSessionStatus} from '../../src/redux/reducers/sessionReducer';
 import {signupForm} from '../server/support/client';
 import {headlessRoomForEachTest, storedNames} from '../support/headlessRoom';
+import {WRONG_KEY, recordsOf, storeName} from '../support/storeFaults';
 import {answerWith} from '../support/testInternet';
 
 const room = headlessRoomForEachTest();
-
-const WRONG_KEY = Buffer.alloc(32, 7).toString('base64');
-const storeName = ({disk}) => Object.keys(disk.contents.stores)[0];
-const recordsOf = phone => phone.disk.contents.stores[storeName(phone)];
 
 describe('a sign-out in which one clean-up fails', () => {
   let ana;

@@ -7,16 +7,9 @@ import {
   setIntent,
   signedIn,
 } from '../support/appSteps';
+import {WRONG_KEY, recordsOf, storeName} from '../support/storeFaults';
 
 const room = appRoomForEachTest();
-
-const WRONG_KEY = Buffer.alloc(32, 7).toString('base64');
-
-const storeName = phone =>
-  Object.keys(phone.disk.contents.stores).find(name =>
-    /^earshot-.{36}$/.test(name),
-  );
-const recordsOf = phone => phone.disk.contents.stores[storeName(phone)];
 
 const damage = (phone, pattern) => {
   const records = recordsOf(phone);

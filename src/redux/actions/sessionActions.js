@@ -54,7 +54,7 @@ const startLogoutSync =
     const job = createSyncJob(
       {clock, crypto},
       () => selectIsOnline(getState()) && api.sendLogouts(),
-      error => log.error('A sign-out has yet to reach the server', error),
+      error => log.error('Syncing the sign-outs failed', error),
     );
     dispatch(
       addListener({

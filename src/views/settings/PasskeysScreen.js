@@ -58,7 +58,7 @@ const PasskeysScreen = () => {
         <PasskeyRow
           key={passkey.id}
           passkey={passkey}
-          name={`Passkey ${passkey.id.slice(0, 4)}`}
+          name={`Passkey ${passkey.id.slice(0, 4).toUpperCase()}`}
           disabled={isBusy}
           onRemove={() => change(removePasskey(passkey.id))}
         />

@@ -27,6 +27,7 @@
       field-sizing: content;
     }
     input[type='datetime-local'] {
+      color-scheme: light dark;
       padding: 13px;
       border: 1px solid;
       border-radius: 8px;

@@ -1,5 +1,5 @@
 import {DAY, MINUTE, SECOND} from '@earshot/contract/time';
-import {signUp} from './steps.js';
+import {signUp, towardsUs} from './steps.js';
 
 const SAME_AS_OURS = {
   tags: ['co-founder', 'ai'],
@@ -23,12 +23,6 @@ const say = async (phone, text) => {
   await phone.fill({Message: text});
   await phone.press('Send');
 };
-
-const towardsUs = (person, ...order) =>
-  person.evaluate(({radio}, [command, text]) => {
-    const us = radio.matches().find(match => match.peerName === 'Sam Rivera');
-    return radio[command](us.peerKey, text);
-  }, order);
 
 const tourFirstChat = async ({phone, advance, shoot}) => {
   await phone.press(/^Mira Haddad/);

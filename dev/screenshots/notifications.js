@@ -1,17 +1,11 @@
 import {SECOND} from '@earshot/contract/time';
-import {signUp} from './steps.js';
+import {signUp, towardsUs} from './steps.js';
 
 const MAXIMILIANA = {
   name: 'Maximiliana Wolfeschlegelstein',
   tags: ['coffee'],
   interests: ['Start-ups', 'Health', 'Running'],
 };
-
-const towardsUs = (person, ...order) =>
-  person.evaluate(({radio}, [command, text]) => {
-    const us = radio.matches().find(match => match.peerName === 'Sam Rivera');
-    return radio[command](us.peerKey, text);
-  }, order);
 
 const tourBanners = async ({phone, advance, addPerson, shoot}) => {
   // A banner goes by itself, so time moves on only until one shows.

@@ -26,4 +26,11 @@ const signIn = async (phone, email) => {
   await phone.press('Sign in', 'Continue', 'Not now');
 };
 
-export {passAgeGate, signIn, signUp};
+// Has a simulated person act on their match with Sam.
+const towardsUs = (person, ...order) =>
+  person.evaluate(({radio}, [command, text]) => {
+    const us = radio.matches().find(match => match.peerName === 'Sam Rivera');
+    return radio[command](us.peerKey, text);
+  }, order);
+
+export {passAgeGate, signIn, signUp, towardsUs};

@@ -1,6 +1,6 @@
 import {MINUTE, SECOND} from '@earshot/contract/time';
 import {appRoomForEachTest} from '../support/appRoom';
-import {setIntent, signedIn} from '../support/appSteps';
+import {matchedWithBen, setIntent, signedIn} from '../support/appSteps';
 import {TIME_TO_MEET} from '../support/radioRoom';
 
 const room = appRoomForEachTest();
@@ -91,4 +91,13 @@ describe('Set intent', () => {
 
     expect(ana).toShow('These tags match 2 people nearby.');
   });
+});
+
+it('does not promise someone who was just blocked as a match on the way', async () => {
+  const {ana: phone} = await matchedWithBen(room);
+
+  await phone.press(/^Ben/, 'More', 'Block', 'Block');
+  await room.wait(3 * SECOND);
+
+  expect(phone).not.toShow(/on the way/);
 });

@@ -2,8 +2,8 @@ import dayjs from 'dayjs';
 import {hasEnded, isOnNow} from '../../matching/anchors';
 import {clockTime, isSameDay, plural} from '../wording';
 
-// With no-break spaces, so that a time never stands alone on a line.
-const THIS_YEAR = 'ddd\u00A0D\u00A0MMM,\u00A0HH:mm';
+// With no-break spaces, so that a line never ends inside a date.
+const THIS_YEAR = 'ddd\u00A0D\u00A0MMM, HH:mm';
 const WITH_YEAR = 'ddd\u00A0D\u00A0MMM YYYY,\u00A0HH:mm';
 
 const formatTimes = ({startsAt, endsAt}, format) => {

@@ -1,6 +1,8 @@
 import {StyleSheet, Text} from 'react-native';
 import {usePalette} from '../../assets/theme';
-import {type} from '../../assets/type';
+import {LIMITED_FONT_SCALE, type} from '../../assets/type';
+
+const LARGE_KINDS = ['display', 'title'];
 
 // All text. `kind` names a style in type.js, and `tone` a colour in the palette.
 const AppText = ({
@@ -13,6 +15,9 @@ const AppText = ({
   const palette = usePalette();
   return (
     <Text
+      maxFontSizeMultiplier={
+        LARGE_KINDS.includes(kind) ? LIMITED_FONT_SCALE : undefined
+      }
       style={[
         type[kind],
         {color: palette[tone]},

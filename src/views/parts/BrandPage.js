@@ -1,7 +1,6 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../../assets/spacing';
-import {LIMITED_FONT_SCALE} from '../../assets/type';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import Rings from './Rings';
@@ -16,11 +15,7 @@ const BrandPage = ({tagline, onBack, children}) => (
       contentContainerStyle={styles.content}>
       <View style={styles.brand}>
         <Rings size={128} tone="onPrimary" />
-        <AppText
-          role="heading"
-          kind="display"
-          tone="onPrimary"
-          maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+        <AppText role="heading" kind="display" tone="onPrimary">
           Earshot
         </AppText>
         {tagline && (

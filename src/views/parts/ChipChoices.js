@@ -44,7 +44,7 @@ const useStyles = themedStyles(palette => ({
     paddingHorizontal: spacing.large,
     borderRadius: TOUCH_SIZE / 2,
     borderWidth: 1,
-    borderColor: palette.line,
+    borderColor: palette.faint,
     backgroundColor: palette.surface,
   },
   chosen: {borderColor: palette.primary, backgroundColor: palette.primary},

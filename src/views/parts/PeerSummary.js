@@ -1,6 +1,5 @@
-import {useWindowDimensions} from 'react-native';
-import {LIMITED_FONT_SCALE} from '../../assets/type';
 import {maskObscenity} from '../../utils/maskObscenity';
+import {useHasLargeText} from '../hooks/useHasLargeText';
 import Avatar from './Avatar';
 import Row from './Row';
 import TitleAndDetail from './TitleAndDetail';
@@ -11,7 +10,7 @@ const PeerSummary = ({
   children,
 }) => {
   // With large text, a name needs a line to itself.
-  const hasLargeText = useWindowDimensions().fontScale > LIMITED_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   return (
     <Row wraps={hasLargeText}>
       <Avatar name={match.peerName} colourKey={match.peerKey} />

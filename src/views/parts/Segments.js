@@ -9,7 +9,7 @@ const Segments = ({options, value, onChange}) => {
   const styles = useStyles();
   return (
     <View role="radiogroup" style={styles.group}>
-      {options.map((option, index) => {
+      {options.map(option => {
         const isChosen = option.value === value;
         return (
           <Tappable
@@ -17,11 +17,7 @@ const Segments = ({options, value, onChange}) => {
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            style={[
-              styles.segment,
-              index > 0 && styles.divided,
-              isChosen && styles.chosen,
-            ]}>
+            style={[styles.segment, isChosen && styles.chosen]}>
             <AppText
               kind="button"
               tone={isChosen ? 'onPrimary' : 'text'}
@@ -43,10 +39,16 @@ const useStyles = themedStyles(palette => ({
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: palette.outline,
-    backgroundColor: palette.surface,
+    // It shows through the gaps as lines, also when the segments wrap.
+    backgroundColor: palette.outline,
+    gap: 1,
   },
-  segment: {flexGrow: 1, minWidth: 64, padding: spacing.tiny},
-  divided: {borderLeftWidth: 1, borderLeftColor: palette.outline},
+  segment: {
+    flexGrow: 1,
+    minWidth: 64,
+    backgroundColor: palette.surface,
+    padding: spacing.tiny,
+  },
   chosen: {backgroundColor: palette.primary},
 }));
 

@@ -36,7 +36,11 @@ const ScanStatus = ({tags, heardCount, now}) => {
             <ScanRings isScanning={hasTags && !obstacle} />
             <TitleAndDetail
               title={obstacle?.title ?? (hasTags ? 'Scanning' : 'No tags on')}
-              detail={heardCount > 0 && `${formatPeople(heardCount)} nearby`}
+              detail={
+                !obstacle &&
+                heardCount > 0 &&
+                `${formatPeople(heardCount)} nearby`
+              }
             />
           </Row>
           <ActionButton

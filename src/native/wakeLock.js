@@ -6,6 +6,9 @@ const {EarshotWakeLock} = NativeModules;
 // Android, and on iOS a background task, which the system ends after about 30 s.
 const wakeLock = {
   hold: milliseconds => EarshotWakeLock.acquireLock(milliseconds),
+  // An alarm that holds the lock. Another call replaces it. iOS has no such alarm.
+  holdLater: (delay, milliseconds) =>
+    EarshotWakeLock.acquireLockLater(delay, milliseconds),
   release: () => EarshotWakeLock.releaseLock(),
 };
 

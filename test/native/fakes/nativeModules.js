@@ -23,7 +23,11 @@ const defaults = {
     closeService: done,
   },
   EarshotScanner: {...emitter, startScan: done, stopScan: done},
-  EarshotWakeLock: {acquireLock: () => {}, releaseLock: () => {}},
+  EarshotWakeLock: {
+    acquireLock: () => {},
+    acquireLockLater: () => {},
+    releaseLock: () => {},
+  },
   CaptureProtection: {...emitter, allow: done, prevent: done},
   BlePlx: {
     ...emitter,

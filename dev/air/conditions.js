@@ -48,6 +48,8 @@ const conditions = {
 
   // How long a Bluetooth event keeps an app running off screen.
   wakeTime: {android: SECOND / 2, ios: 8 * SECOND},
+  // An inexact alarm is never set nearer than 5 s, and can be 75% late.
+  androidAlarm: {leastDelay: 5 * SECOND, stretch: 1.75},
   iosBackgroundTaskLimit: 30 * SECOND,
   iosBackgroundScanDelay: {from: 2 * SECOND, to: 10 * SECOND},
   iosAddressLife: 15 * MINUTE,

@@ -44,8 +44,8 @@ const dial = (air, dialler, address, {onBytes, onClose}) => {
     markEnded();
     dialler.connections.delete(connection);
     answerer?.connections.delete(connection);
-    dialler.timers.wake();
     if (service) {
+      dialler.timers.wake();
       onClose();
     }
     if (isServed()) {
@@ -56,6 +56,7 @@ const dial = (air, dialler, address, {onBytes, onClose}) => {
 
   const fail = code => {
     end();
+    dialler.timers.wake();
     throw bluetoothError(code);
   };
 
@@ -106,8 +107,9 @@ const dial = (air, dialler, address, {onBytes, onClose}) => {
     if (isCut || !target?.advert || !canReach(dialler, target)) {
       await ended;
     }
+    // The app's own cancel is no event, and does not keep it awake.
     if (hasEnded) {
-      fail('cancelled');
+      throw bluetoothError('cancelled');
     }
     if (!hasRoom(target) || chance.happens(conditions.dialFailure)) {
       fail('failed');
@@ -129,9 +131,10 @@ const dial = (air, dialler, address, {onBytes, onClose}) => {
       answerer.fixedMtu ??
       drawByShare(chance, conditions.mtus).mtu;
     connection.maxPayload = Math.min(mtu - 3, LARGEST_VALUE);
-    // iOS gives a phone one identifier, whether it is scanned or dials in.
-    connection.centralId =
-      answerer.platform === 'ios' ? dialler.address : air.newAddress();
+    // iOS gives another iPhone one identifier, whether it is scanned or dials in.
+    const areIphones =
+      answerer.platform === 'ios' && dialler.platform === 'ios';
+    connection.centralId = areIphones ? dialler.address : air.newAddress();
     service = answerer.service;
     answerer.timers.wake();
     dialler.timers.wake();

@@ -7,6 +7,7 @@ const createTimers = (clock, device) => {
   const overdue = new Set();
   let wokenAt = -Infinity;
   let heldUntil = -Infinity;
+  let alarm = null;
 
   const isAwake = () =>
     clock.now() < heldUntil ||
@@ -55,6 +56,20 @@ const createTimers = (clock, device) => {
     runOverdue();
   };
 
+  const hold = duration => holdUntil(clock.now() + duration);
+
+  // Only Android has alarms. Here each comes as late as it may.
+  const holdLater = (delay, duration) => {
+    const {leastDelay, stretch} = conditions.androidAlarm;
+    clock.clearTimeout(alarm);
+    if (device.platform === 'android') {
+      alarm = clock.setTimeout(
+        () => hold(duration),
+        Math.round(Math.max(leastDelay, delay) * stretch),
+      );
+    }
+  };
+
   return {
     clearTimeout,
     setTimeout: (run, delay) => {
@@ -69,11 +84,15 @@ const createTimers = (clock, device) => {
       holdUntil(heldUntil);
     },
     wakeLock: {
-      hold: duration => holdUntil(clock.now() + duration),
+      hold,
+      holdLater,
       release: () => holdUntil(-Infinity),
     },
     isWakeLockHeld: () => clock.now() < heldUntil,
-    clearAll: () => timers.forEach(clearTimeout),
+    clearAll: () => {
+      timers.forEach(clearTimeout);
+      clock.clearTimeout(alarm);
+    },
     count: () => timers.size,
   };
 };

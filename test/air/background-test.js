@@ -53,6 +53,20 @@ describe("Android's timers off screen", () => {
     expect(await ticksWhileLocked(phone, release)).toBe(1);
   });
 
+  it('run for as long as an alarm holds the wake lock', async () => {
+    const phone = await withService();
+    phone.services.wakeLock.holdLater(20 * SECOND, 2.5 * SECOND);
+
+    expect(await ticksWhileLocked(phone)).toBe(3);
+  });
+
+  it('wait over a minute for an alarm that was set for 40 s', async () => {
+    const phone = await withService();
+    phone.services.wakeLock.holdLater(40 * SECOND, 2.5 * SECOND);
+
+    expect(await ticksWhileLocked(phone)).toBe(0);
+  });
+
   it('catch up once at a Bluetooth event', async () => {
     const phone = await withService();
     room.clock.setTimeout(() => phone.setBluetooth(false), 30 * SECOND);

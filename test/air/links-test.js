@@ -89,21 +89,26 @@ describe("an iPhone's address", () => {
 
     expect(await dial(addPhone(), address)).toBeNull();
   });
+});
 
-  it('is also what another iPhone knows it by when it dials in', async () => {
+it.each([
+  ['ios', true],
+  ['android', false],
+])(
+  'lets an iPhone know a dialler on %s by its advertised address: %s',
+  async (platform, isSame) => {
     const {addAdvertiser, dial} = createTestAir();
-    const onSubscribe = jest.fn();
-    const answerer = await addAdvertiser('ios', {onSubscribe});
-    const dialler = await addAdvertiser('ios');
+    let centralId;
+    const answerer = await addAdvertiser('ios', {
+      onSubscribe: id => (centralId = id),
+    });
+    const dialler = await addAdvertiser(platform);
 
     await dial(dialler, answerer.device.address);
 
-    expect(onSubscribe).toHaveBeenCalledWith(
-      dialler.device.address,
-      expect.any(Number),
-    );
-  });
-});
+    expect(centralId === dialler.device.address).toBe(isSame);
+  },
+);
 
 it("finds no service behind another app's overflow advert", async () => {
   const {air, addPhone, dial} = createTestAir();

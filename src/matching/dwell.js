@@ -68,4 +68,5 @@ export {
   hasDwelt,
   hasReadings,
   isFaint,
+  silenceOf,
 };

@@ -36,7 +36,10 @@ const createConnections = ({
   onPairCounted,
   onError,
 }) => {
-  const reachability = createReachability({clock});
+  const reachability = createReachability({
+    clock,
+    cannotAdvertise: () => advertiser.hasFailed(),
+  });
   const pool = createConnectionPool({
     clock,
     onSessionEnded: () => dialler.dialNext(),

@@ -8,6 +8,8 @@ const WAKE_LOCK = {
   duration: 30 * SECOND,
   // Sooner than iOS suspends an app that Bluetooth has woken.
   renewEvery: 5 * SECOND,
+  // An Android phone that hears no one must still change its id and restart its scan.
+  alarmAfter: MINUTE,
 };
 
 const IDS = {
@@ -66,19 +68,21 @@ const DIAL = {
   shortTimeout: 4 * SECOND,
   // A dial fails at once while the chip is full. Without a gap, one such moment
   // would fail every candidate in the room.
-  shortestGap: SECOND,
+  shortestGap: SECOND / 4,
   // Constant dialling can wedge Android's Bluetooth until a reboot.
   retry: {first: SECOND, longest: MINUTE},
   // How long a phone leaves a dial to the peer whose turn it is.
   stepInAfter: 5 * SECOND,
   // Phones first heard within this time of each other are dialled in random order.
-  orderJitter: 30 * SECOND,
+  orderJitter: MINUTE,
   // How often we dial a match that cannot hear us, so that it can reach us.
   pollEvery: MINUTE,
   // Time enough to try a hundred phones. After it a search goes at PACE.
   quickSearchFor: 5 * MINUTE,
   // One reading below this, in dBm, leaves little hope of meeting the dwell rule.
   faintestGuess: -90,
+  // Nor do this many links that ended in "not yet".
+  maxDwellRefusals: 3,
 };
 
 // Dials to strangers whom no one has referred, in a crowd. Each change of ids
@@ -86,7 +90,7 @@ const DIAL = {
 const PACE = {
   // After going on air, or a change of card. An iPhone has to try every other
   // iPhone, of which a room of 500 has 250.
-  bursts: {stranger: 30, unnamedIphone: 300},
+  bursts: {stranger: 30, unnamedIphone: 300, probablyFar: 0},
   every: 30 * SECOND,
 };
 
@@ -97,6 +101,8 @@ const FOLLOW = {
   // A live address stays unheard for this many readings of another less than
   // one time in a hundred, however crowded the air.
   readings: 7,
+  // With no tags on, a wrong guess would show our key to a stranger for nothing.
+  maxGuessesWithoutTags: 3,
 };
 
 const LINK = {

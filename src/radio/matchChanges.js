@@ -12,11 +12,10 @@ const followMatchChanges = ({
   sightings,
   onNewItem,
 }) => {
-  // They were told our next ids, so those must never go on air.
   const cutOff = peerKey => {
     presence.forget(peerKey);
     pool.sessionWith(peerKey)?.link.sayGoodbye();
-    ownIds.discardAll();
+    ownIds.hideFrom(peerKey);
   };
 
   const onChange = ({before, match}) => {

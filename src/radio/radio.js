@@ -46,6 +46,7 @@ const openRadio = async ({
 
   const ownIds = await openOwnIds({
     records,
+    matches,
     crypto,
     wallClock,
     onError: listener.failed,
@@ -158,11 +159,17 @@ const openRadio = async ({
     presence.dropAll();
     sightings.clear();
     room.clear();
-    // Time off air uses up no id, but stealth promises a clean break.
+    // Other time off air uses up no id.
     if (settings?.isStealth) {
       ownIds.retireCurrent();
     }
   };
+
+  // iOS has no alarms, and ends its kind of wake lock by itself.
+  const backgroundWakeMode = () =>
+    isIos || dialler.isDialling() || pool.sessions().length > 0
+      ? 'lock'
+      : 'alarm';
 
   const reportStatus = status => {
     if (JSON.stringify(status) !== JSON.stringify(reportedStatus)) {
@@ -202,7 +209,7 @@ const openRadio = async ({
     }
 
     if (isAwake) {
-      ticker.scheduleNext({isOnScreen});
+      ticker.scheduleNext(isOnScreen ? 'none' : backgroundWakeMode());
     } else {
       ticker.stop();
     }

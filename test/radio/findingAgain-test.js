@@ -1,5 +1,9 @@
 import {DAY, HOUR, MINUTE, SECOND} from '@earshot/contract/time';
-import {twoPhonesChatting, twoPhonesMatched} from '../support/radioRoom';
+import {
+  IPHONE,
+  twoPhonesChatting,
+  twoPhonesMatched,
+} from '../support/radioRoom';
 
 const partWithNoTags = async ({room, ana, ben}) => {
   await room.leave(ben);
@@ -103,4 +107,54 @@ describe('with something queued for someone who has left, a phone', () => {
 
     expect(await countDialsToAStranger(room, ana)).toBe(0);
   });
+});
+
+it('finds a chat with no tags on after each has removed some other match', async () => {
+  const {room, ana, ben} = await twoPhonesChatting();
+  const cy = await room.add('Cy');
+  await room.settle();
+  await room.leave(cy);
+  await room.leave(ben);
+  for (const person of [ana, ben]) {
+    person.setTags([]);
+    await person.radio.remove(cy.key);
+  }
+  await room.wait(20 * MINUTE);
+
+  await room.enter(ben);
+
+  expect(ana.hasInRange(ben)).toBe(true);
+});
+
+it('tries a locked iPhone that had stepped out again, when a newcomer wakes the sender', async () => {
+  const {room, ana, ben} = await twoPhonesChatting({
+    // With this seed Ben keeps his address throughout.
+    seed: 6,
+    ana: IPHONE,
+    ben: IPHONE,
+  });
+  await room.wait(2 * MINUTE);
+  ben.phone.setInRoom(false);
+  await ana.send(ben, 'Back soon?');
+  [ana, ben].forEach(person => person.setOnScreen(false));
+  await room.wait(MINUTE);
+
+  await room.enter(ben);
+  await room.add('Cy', {tags: []});
+  await room.settle();
+
+  expect(await ben.textsWith(ana)).toEqual(['Back soon?']);
+});
+
+it('delivers from an iPhone to an Android phone that cannot advertise', async () => {
+  const {room, ana, ben} = await twoPhonesMatched({
+    ana: IPHONE,
+    ben: {hardware: {canAdvertise: false}},
+  });
+  await room.wait(MINUTE);
+
+  await ana.radio.sendRequest(ben.key);
+  await room.wait(2 * MINUTE);
+
+  expect(ben.matchWith(ana).request).toMatchObject({state: 'pending'});
 });

@@ -179,3 +179,20 @@ describe.each(PLATFORMS)('a chat on %s, when a locked iPhone', platform => {
     expect(await rangeOver(MINUTE, room, ben, ana)).toEqual([false]);
   });
 });
+
+it('swaps no card with a stranger who was near minutes ago and is now at -95 dBm', async () => {
+  const {room, ana, ben} = await twoPhones({
+    ana: {...IPHONE, tags: []},
+    ben: {...IPHONE},
+  });
+  await room.wait(15 * SECOND);
+  ben.setOnScreen(false);
+  ana.phone.device.fixedRssi = -95;
+  await room.wait(2 * MINUTE);
+
+  ana.setTags(['ai', 'speaker']);
+  await room.glance(ana, 30 * SECOND);
+  await room.wait(2 * MINUTE);
+
+  expect(ben.hasDecrypted('Ana')).toBe(false);
+});

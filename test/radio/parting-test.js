@@ -1,4 +1,4 @@
-import {DAY, MINUTE} from '@earshot/contract/time';
+import {DAY, HOUR, MINUTE} from '@earshot/contract/time';
 import {openChat, twoPhonesChatting} from '../support/radioRoom';
 
 let room, ana, ben;
@@ -149,5 +149,41 @@ describe('Remove', () => {
     await room.settle();
 
     expect(await ben.textsWith(ana)).toEqual(['Before', 'Again']);
+  });
+});
+
+describe('the ids that someone was told stay off air after', () => {
+  const restartAndMeetLater = async () => {
+    await ana.restart();
+    await room.skip(HOUR);
+    await room.enter(ben);
+  };
+
+  beforeEach(async () => {
+    await room.leave(ben);
+    await room.wait(2 * MINUTE);
+  });
+
+  it('a block on a full disk', async () => {
+    ana.phone.disk.faults.isFull = true;
+    await ana.radio.block(ben.key);
+    await room.settle();
+    ana.phone.disk.faults.isFull = false;
+    await room.wait(3 * MINUTE);
+
+    await restartAndMeetLater();
+
+    expect(ben.hasInRange(ana)).toBe(false);
+  });
+
+  it('a Remove that a kill cut short', async () => {
+    ana.phone.disk.faults.afterWrite = ana.phone.kill;
+    ana.radio.remove(ben.key);
+    await room.settle();
+    ana.phone.disk.faults.afterWrite = null;
+
+    await restartAndMeetLater();
+
+    expect(ben.hasInRange(ana)).toBe(false);
   });
 });

@@ -42,9 +42,7 @@ describe.each([
   it('match among twenty other matches', async () => {
     const {room, ana, ben} = await meet();
     ben.phone.setInRoom(false);
-    await Promise.all(
-      Array.from({length: 20}, (unused, number) => room.add(`Guest${number}`)),
-    );
+    await room.addGuests(20);
     await room.wait(2 * MINUTE);
 
     ben.phone.setInRoom(true);

@@ -111,6 +111,7 @@ const createRadioRoom = (seed = 1) => {
   const clock = createVirtualClock(MORNING);
   const captured = [];
   const air = createAir({clock, seed, record: bytes => captured.push(bytes)});
+  const add = (name, traits) => addPerson({air, clock, seed}, name, traits);
   const settle = () => clock.advance(TIME_TO_MEET);
   return {
     air,
@@ -118,7 +119,13 @@ const createRadioRoom = (seed = 1) => {
     captured,
     settle,
     wait: clock.advance,
-    add: (name, traits) => addPerson({air, clock, seed}, name, traits),
+    add,
+    addGuests: (count, traits) =>
+      Promise.all(
+        Array.from({length: count}, (_, number) =>
+          add(`Guest${number}`, traits),
+        ),
+      ),
     leave: person => {
       person.phone.setInRoom(false);
       return settle();

@@ -1,5 +1,7 @@
 import {isPaired} from '../../matching/matchState';
+import {FOLLOW} from '../constants';
 import {
+  isNewIphoneAddress,
   reasonToDialMatch,
   reasonToDialOther,
   searchStartedAt,
@@ -20,6 +22,8 @@ const createCandidateFinder = ({
   isIos,
   isIosBackground,
 }) => {
+  const hasTags = () => ownCard().tags.length > 0;
+
   const isMatch = ({peerKey}) => isPaired(matches.get(peerKey));
 
   const isLatestAddress = sighting =>
@@ -38,10 +42,24 @@ const createCandidateFinder = ({
     return starts.length > 0 ? Math.abs(now - Math.max(...starts)) : null;
   };
 
+  // The sightings of the iPhone matches whose next address we would look for.
+  const findFollowed = heard => {
+    const now = clock.now();
+    const countGuesses = () =>
+      heard.filter(each => isNewIphoneAddress(each, now)).length;
+    if (!hasTags() && countGuesses() > FOLLOW.maxGuessesWithoutTags) {
+      return [];
+    }
+    return presence
+      .inRange()
+      .map(sightings.ofPeer)
+      .filter(sighting => sighting?.isIphone);
+  };
+
   // Only an iPhone learns our address from being dialled, and only another
   // iPhone cannot hear it.
   const needsUpdate = (match, {isIphone}) =>
-    ownIds.needsTelling(match) ||
+    ownIds.isRunningShort(match) ||
     reachability.isPollDue(match.peerKey) ||
     (isIos && isIphone && reachability.hasOurOldAddress(match.peerKey));
 
@@ -62,14 +80,11 @@ const createCandidateFinder = ({
     const sessions = pool.sessions();
     const situation = {
       now: clock.now(),
-      hasTags: ownCard().tags.length > 0,
+      hasTags: hasTags(),
       isIos,
       isIosBackground: isIosBackground(),
       searchAge: findSearchAge(heard),
-      iphoneMatches: presence
-        .inRange()
-        .map(sightings.ofPeer)
-        .filter(sighting => sighting?.isIphone),
+      followed: findFollowed(heard),
     };
 
     const isConnected = ({deviceId, peerKey}) =>
@@ -82,7 +97,7 @@ const createCandidateFinder = ({
     const candidates = [];
     for (const sighting of heard) {
       const isFree = !sighting.isGivenUp && situation.now >= sighting.retryAt;
-      const reason = isFree && reasonToDial(sighting, situation);
+      const reason = isFree ? reasonToDial(sighting, situation) : null;
       if (reason && !isConnected(sighting)) {
         candidates.push({sighting, reason});
       }

@@ -1,4 +1,3 @@
-import {HOUR} from '@earshot/contract/time';
 import {DWELL_TIME} from '../../matching/dwell';
 import {DIAL} from '../constants';
 import {isWithinPace} from './pace';
@@ -11,24 +10,39 @@ const byArrival = ({firstSeen}) => firstSeen;
 // The jitter keeps a whole room from dialling the same phone at once.
 const oldestFirst = ({firstSeen, jitter}) => firstSeen + jitter;
 const newestFirst = sighting => -oldestFirst(sighting);
-// An address heard only in the overflow area may belong to another app.
-const overflowLast = rank => sighting =>
-  rank(sighting) + (sighting.isOnlyOverflow ? HOUR : 0);
-// A lost match on Android is nearly always known by an id that it told us.
-const androidLast = rank => sighting =>
-  rank(sighting) + (sighting.isIphone ? 0 : HOUR);
 
-// The most pressing reason first. `extraLinks` is how far it may go past DIAL.maxLinks.
-const ORDER = [
-  {reason: 'deliver', extraLinks: 2, rank: inTurn},
-  {reason: 'referred', extraLinks: 1, rank: newestFirst},
-  {reason: 'follow', extraLinks: 1, rank: byArrival},
-  {reason: 'keepInTouch', extraLinks: 1, rank: inTurn},
-  {reason: 'search', extraLinks: 0, rank: androidLast(newestFirst)},
-  {reason: 'refreshCard', extraLinks: 0, rank: inTurn},
-  {reason: 'unnamedIphone', extraLinks: 0, rank: overflowLast(oldestFirst)},
-  {reason: 'stranger', extraLinks: 0, rank: overflowLast(newestFirst)},
+// An address heard only in the overflow area may belong to another app.
+const surelyEarshot = ({isOnlyOverflow}) => !isOnlyOverflow;
+// A lost match on Android is nearly always known by an id that it told us.
+const iphones = ({isIphone}) => isIphone;
+
+// `extraLinks` is how far a reason may go past DIAL.maxLinks. Sightings that
+// pass `prefer` go before the rest.
+const PRESSING = [
+  {reason: 'deliver', rank: inTurn, extraLinks: 2},
+  {reason: 'referred', rank: newestFirst, extraLinks: 1},
+  {reason: 'follow', rank: byArrival, extraLinks: 1},
+  {reason: 'keepInTouch', rank: inTurn, extraLinks: 1},
+  {reason: 'search', rank: newestFirst, prefer: iphones},
+  {reason: 'refreshCard', rank: inTurn},
 ];
+const UNNAMED = {
+  reason: 'unnamedIphone',
+  rank: oldestFirst,
+  prefer: surelyEarshot,
+};
+const STRANGERS = {
+  reason: 'stranger',
+  rank: newestFirst,
+  prefer: surelyEarshot,
+};
+const FAR = {reason: 'probablyFar', rank: inTurn, isAlwaysPaced: true};
+
+// While our id is on air, locked iPhones can hear us and will dial us themselves.
+const orderOfReasons = ({isOwnIdOnAir}) =>
+  isOwnIdOnAir
+    ? [...PRESSING, STRANGERS, UNNAMED, FAR]
+    : [...PRESSING, UNNAMED, STRANGERS, FAR];
 
 // Picks one dialler for a pair. Both phones get the same answer, and each has
 // the turn with half the room. "The lower id dials" would leave the lowest id
@@ -46,21 +60,26 @@ const isLeftToPeer = ({sighting, reason}, {ownId, isOwnIdOnAir, now}) =>
   sighting.id !== null &&
   !isOurTurn(ownId, sighting.id);
 
+const pickFirst = (candidates, {rank, prefer = () => true}) => {
+  const preferred = candidates.filter(({sighting}) => prefer(sighting));
+  return (preferred.length > 0 ? preferred : candidates).reduce((best, next) =>
+    rank(next.sighting) < rank(best.sighting) ? next : best,
+  );
+};
+
 // Who to dial next: one of the candidates, or null for no one.
 const chooseDial = ({candidates, sessions, isCrowded, pace, ...situation}) => {
-  const allowed = ORDER.filter(
-    ({reason, extraLinks}) =>
-      sessions.length < DIAL.maxLinks + extraLinks &&
-      (!isCrowded || isWithinPace(pace, reason, situation.now)),
-  );
-  for (const {reason, rank} of allowed) {
+  const isAllowed = ({reason, extraLinks = 0, isAlwaysPaced = false}) => {
+    const isPaced = isCrowded || isAlwaysPaced;
+    const mustWait = isPaced && !isWithinPace(pace, reason, situation.now);
+    return sessions.length < DIAL.maxLinks + extraLinks && !mustWait;
+  };
+  for (const rule of orderOfReasons(situation).filter(isAllowed)) {
     const due = candidates.filter(
-      each => each.reason === reason && !isLeftToPeer(each, situation),
+      each => each.reason === rule.reason && !isLeftToPeer(each, situation),
     );
     if (due.length > 0) {
-      return due.reduce((best, next) =>
-        rank(next.sighting) < rank(best.sighting) ? next : best,
-      );
+      return pickFirst(due, rule);
     }
   }
   return null;

@@ -22,45 +22,56 @@ const searchStartedAt = ({outbox}, now) =>
     .filter(({queuedAt}) => Math.abs(now - queuedAt) < LIFETIME)
     .at(-1)?.queuedAt ?? null;
 
-// A locked iPhone changes its address without a word. One that turned up just
-// as another fell silent is likely to be the same phone.
-const mayBeMovedMatch = ({id, firstSeen, trace}, {iphoneMatches, now}) =>
-  id === null &&
-  now - firstSeen < FOLLOW.giveUpAfter &&
-  trace.count >= FOLLOW.readings &&
-  iphoneMatches.some(
-    ({lastSeen}) =>
-      lastSeen <= firstSeen && firstSeen - lastSeen <= FOLLOW.longestGap,
-  );
+const isNewIphoneAddress = ({isIphone, firstSeen}, now) =>
+  isIphone && now - firstSeen < FOLLOW.giveUpAfter;
 
-// A backgrounded iPhone hears each phone once, so it can only guess. The dwell
-// rule is then applied on the link.
-const seemsNear = ({trace, firstSeen, lastRssi}, {isIosBackground, now}) =>
-  isIosBackground
-    ? hadDwelt(trace) ||
-      (now - firstSeen >= DWELL_TIME &&
-        (lastRssi === null || lastRssi >= DIAL.faintestGuess))
-    : hasDwelt(trace, now);
+// A locked iPhone changes its address without a word. One that turned up just
+// as a match's fell silent is likely to be the same phone.
+const mayBeMovedMatch = (sighting, {followed, now}) =>
+  sighting.id === null &&
+  isNewIphoneAddress(sighting, now) &&
+  sighting.trace.count >= FOLLOW.readings &&
+  followed.some(({lastSeen}) => {
+    const gap = sighting.firstSeen - lastSeen;
+    return gap >= 0 && gap <= FOLLOW.longestGap;
+  });
+
+// A backgrounded iPhone hears each phone once, so it goes by the time alone.
+// The dwell rule is then applied on the link.
+const mayHaveDwelt = ({trace, firstSeen}, {isIosBackground, now}) =>
+  isIosBackground ? now - firstSeen >= DWELL_TIME : hasDwelt(trace, now);
+
+const seemsFar = ({trace, lastRssi, dwellRefusals}) =>
+  dwellRefusals >= DIAL.maxDwellRefusals ||
+  (!hadDwelt(trace) && lastRssi !== null && lastRssi < DIAL.faintestGuess);
 
 const reasonToDialOther = (sighting, situation) => {
   const {hasTags, isIos, searchAge} = situation;
+  const isToMeet =
+    hasTags && !sighting.hasMet && mayHaveDwelt(sighting, situation);
+  const isToSearch = sighting.peerKey === null && searchAge !== null;
   if (mayBeMovedMatch(sighting, situation)) {
     return 'follow';
   }
-  const isToMeet =
-    hasTags && !sighting.hasMet && seemsNear(sighting, situation);
+  if (!isToMeet && !isToSearch) {
+    return null;
+  }
+  if (!isToSearch && seemsFar(sighting)) {
+    return 'probablyFar';
+  }
   if (isToMeet && sighting.isReferred) {
     return 'referred';
   }
-  const isToSearch = sighting.peerKey === null && searchAge !== null;
   if (isToSearch && searchAge < DIAL.quickSearchFor) {
     return 'search';
   }
   // Neither iPhone can hear the other's id, so no referral will ever join them.
-  if (isToMeet && isIos && sighting.id === null) {
-    return 'unnamedIphone';
-  }
-  return isToMeet || isToSearch ? 'stranger' : null;
+  return isIos && sighting.id === null ? 'unnamedIphone' : 'stranger';
 };
 
-export {reasonToDialMatch, reasonToDialOther, searchStartedAt};
+export {
+  isNewIphoneAddress,
+  reasonToDialMatch,
+  reasonToDialOther,
+  searchStartedAt,
+};

@@ -61,15 +61,16 @@ const createDialler = ({
     const hangUp = () => central.disconnect(deviceId);
     link = startSession(
       {maxPayload, send: write, hangUp, readRssi},
-      {isDialler: true, deviceId, sighting},
+      {isDialler: true, deviceId, dialled: sighting},
     );
     earlyChunks.forEach(link.receive);
   };
 
-  const noteFailure = (sighting, error) => {
+  const noteFailure = ({sighting, reason}, error) => {
     logFailure(`Dial failed (${error.code ?? 'failed'})`, error);
     sightings.backOff(sighting);
-    if (error.code === 'timedOut') {
+    // Something queued is worth more tries, since they may have only stepped out.
+    if (error.code === 'timedOut' && reason !== 'deliver') {
       sightings.markGone(sighting);
     }
     // Other apps on a locked iPhone can look like ours. A phone that has shown
@@ -91,7 +92,7 @@ const createDialler = ({
       await openSession(sighting, timeout);
     } catch (error) {
       central.disconnect(sighting.deviceId);
-      noteFailure(sighting, error);
+      noteFailure({sighting, reason}, error);
     }
     abandonAttempt = null;
     dialNext();
@@ -120,7 +121,12 @@ const createDialler = ({
     pace = FRESH_PACE;
   };
 
-  return {dialNext, renewBurst, stop: () => abandonAttempt?.('cancelled')};
+  return {
+    dialNext,
+    renewBurst,
+    isDialling: () => abandonAttempt !== null,
+    stop: () => abandonAttempt?.('cancelled'),
+  };
 };
 
 export {createDialler};

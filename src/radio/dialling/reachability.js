@@ -4,7 +4,7 @@ import {DIAL} from '../constants';
 // each other whether the other's address is the 'same' as on their last link,
 // 'new' or 'unknown'. That is the only way for an iPhone to learn that its own
 // address has changed.
-const createReachability = ({clock}) => {
+const createReachability = ({clock, cannotAdvertise}) => {
   const lastDeviceIdOf = new Map();
   const pollAt = new Map();
   const linkedSinceWeMoved = new Set();
@@ -24,7 +24,8 @@ const createReachability = ({clock}) => {
       linkedSinceWeMoved.clear();
     }
     linkedSinceWeMoved.add(peerKey);
-    if (description === 'unknown') {
+    // An iPhone takes the address of any link for one that it could dial.
+    if (description === 'unknown' || cannotAdvertise()) {
       pollAt.set(peerKey, clock.now() + DIAL.pollEvery);
     } else {
       pollAt.delete(peerKey);

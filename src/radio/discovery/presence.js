@@ -10,9 +10,9 @@ const createPresence = ({clock, onChange, onLeave}) => {
   const inRange = () => [...heardAt.keys()];
 
   const leave = peerKey => {
-    const silence = clock.now() - heardAt.get(peerKey);
-    if (heardAt.delete(peerKey)) {
-      onLeave(peerKey, silence);
+    if (heardAt.has(peerKey)) {
+      onLeave(peerKey, clock.now() - heardAt.get(peerKey));
+      heardAt.delete(peerKey);
       onChange(inRange());
     }
   };

@@ -12,6 +12,7 @@ const underId = id => ({
   isReferred: false,
   isGivenUp: false,
   isOtherApp: false,
+  dwellRefusals: 0,
   failures: 0,
   retryAt: 0,
 });
@@ -27,6 +28,7 @@ const createSightings = ({clock, crypto, log}) => {
   const newSighting = deviceId => ({
     deviceId,
     advertisedId: null,
+    // Until an advert says otherwise: a phone known only by its link is a locked iPhone.
     isIphone: true,
     // If so, it may be some other app on a locked iPhone.
     isOnlyOverflow: true,
@@ -123,6 +125,10 @@ const createSightings = ({clock, crypto, log}) => {
 
     markDialled: sighting => {
       sighting.dialledAt = clock.now();
+    },
+
+    countDwellRefusal: sighting => {
+      sighting.dwellRefusals += 1;
     },
 
     markGone: sighting => {

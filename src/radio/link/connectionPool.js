@@ -8,10 +8,11 @@ const createConnectionPool = ({clock, onSessionEnded}) => {
 
   const sessions = () => [...endings.keys()];
 
-  // `run` speaks the protocol on the session, and never rejects.
-  const start = (pipe, {isDialler, deviceId, sighting = null}, run) => {
+  // `dialled` is the sighting that we dialled, if we did. `run` speaks the
+  // protocol on the session, and never rejects.
+  const start = (pipe, {isDialler, deviceId, dialled = null}, run) => {
     const link = createLink(pipe, clock);
-    const session = {link, isDialler, deviceId, sighting, peerKey: null};
+    const session = {link, isDialler, deviceId, dialled, peerKey: null};
     const runToEnd = async () => {
       await run(session);
       await link.dropped;
@@ -35,9 +36,6 @@ const createConnectionPool = ({clock, onSessionEnded}) => {
     start,
     claim,
     sessions,
-    setSighting: (session, sighting) => {
-      session.sighting = sighting;
-    },
     sessionWith: peerKey => sessions().find(each => each.peerKey === peerKey),
     isFull: () => endings.size >= LINK.maxOpen,
     endOverdue: () => sessions().forEach(({link}) => link.endIfOverdue()),

@@ -9,6 +9,12 @@ class Goodbye extends LinkError {
   }
 }
 
+class DwellNotMet extends LinkError {
+  constructor() {
+    super('Not near for long enough yet');
+  }
+}
+
 // Runs code on bytes from a peer, where any failure is the peer's doing.
 const fromPeer = read => {
   try {
@@ -18,4 +24,4 @@ const fromPeer = read => {
   }
 };
 
-export {Goodbye, LinkError, fromPeer};
+export {DwellNotMet, Goodbye, LinkError, fromPeer};

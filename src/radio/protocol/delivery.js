@@ -50,7 +50,7 @@ const createDelivery = ({
     const {peerKey} = match;
     const staysOpen =
       match.outbox.length > 0 || isMidChat(match, wallClock.now());
-    const ids = ownIds.listFor(match);
+    const ids = ownIds.shareWith(match);
     const theirs = await channel.swap('resume', {
       ids,
       received: match.receivedCount,
@@ -62,7 +62,7 @@ const createDelivery = ({
       draft.lastInRange = now;
       acknowledge(draft, theirs.received, now);
     });
-    ownIds.markTold(peerKey, ids);
+    ownIds.markHeld(peerKey, ids);
     reachability.noteOurAddress(peerKey, theirs.yourAddress);
     presence.hear(peerKey);
     return staysOpen || theirs.staysOpen;
@@ -109,7 +109,7 @@ const createDelivery = ({
     const sendChatIdsOnce = current => {
       if (!hasSentChatIds && canChat(current)) {
         hasSentChatIds = true;
-        channel.send('ids', ownIds.listFor(current));
+        channel.send('ids', ownIds.shareWith(current));
       }
     };
 

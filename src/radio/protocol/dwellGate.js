@@ -5,9 +5,10 @@ import {
   hadDwelt,
   hasDwelt,
   hasReadings,
+  silenceOf,
 } from '../../matching/dwell';
-import {TICK} from '../constants';
-import {LinkError} from '../link/linkErrors';
+import {RANGE, TICK} from '../constants';
+import {DwellNotMet} from '../link/linkErrors';
 
 const judge = (trace, now) => (hasDwelt(trace, now) ? 'passed' : 'notYet');
 
@@ -22,12 +23,13 @@ const awaitMeasurement = async channel => {
 // Keeps two strangers from swapping cards before they have met the dwell rule.
 const createDwellGate = ({clock, isIosBackground}) => {
   // A backgrounded iPhone has only the readings that it took on screen. If those
-  // fell short, the two may well have come closer since.
+  // fell short or are old, the two may well have moved since.
   const ownVerdict = trace => {
-    if (isIosBackground()) {
-      return hadDwelt(trace) ? 'passed' : 'unheard';
-    }
     const now = clock.now();
+    if (isIosBackground()) {
+      const isRecent = silenceOf(trace, now) < RANGE.lostAfter;
+      return isRecent && hadDwelt(trace) ? 'passed' : 'unheard';
+    }
     return hasReadings(trace, now) ? judge(trace, now) : 'unheard';
   };
 
@@ -54,7 +56,7 @@ const createDwellGate = ({clock, isIosBackground}) => {
         : await awaitMeasurement(channel);
     }
     if (verdict === 'notYet') {
-      throw new LinkError('Not near for long enough yet');
+      throw new DwellNotMet();
     }
   };
 

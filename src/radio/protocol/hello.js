@@ -36,7 +36,8 @@ const createHello = ({
   };
 
   // The phone with the lower key speaks first. If the two have dialled each
-  // other, that makes its choice of link the one that both keep.
+  // other, that makes its choice of link the one that both keep. Resolves to
+  // the peer's sighting.
   const swapHellos = async (session, channel) => {
     const {peerKey, hasLowerKey} = channel;
     const first = hasLowerKey ? null : await channel.receive('hello');
@@ -54,10 +55,10 @@ const createHello = ({
       id: hello.id,
       peerKey,
     });
-    pool.setSighting(session, sighting);
     if (matchId && matchId !== hello.matchId) {
       await matches.change(peerKey, unpair);
     }
+    return sighting;
   };
 
   return {vetPeer, swapHellos};

@@ -1,7 +1,7 @@
 import {isPaired} from '../../matching/matchState';
 import {TIMEOUTS} from '../constants';
 import {createFailureLog} from '../failureLog';
-import {Goodbye, LinkError} from '../link/linkErrors';
+import {DwellNotMet, Goodbye, LinkError} from '../link/linkErrors';
 import {openChannel} from './channel';
 
 // Gives a function that speaks the whole protocol on one session, from either
@@ -28,17 +28,18 @@ const createSessionRunner = ({
       link.hangUp();
     }
     // Links fail all day. Anything else, such as a full disk, the user must hear of.
-    if (error instanceof LinkError) {
-      logFailure(`Link ended (${error.message})`, error);
-    } else {
+    if (!(error instanceof LinkError)) {
       onError(error);
+    } else if (error.cause) {
+      logFailure(`Link failed (${error.message})`, error.cause);
+    } else {
+      log.count(`Link ended (${error.message})`);
     }
   };
 
-  const meet = async (session, channel) => {
-    await hello.swapHellos(session, channel);
+  const meet = async (session, channel, sighting) => {
     const isStranger = !isPaired(matches.get(channel.peerKey));
-    const {hasMet, trace} = session.sighting;
+    const {hasMet, trace} = sighting;
     const ours = {dwell: dwellGate.ownVerdict(trace), hasMet};
     const theirs = await channel.swap('status', ours);
     if (isStranger) {
@@ -46,7 +47,7 @@ const createSessionRunner = ({
     }
     hello.vetPeer(channel.peerKey);
     if (isStranger || !ours.hasMet || !theirs.hasMet) {
-      await exchangeCards(channel, session.sighting);
+      await exchangeCards(channel, sighting);
     }
   };
 
@@ -58,49 +59,51 @@ const createSessionRunner = ({
       hello.vetPeer,
     );
     link.setTimeouts(TIMEOUTS.meeting);
-    await meet(session, channel);
+    const sighting = await hello.swapHellos(session, channel);
+    await meet(session, channel, sighting);
 
     const match = matches.get(channel.peerKey);
-    if (
-      isPaired(match) &&
-      (await delivery.resume(channel, match, session.sighting))
-    ) {
+    if (isPaired(match) && (await delivery.resume(channel, match, sighting))) {
       await delivery.run({
         link,
         channel,
         match,
         // Only progress counts. A peer that can store nothing gets longer pauses.
-        onProgress: () => sightings.resetBackOff(session.sighting),
+        onProgress: () => sightings.resetBackOff(sighting),
         onError: error => endLink(link, error),
       });
     }
   };
 
-  const noteFailure = (sighting, {error, duration}) => {
+  // Sets when a sighting may be dialled again, by how its link ended.
+  const noteOutcome = (dialled, {error, duration}) => {
+    // A chat's link that lasted until it fell idle did its job too.
+    if (!error || duration >= TIMEOUTS.chat.silence) {
+      sightings.resetBackOff(dialled);
+    }
+    if (error instanceof DwellNotMet) {
+      sightings.countDwellRefusal(dialled);
+    }
     if (error instanceof Goodbye) {
-      sightings.giveUp(sighting);
-      return;
+      sightings.giveUp(dialled);
+    } else if (error) {
+      sightings.backOff(dialled);
     }
-    // A link that lasted until it fell idle did its job. Counting those as
-    // failures would make the pause longer than a backgrounded iPhone stays awake.
-    if (duration >= TIMEOUTS.chat.silence) {
-      sightings.resetBackOff(sighting);
-    }
-    sightings.backOff(sighting);
   };
 
   return async session => {
+    const {link, dialled} = session;
     const startedAt = clock.now();
+    let error = null;
     try {
       await talk(session);
-      sightings.resetBackOff(session.sighting);
-      session.link.sayGoodbye();
-    } catch (error) {
-      endLink(session.link, error);
-      if (session.sighting) {
-        const duration = clock.now() - startedAt;
-        noteFailure(session.sighting, {error, duration});
-      }
+      link.sayGoodbye();
+    } catch (thrown) {
+      error = thrown;
+      endLink(link, error);
+    }
+    if (dialled) {
+      noteOutcome(dialled, {error, duration: clock.now() - startedAt});
     }
   };
 };

@@ -5,6 +5,7 @@ import {
   newTestDatabaseUrl,
   returnDatabase,
 } from './testDatabases.js';
+import {TEST_SECRET} from './testSecret.js';
 
 // Node loads the server, as in production, and only once for each Jest worker.
 // Jest's own loader would do it again for every test file.
@@ -12,8 +13,6 @@ const nodeRequire = process
   .getBuiltinModule('node:module')
   .createRequire(__filename);
 const {buildServer} = nodeRequire('../../server/app.js');
-
-const TEST_SECRET = 'a secret that only the tests use, 0123456789';
 
 // A real server on a loopback port, over an empty database unless `settings`
 // names one. `query` gives rows. Pass `sendMail: null` to turn mail off.

@@ -1,7 +1,7 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {serverPath} from '../../../server/serverPath.cjs';
-import {TEST_SECRET} from '../../support/testServer.js';
+import {TEST_SECRET} from '../../support/testSecret.js';
 
 // Runs a file of server/ in a process of its own, as the operator would.
 const startScript = (file, env, args = []) => {

@@ -9,10 +9,12 @@ const followMatchChanges = ({
   ownIds,
   pool,
   presence,
+  room,
   sightings,
   onNewItem,
 }) => {
   const cutOff = peerKey => {
+    room.forget(peerKey);
     presence.forget(peerKey);
     pool.sessionWith(peerKey)?.link.sayGoodbye();
     ownIds.hideFrom(peerKey);

@@ -100,6 +100,7 @@ const openRadio = async ({
     ownIds,
     pool,
     presence,
+    room,
     sightings,
     // At once, since Android starts our service only while the app is on screen.
     onNewItem: () => isRunning && tick(),

@@ -97,7 +97,6 @@ it('does not promise someone who was just blocked as a match on the way', async 
   const {ana: phone} = await matchedWithBen(room);
 
   await phone.press(/^Ben/, 'More', 'Block', 'Block');
-  await room.wait(3 * SECOND);
 
   expect(phone).not.toShow(/on the way/);
 });

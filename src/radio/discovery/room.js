@@ -61,7 +61,15 @@ const createRoom = ({clock, matches, onChange}) => {
     }
   };
 
-  return {update, clear: () => cards.clear()};
+  // At once, or Radar would promise someone just blocked as a match on the way.
+  const forget = peerKey => {
+    const {traits} = cards.get(peerKey) ?? {};
+    const people = reported.people.filter(person => person !== traits);
+    reported = {...reported, people};
+    onChange(reported);
+  };
+
+  return {update, forget, clear: () => cards.clear()};
 };
 
 export {createRoom};

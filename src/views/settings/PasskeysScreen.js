@@ -12,6 +12,10 @@ import {usePasskeyList} from './usePasskeyList';
 const EXPLANATION =
   'A passkey signs you in with your face, fingerprint or passcode, with no password to type.';
 
+// From its id, so that removing one passkey renames no other.
+const nameOf = ({id}) =>
+  `Passkey ${id.replace(/[-_]/g, '').slice(0, 4).toUpperCase()}`;
+
 const PasskeysScreen = () => {
   const palette = usePalette();
   const {passkeys, error, reload} = usePasskeyList();
@@ -58,7 +62,7 @@ const PasskeysScreen = () => {
         <PasskeyRow
           key={passkey.id}
           passkey={passkey}
-          name={`Passkey ${passkey.id.slice(0, 4).toUpperCase()}`}
+          name={nameOf(passkey)}
           disabled={isBusy}
           onRemove={() => change(removePasskey(passkey.id))}
         />

@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 // These ship only as ES modules, which Jest needs transformed.
 const esModules = [
   '@?react-native',
@@ -48,8 +50,9 @@ const plainNode = {
 
 module.exports = {
   testTimeout: 60000,
-  // Jest would leave one core unused, which is half of a small machine.
-  maxWorkers: '100%',
+  // One more than the cores, since tests wait on PostgreSQL and Chromium. Over
+  // five could use up PostgreSQL's 100 connections.
+  maxWorkers: Math.min(availableParallelism() + 1, 5),
   projects: [
     project(
       'core',

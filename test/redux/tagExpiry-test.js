@@ -84,7 +84,8 @@ describe('a one-hour tag', () => {
     ana.setOnScreen(false);
 
     putClockBack(DAY);
-    await room.wait(10 * SECOND);
+    // Alone in a pocket, the phone wakes only for its alarms.
+    await room.wait(5 * MINUTE);
 
     expect(ana.notifications()).toMatchObject([
       {body: expect.stringContaining('clock was put back')},

@@ -1,8 +1,17 @@
+import {memoize} from 'es-toolkit/function';
 import nodeCrypto from 'node:crypto';
 import {createChance} from '../../dev/air/chance';
 import {createPrimitives} from '../../src/crypto/primitives';
 
-const primitives = createPrimitives(nodeCrypto);
+// OpenSSL takes far longer to parse a key than to use it.
+const parsedOnce = parse =>
+  memoize(parse, {getCacheKey: ({key}) => key.toString('hex')});
+
+const primitives = createPrimitives({
+  ...nodeCrypto,
+  createPrivateKey: parsedOnce(nodeCrypto.createPrivateKey),
+  createPublicKey: parsedOnce(nodeCrypto.createPublicKey),
+});
 
 // The real primitives with seeded randomness. `onDecrypt` sees all that this
 // phone decrypts, which is all that it can learn from a peer.

@@ -91,6 +91,14 @@ describe('the warning that Earshot has stopped', () => {
     },
   );
 
+  it('does not come on an Android phone that is alone in a pocket', async () => {
+    const ana = await lookingFromPocket({platform: 'android'});
+
+    await room.wait(30 * MINUTE);
+
+    expect(ana.notificationTitles()).toEqual([]);
+  });
+
   it('does not come after the user chose stealth', async () => {
     const ana = await lookingFromPocket();
 

@@ -8,6 +8,7 @@ import {
   selectIsIntentRunning,
 } from '../reducers/intentReducer';
 import {selectPreferences} from '../reducers/preferenceReducer';
+import {selectNeedsBackground} from '../reducers/radioReducer';
 import {selectShouldNotify} from '../selectors';
 import {pollWhile} from './pollActions';
 import {turnOnNotifications} from './preferenceActions';
@@ -79,8 +80,11 @@ const checkClock =
 // if it goes back past the stored time.
 const watchTagExpiry = () => dispatch => {
   dispatch(pollWhile(selectIsIntentRunning, checkClock()));
-  // On iOS timers follow the wall clock, so they stall when it is put back.
-  dispatch(watchChanges(selectIsOnScreen, () => dispatch(checkClock())));
+  // Timers are not enough. On iOS they stall when the clock is put back, and on
+  // Android they stop with the service, as soon as the radio sees the tags off.
+  for (const select of [selectIsOnScreen, selectNeedsBackground]) {
+    dispatch(watchChanges(select, () => dispatch(checkClock())));
+  }
 };
 
 export {replaceTags, saveIntent, watchTagExpiry};

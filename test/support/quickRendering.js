@@ -14,5 +14,6 @@ for (const [name, {get, configurable}] of Object.entries(exported)) {
   }
 }
 
-// The preset's mock would record every call, and all text calls it.
+// The preset's mocks would record every call, and each render makes thousands.
+performance.now = Date.now;
 jest.unmock('react-native/Libraries/Utilities/useColorScheme');
